@@ -1,0 +1,4 @@
+import { defineRoutes } from './route';
+
+// TO BUILD
+export const calendarRoutes = defineRoutes({});
