@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import { buildPages } from './buildPages';
+import manifest from './package.json' with { type: 'json' };
+
+await build({
+  entryPoints: ['src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  sourcemap: true,
+  platform: 'node',
+  format: 'esm',
+  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@walkboard/')),
+});
+await buildPages();

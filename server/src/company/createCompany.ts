@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { currency, timeZone } from '@walkboard/domain/api/company';
+import { field } from '@walkboard/domain/api/fields';
+import { presetOf } from '@walkboard/domain/permissions';
+import { nowInstant } from '@walkboard/domain/time';
+import { z } from 'zod';
+import type { Db } from '../db/connection';
+import { parseInput } from '../http/input';
+
+/** Named as the operator's command names them, so that a refusal points at the right option. */
+const options = z.object({
+  name: field.text(100),
+  timezone: timeZone,
+  currency: currency.default('USD'),
+  'owner-name': field.text(100),
+  'owner-email': field.email,
+});
+
+/** Makes a company and its first owner, and gives the owner. */
+export function createCompany(unscopedDb: Db, input: Partial<z.input<typeof options>>) {
+  const { 'owner-name': name, 'owner-email': email, ...company } = parseInput(options, input);
+  const companyId = randomUUID();
+  const times = { createdAt: nowInstant(), updatedAt: nowInstant() };
+  return unscopedDb.transaction().execute(async (db) => {
+    await db
+      .insertInto('companies')
+      .values({ ...company, ...times, id: companyId })
+      .execute();
+    return db
+      .insertInto('users')
+      .values({
+        ...times,
+        id: randomUUID(),
+        companyId,
+        name,
+        email,
+        role: 'owner',
+        permissions: presetOf('owner'),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new Error(`${email} already belongs to an active account.`));
+  });
+}

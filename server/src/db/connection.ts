@@ -1,0 +1,51 @@
+import { instantOf } from '@walkboard/domain/time';
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+const POOL_SIZE = 16;
+const MOST_PREPARED_STATEMENTS = 1000;
+
+const { builtins } = pg.types;
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.NUMERIC, Number);
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.TIMESTAMPTZ, instantOf);
+
+/** Names each distinct statement, so that PostgreSQL plans it once per connection and not on every call. */
+function preparing(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function nameOf(text: string) {
+    if (!names.has(text) && names.size < MOST_PREPARED_STATEMENTS) names.set(text, `walkboard_${names.size}`);
+    return names.get(text);
+  }
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]) =>
+        client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
+      return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
+    },
+    end: () => pool.end(),
+  };
+}
+
+/** End it with `pool.end()`. */
+export function connect(url: string): { db: Db; pool: pg.Pool } {
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 15_000,
+    idleTimeoutMillis: 600_000,
+    // Compiling a query takes longer than any of ours runs.
+    options: '-c jit=off',
+  });
+  // A lost connection fails the query that was using it and leaves the pool. Unheard, it would end the process.
+  const ignore = () => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return { pool, db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparing(pool) }) }) };
+}

@@ -1,0 +1,22 @@
+import type { Instant, Span } from '@walkboard/domain/time';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+/** An instant inside `jsonArrayFrom` or `jsonObjectFrom`, where PostgreSQL would write it in a form of its own. */
+export function iso<Value extends Instant | null>(column: Expression<Value>) {
+  return sql<Value>`iso(${column})`;
+}
+
+/** In place of `in`: one prepared statement serves every length of list, an empty one too. */
+export function isAnyOf(column: string, values: readonly string[]) {
+  return sql<SqlBool>`${sql.ref(column)} = any(${values})`;
+}
+
+/** Rows whose [start, end) overlaps the span, written so that their range index is used. */
+export function overlapsSpan(table: 'assignments' | 'absences', span: Span) {
+  return sql<SqlBool>`tstzrange(${sql.ref(`${table}.start`)}, ${sql.ref(`${table}.end`)}) && tstzrange(${span.start}, ${span.end})`;
+}
+
+/** Whether text that went through `fold` holds what a person typed. Their % and _ stay plain characters. */
+export function holdsTyped(folded: Expression<string>, typed: string) {
+  return sql<SqlBool>`${folded} like '%' || fold(${typed.replace(/[\\%_]/g, '\\$&')}) || '%'`;
+}

@@ -1,0 +1,4 @@
+import type { Chore } from '../background/task';
+
+// TO BUILD
+export const mediaChores: Chore[] = [];
