@@ -1,0 +1,29 @@
+export interface RefusalBody {
+  code: string;
+  /** In the person's language, ready to show. */
+  message: string;
+  fields?: Record<string, string>;
+  [detail: string]: unknown;
+}
+
+/** A call that did not succeed. Status 0 means that our server never answered. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly body: RefusalBody,
+  ) {
+    super(body.message);
+  }
+}
+
+/** Whether the server said no, so that sending the same again is of no use. With `code`, for that reason. */
+export function isRefusal(error: unknown, code?: string): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  if (code) return error.body.code === code;
+  return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
+}
+
+/** Whether the record is gone, or no longer this person's to read. */
+export function isOutOfReach(error: unknown): boolean {
+  return isRefusal(error, 'forbidden') || isRefusal(error, 'not_found');
+}

@@ -1,0 +1,33 @@
+import { instantOf, type Instant } from '@walkboard/domain/time';
+import type { KeyValueStorage, Transport } from '@/outside';
+
+const KEY = 'clockOffset';
+/** A slower round trip says too little about the moment at which the server answered. */
+const PRECISION_MS = 2000;
+
+/** The device's clock, corrected by its last known offset from the server's. It keeps working offline. */
+export function createServerClock(storage: KeyValueStorage) {
+  let offset = 0;
+  return {
+    now: (): Instant => instantOf(Date.now() + offset),
+
+    async load() {
+      offset = Number(await storage.getItem(KEY));
+    },
+
+    /** The same transport, learning the offset from its replies. */
+    learningFrom:
+      (transport: Transport): Transport =>
+      async (request) => {
+        const sentAt = Date.now();
+        const response = await transport(request);
+        const roundTrip = Date.now() - sentAt;
+        const measured = (response.serverTime ?? NaN) - (sentAt + roundTrip / 2);
+        if (roundTrip < PRECISION_MS && Math.abs(measured - offset) > PRECISION_MS / 2) {
+          offset = Math.round(measured);
+          void storage.setItem(KEY, String(offset));
+        }
+        return response;
+      },
+  };
+}

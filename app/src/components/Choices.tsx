@@ -1,0 +1,121 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { RADIUS, TAP } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useColors';
+import { useLayout } from '@/hooks/useLayout';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+  icon?: IconName;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** A few choices, all in view. They wrap where a row is too narrow. */
+export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.segments}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const ink = chosen ? 'onAccent' : 'accent';
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosenSegment]}
+          >
+            {option.icon && <Icon name={option.icon} size={18} color={ink} />}
+            <Text variant="label" color={ink}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** The tabs inside a screen. On a phone they scroll, keeping the open one in view; on wider screens they wrap. */
+export function SectionTabs<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const styles = useStyles();
+  const { isSplit } = useLayout();
+  const scroller = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const offset = offsets[value ?? ''] ?? 0;
+  useEffect(() => void scroller.current?.scrollTo({ x: Math.max(0, offset - 120) }), [offset]);
+
+  const tabs = (
+    <View role="tablist" aria-label={label} style={[styles.tabs, isSplit && styles.wrapped]}>
+      {options.map((option) => (
+        <Touchable
+          key={option.value}
+          role="tab"
+          aria-selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsets((known) => ({ ...known, [option.value]: layout.x }))
+          }
+          style={[styles.tab, option.value === value && styles.openTab]}
+        >
+          <Text variant="label" color={option.value === value ? 'accent' : 'quiet'}>
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+  return (
+    <View style={styles.bar}>
+      {isSplit ? (
+        tabs
+      ) : (
+        <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+          {tabs}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  segments: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: TAP,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: RADIUS.small,
+  },
+  chosenSegment: { backgroundColor: colors.accent },
+  bar: { borderBottomWidth: 1, borderColor: colors.rule },
+  tabs: { flexDirection: 'row', paddingHorizontal: 6 },
+  wrapped: { flexWrap: 'wrap' },
+  tab: {
+    minHeight: TAP,
+    paddingHorizontal: 10,
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderTopWidth: 3,
+    borderColor: 'transparent',
+  },
+  openTab: { borderBottomColor: colors.accent },
+}));

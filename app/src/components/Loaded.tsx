@@ -1,0 +1,126 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { instantOf } from '@walkboard/domain/time';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { isOutOfReach } from '@/api/ApiError';
+import { RADIUS } from '@/constants/theme';
+import { useOnline } from '@/hooks/useAccount';
+import { themedStyles, useColors } from '@/hooks/useColors';
+import { useFormats } from '@/hooks/useFormats';
+import { useGoHome } from '@/navigation/useGoHome';
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+export type Loadable<Data> = Pick<UseQueryResult, 'error' | 'fetchStatus' | 'dataUpdatedAt'> & {
+  data: Data | undefined;
+  refetch: () => Promise<unknown>;
+};
+
+const SLOW_MS = 1500;
+
+export function NoAccess() {
+  const { t } = useTranslation();
+  const action = { label: t('common.goHome'), onPress: useGoHome() };
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      title={t('common.noAccess')}
+      hint={t('common.noAccessHint')}
+      action={action}
+    />
+  );
+}
+
+/** What stands in for data that is not there: a skeleton, or why it did not come. */
+export function NotLoaded({ query }: { query: Loadable<unknown> }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (isOutOfReach(query.error)) return <NoAccess />;
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('common.notSynced')}
+        hint={t('common.notSyncedHint')}
+      />
+    );
+  }
+  if (query.error) {
+    const retry = { label: t('common.retry'), onPress: query.refetch };
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.loadFailed')}
+        hint={query.error.message}
+        action={retry}
+      />
+    );
+  }
+  return (
+    <Stack role="progressbar" aria-label={t('common.loading')} pad={16}>
+      {[1, 0.7, 0.4].map((opacity) => (
+        <View key={opacity} style={[styles.bone, { opacity }]} />
+      ))}
+    </Stack>
+  );
+}
+
+function useIsSlow({ fetchStatus, dataUpdatedAt }: Loadable<unknown>): boolean {
+  const [slowSince, setSlowSince] = useState<number>();
+  useEffect(() => {
+    const timer =
+      fetchStatus === 'fetching' ? setTimeout(() => setSlowSince(dataUpdatedAt), SLOW_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [fetchStatus, dataUpdatedAt]);
+  return fetchStatus === 'fetching' && slowSince === dataUpdatedAt;
+}
+
+/** The age of cached data, shown while it cannot be renewed or renewing it is slow. */
+export function CacheAge({ query }: { query: Loadable<unknown> }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const formats = useFormats();
+  const isSlow = useIsSlow(query);
+  const isCurrent = useOnline() && !query.error && !isSlow;
+  if (isCurrent || query.data === undefined || !query.dataUpdatedAt) return null;
+  return (
+    <Row justify="center" style={styles.age}>
+      {isSlow ? (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} />
+      ) : (
+        <Icon name="time-outline" size={14} color="quiet" />
+      )}
+      <Text variant="caption">
+        {t('common.lastSynced', { time: formats.dateTime(instantOf(query.dataUpdatedAt)) })}
+      </Text>
+    </Row>
+  );
+}
+
+/** Shows a query's data once there is some, and until then its loading, failed or offline state. */
+export function Loaded<Data>({
+  query,
+  showAge = true,
+  children,
+}: {
+  query: Loadable<Data>;
+  showAge?: boolean;
+  children: (data: Data) => ReactNode;
+}) {
+  if (query.data === undefined) return <NotLoaded query={query} />;
+  return (
+    <>
+      {showAge && <CacheAge query={query} />}
+      {children(query.data)}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bone: { height: 84, borderRadius: RADIUS.medium, backgroundColor: colors.card },
+  age: { minHeight: 28, paddingHorizontal: 16, backgroundColor: colors.card },
+}));

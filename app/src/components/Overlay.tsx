@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  place: 'center' | 'bottom';
+  /** No scrim. */
+  clear?: boolean;
+  children: ReactNode;
+}
+
+/** The layer under dialogs, sheets and menus. A tap beside them, Escape and Android's Back all close it. */
+export function Overlay({ label, onClose, place, clear, children }: Props) {
+  const colors = useColors();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View
+        style={[StyleSheet.absoluteFill, !clear && { backgroundColor: colors.scrim }]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => {
+          // Otherwise a touch browser goes on to click whatever was under the scrim.
+          event.preventDefault();
+          onClose();
+        }}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.layer, styles[place]]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  center: { justifyContent: 'center', paddingHorizontal: 20 },
+  bottom: { justifyContent: 'flex-end' },
+});

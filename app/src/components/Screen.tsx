@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useColors';
+import { IconButton, type Action } from './Button';
+import { Header } from './Header';
+import type { IconName } from './Icon';
+import { Stack } from './Layout';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** At the right of the header. */
+  action?: (Action & { icon: IconName }) | false;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** Uses the whole width of a large screen, not a column. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** A screen above the tabs, with a way back. What it holds scrolls by itself: a `Page` or a `List`. */
+export function Screen({ title, subtitle, action, footer, wide, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const back = (
+    <IconButton
+      icon="arrow-back"
+      color="onHeader"
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Header leading={back} title={title} subtitle={subtitle}>
+        {action && <IconButton color="onHeader" {...action} />}
+      </Header>
+      <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.fill}>
+        <View style={[styles.fill, !wide && styles.column]}>{children}</View>
+        {!!footer && (
+          <View style={styles.foot}>
+            <Stack gap={8} style={[styles.column, styles.footContent]}>
+              {footer}
+            </Stack>
+          </View>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A padded column that scrolls. */
+export function Page({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  foot: { borderTopWidth: 1, borderColor: colors.rule },
+  footContent: { paddingHorizontal: 16, paddingVertical: 12 },
+  page: { flexGrow: 1, gap: 16, padding: 16 },
+}));

@@ -1,0 +1,57 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { RADIUS } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useColors';
+import { i18n } from '@/languages/i18n';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+export function showSuccess(title: string, detail?: string): void {
+  Toast.show({ type: 'success', text1: title, text2: detail, visibilityTime: 2500 });
+}
+
+export function showFailure(error: unknown): void {
+  const detail = error instanceof Error ? error.message : String(error);
+  Toast.show({ type: 'error', text1: i18n.t('common.failed'), text2: detail, visibilityTime: 7000 });
+}
+
+function ToastCard({ type, text1, text2, isVisible }: ToastConfigParams<unknown>) {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  return (
+    <Row role="alert" gap={12} pad={12} style={styles.toast}>
+      <Icon
+        size={24}
+        {...(type === 'error'
+          ? { name: 'alert-circle', color: 'danger' }
+          : { name: 'checkmark-circle', color: 'good' })}
+      />
+      <Stack gap={0} style={styles.lines}>
+        <Text variant="label" color="text">
+          {text1}
+        </Text>
+        {!!text2 && <Text variant="small">{text2}</Text>}
+      </Stack>
+    </Row>
+  );
+}
+
+const card = (params: ToastConfigParams<unknown>) => <ToastCard {...params} />;
+
+/** Over the header, where it covers nothing that the person is working on. */
+export function ToastHost() {
+  return <Toast config={{ success: card, error: card }} topOffset={useSafeAreaInsets().top + 6} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  toast: {
+    maxWidth: '72%',
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: RADIUS.medium,
+    backgroundColor: colors.raised,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  lines: { flexShrink: 1 },
+}));

@@ -1,0 +1,5 @@
+import { modelName, osName } from 'expo-device';
+
+export function deviceLabel(): string {
+  return [modelName ?? osName, 'Web'].filter(Boolean).join(' · ');
+}

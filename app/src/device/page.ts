@@ -1,0 +1,10 @@
+import { Appearance } from 'react-native';
+import type { ThemeChoice } from '@/stores/preferences';
+
+/** Makes the system's own parts, such as pickers and keyboards, follow the app's theme. */
+export function matchSystemParts(theme: ThemeChoice, _language: string): void {
+  Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+}
+
+/** A phone has no address bar to clear. */
+export function forgetOpenLink(): void {}

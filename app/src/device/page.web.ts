@@ -1,0 +1,11 @@
+import type { ThemeChoice } from '@/stores/preferences';
+
+export function matchSystemParts(theme: ThemeChoice, language: string): void {
+  document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  document.documentElement.lang = language;
+}
+
+/** So that whoever signs in next starts on their own first screen. */
+export function forgetOpenLink(): void {
+  history.replaceState(null, '', '/app/');
+}

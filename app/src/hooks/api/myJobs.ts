@@ -1,0 +1,4 @@
+import { useCan } from '../useAccount';
+
+/** Whether My Jobs is one of this person's tabs. */
+export const useHasOwnJobs = () => !useCan('jobs.viewAll');

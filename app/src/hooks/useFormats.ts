@@ -1,0 +1,44 @@
+import type { Company } from '@walkboard/domain/api/records/company';
+import { formatsFor, type Formats } from '@walkboard/domain/formats';
+import { languageOf, type Language } from '@walkboard/domain/language';
+import type { Instant, PlainDate } from '@walkboard/domain/time';
+import { getCalendars } from 'expo-localization';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useAccount, useMe } from './useAccount';
+
+/** Shared by every row on screen, since formats are costly to build. */
+const built = new WeakMap<Company, Partial<Record<Language, Formats>>>();
+
+function sharedFormats(company: Company, language: Language): Formats {
+  const byLanguage = built.get(company) ?? {};
+  built.set(company, byLanguage);
+  return (byLanguage[language] ??= formatsFor(company, language, getCalendars()[0].timeZone ?? undefined));
+}
+
+/** Times, dates, money, numbers and phones, in the company's zone and currency and the person's language. */
+export function useFormats(): Formats {
+  return sharedFormats(useMe().company, languageOf(useTranslation().i18n.language));
+}
+
+/** The server's time, renewed at this interval and on return to the app. */
+export function useNow(everyMs = 60_000): Instant {
+  const { now } = useAccount();
+  const [instant, setInstant] = useState(now);
+  useEffect(() => {
+    const renew = () => setInstant(now());
+    const timer = setInterval(renew, everyMs);
+    const appState = AppState.addEventListener('change', renew);
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+    };
+  }, [now, everyMs]);
+  return instant;
+}
+
+/** The date in the company's zone. It turns over at midnight. */
+export function useToday(): PlainDate {
+  return useFormats().dateOf(useNow());
+}

@@ -1,0 +1,3 @@
+import { texts } from './texts';
+
+export const messages = texts({ en: {}, es: {} });

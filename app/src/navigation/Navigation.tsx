@@ -1,0 +1,81 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useAccount } from '@/hooks/useAccount';
+import { useColors, useScheme } from '@/hooks/useColors';
+import { useFetchAhead } from '@/offline/useFetchAhead';
+import { Guarded } from './Guarded';
+import { SCREENS, type ScreenParams } from './screens';
+import { TABS } from './tabs';
+import { TabsScreen, type TabParams } from './TabsScreen';
+import { HOME } from './useGoHome';
+
+type RootParams = Pick<ScreenParams, keyof ScreenParams> & {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+};
+
+const Stack = createNativeStackNavigator<RootParams>();
+type RootStack = typeof Stack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStack {}
+}
+
+const pathsOf = (table: Record<string, { path: string }>) =>
+  Object.fromEntries(Object.entries(table).map(([name, { path }]) => [name, path]));
+
+const linking: LinkingOptions<RootParams> = {
+  prefixes: ['walkboard://'],
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: { ...pathsOf(SCREENS), Tabs: { screens: pathsOf(TABS) } },
+  },
+};
+
+export function Navigation() {
+  const colors = useColors();
+  const dark = useScheme() === 'dark';
+  const account = useAccount();
+  const root = useNavigationContainerRef<RootParams>();
+  useFetchAhead();
+
+  // What is open may be just what the person has lost the right to.
+  useEffect(
+    () =>
+      account.state.subscribe(({ me: { user } }, before) => {
+        if (before.me.user.permissions.some((held) => !user.permissions.includes(held))) root.resetRoot(HOME);
+      }),
+    [account, root],
+  );
+
+  return (
+    <NavigationContainer
+      ref={root}
+      linking={linking}
+      documentTitle={{ formatter: (options) => [options?.title, 'Walkboard'].filter(Boolean).join(' · ') }}
+      theme={{
+        ...DefaultTheme,
+        dark,
+        colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.accent },
+      }}
+    >
+      <StatusBar style="light" />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabsScreen} />
+        {Object.entries(SCREENS).map(([name, entry]) => (
+          <Stack.Screen key={name} name={name as keyof ScreenParams}>
+            {() => <Guarded entry={entry} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
+import { themedStyles } from '@/hooks/useColors';
+import { useLayout } from '@/hooks/useLayout';
+
+interface Props {
+  /** The list, calendar or map. */
+  children: ReactNode;
+  /** What is picked, if anything is. */
+  detail: ReactNode;
+  /** Shown while nothing is picked. Without it, the left side takes the whole width until then. */
+  placeholder?: EmptyStateProps;
+}
+
+/** Two panes on a tablet or desktop. On a phone, only the left one. */
+export function SplitView({ children, detail, placeholder }: Props) {
+  const styles = useStyles();
+  const right = useLayout().isSplit && (detail || (placeholder && <EmptyState {...placeholder} />));
+  return (
+    <View style={styles.panes}>
+      <View style={right ? [styles.left, placeholder && styles.list] : styles.fill}>{children}</View>
+      {!!right && <View style={styles.fill}>{right}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1, minWidth: 0 },
+  left: { width: '45%', borderRightWidth: 1, borderColor: colors.rule },
+  list: { maxWidth: 420 },
+}));

@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { confirm } from '@/components/Dialog';
+import { i18n } from '@/languages/i18n';
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: i18n.t('common.unsavedTitle'),
+    message: i18n.t('common.unsavedBody'),
+    confirmLabel: i18n.t('common.discard'),
+    cancelLabel: i18n.t('common.keepEditing'),
+    danger: true,
+  });
+}
+
+/** While there are unsaved changes, every way off the screen asks first. `leave` is the way out after saving. */
+export function useLeaveGuard(hasChanges: boolean) {
+  const navigation = useNavigation();
+  const saved = useRef(false);
+  const goBack = () => navigation.goBack();
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (saved.current) navigation.dispatch(data.action);
+    else void confirmDiscard().then((yes) => yes && navigation.dispatch(data.action));
+  });
+
+  return {
+    cancel: goBack,
+    leave: (go: () => void = goBack) => {
+      saved.current = true;
+      go();
+    },
+  };
+}

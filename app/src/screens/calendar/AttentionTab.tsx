@@ -1,0 +1,4 @@
+// TO BUILD
+export function AttentionTab() {
+  return null;
+}

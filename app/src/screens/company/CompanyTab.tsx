@@ -1,0 +1,4 @@
+// TO BUILD
+export function CompanyTab() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TO BUILD
+export function DevicesCard(_props: { userId: string }) {
+  return null;
+}

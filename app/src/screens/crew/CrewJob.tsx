@@ -1,0 +1,4 @@
+// TO BUILD
+export function CrewJob(_props: { jobId: string }) {
+  return null;
+}

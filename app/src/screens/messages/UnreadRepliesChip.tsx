@@ -1,0 +1,4 @@
+// TO BUILD
+export function UnreadRepliesChip(_props: { jobId: string }) {
+  return null;
+}

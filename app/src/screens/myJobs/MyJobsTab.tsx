@@ -1,0 +1,4 @@
+// TO BUILD
+export function MyJobsTab() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TO BUILD
+export function UnansweredChip(_props: { jobId: string; userId: string }) {
+  return null;
+}

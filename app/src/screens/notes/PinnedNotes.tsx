@@ -1,0 +1,6 @@
+import type { Job } from '@walkboard/domain/api/records/job';
+
+// TO BUILD
+export function PinnedNotes(_props: { job: Job }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// TO BUILD
+export function UnreadNotesChip(_props: { jobId: string }) {
+  return null;
+}
