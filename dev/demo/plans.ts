@@ -1,0 +1,4 @@
+import type { Demo } from './demo';
+
+// TO BUILD
+export async function addPlans(_demo: Demo): Promise<void> {}

@@ -1,0 +1,23 @@
+const path = require('node:path');
+
+const rootDir = path.resolve(__dirname, '../..');
+
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const babel = {
+    configFile: `${rootDir}/app/babel.config.js`,
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    preset: `jest-expo/${platform}`,
+    rootDir,
+    roots: ['<rootDir>/test/components'],
+    testMatch: ['**/*.test.ts?(x)'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', babel] },
+    transformIgnorePatterns: preset.transformIgnorePatterns,
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+    setupFilesAfterEnv: ['<rootDir>/test/components/setup.ts'],
+  };
+}
+
+module.exports = { rootDir, projects: [project('ios'), project('android')], testTimeout: 120_000 };
