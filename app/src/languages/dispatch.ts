@@ -1,3 +1,6 @@
 import { texts } from './texts';
 
-export const dispatch = texts({ en: {}, es: {} });
+export const dispatch = texts({
+  en: { reason: { off: 'Off', sick: 'Sick', shop: 'In the shop' } },
+  es: { reason: { off: 'Día libre', sick: 'Enfermedad', shop: 'En el taller' } },
+});
