@@ -17,7 +17,8 @@ export async function addStaff(demo: Demo): Promise<void> {
       const body = {
         name,
         role,
-        email: index === 0 ? loginOf(role) : `${name.replace(/ .*/, '')}@harborline.test`,
+        email:
+          index === 0 ? loginOf(role) : `${name.normalize('NFD').replace(/ .*|\W/g, '')}@harborline.test`,
         phone: `(347) 555-0${110 + demo.people.length}`,
         canDrive: role === 'driver' || (role === 'foreman' && name !== FOREMAN_WITHOUT_LICENCE),
         language: SPANISH_SPEAKERS.includes(name) ? 'es' : 'en',
