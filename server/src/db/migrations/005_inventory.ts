@@ -21,5 +21,5 @@ ${recordTable(
   foreign key ("companyId", "jobId") references jobs ("companyId", id),
   foreign key ("companyId", "catalogItemId") references catalog_items ("companyId", id)`,
 )}
-create index on inventory_items ("jobId");
+create unique index on inventory_items ("jobId", room, "catalogItemId");
 `;

@@ -1,11 +1,13 @@
+import type { LineKind, PaymentMethod } from '@walkboard/domain/money';
+import type { JobStatus } from '@walkboard/domain/status';
 import type { Instant } from '@walkboard/domain/time';
-import type { Generated } from 'kysely';
-import type { RecordColumns } from './columns';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { CompanyColumn, RecordColumns } from './columns';
 
 export interface BillingTables {
   estimate_lines: RecordColumns & {
     jobId: string;
-    kind: 'labor' | 'truck' | 'packing' | 'material' | 'extra' | 'discount';
+    kind: LineKind;
     label: string;
     qty: number;
     unitCents: number;
@@ -17,10 +19,19 @@ export interface BillingTables {
   payments: RecordColumns & {
     jobId: string;
     amountCents: number;
-    method: 'cash' | 'card' | 'check' | 'transfer';
+    method: PaymentMethod;
     paidAt: Instant;
     note: string | null;
     voidedAt: Instant | null;
     voidReason: string | null;
   };
+  job_balances: CompanyColumn & {
+    jobId: string;
+    jobNumber: number;
+    status: JobStatus;
+    totalCents: number;
+    paidCents: number;
+    owedCents: GeneratedAlways<number>;
+  };
+  balance_tallies: CompanyColumn & { slot: number; owedCents: number; leads: number };
 }

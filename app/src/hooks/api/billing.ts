@@ -1,0 +1,20 @@
+import { usePages, useReply, useWrite } from './core';
+
+export const useEstimate = (jobId: string, options?: { enabled?: boolean }) =>
+  useReply('getEstimate', { params: { id: jobId } }, options);
+export const useUpdateEstimate = () => useWrite('updateEstimate');
+export const useCreateLine = () => useWrite('createEstimateLine');
+export const useUpdateLine = () => useWrite('updateEstimateLine');
+export const useRemoveLine = () => useWrite('removeEstimateLine');
+
+export const usePayments = (jobId: string) => usePages('listPayments', { params: { id: jobId } });
+export const useCreatePayment = () => useWrite('createPayment');
+export const useVoidPayment = () => useWrite('voidPayment');
+
+/** No event marks the turn of the month, so a screen that stays open asks again now and then. */
+const MONTH_CHECK = { refetchInterval: 5 * 60_000 };
+
+export const useSummary = (options?: { enabled?: boolean }) =>
+  useReply('getSummary', {}, { ...MONTH_CHECK, ...options });
+export const useReceived = () => usePages('listReceived', {}, MONTH_CHECK);
+export const useOwed = () => usePages('listOwed', {});

@@ -1,0 +1,108 @@
+import type { inventoryRoutes } from '@walkboard/domain/api/inventory';
+import type { Parsed } from '@walkboard/domain/api/route';
+import { sql } from 'kysely';
+import type { Db } from '../db/connection';
+import { isAnyOf } from '../db/expressions';
+import { editRecord, findRepeat, lockRecord, newRecord } from '../db/records';
+import type { Row } from '../db/tables';
+import { idInUse, invalid } from '../http/refusal';
+import { announce } from '../live/events';
+import type { Acting, Scope } from '../scope';
+
+type Body<Name extends keyof typeof inventoryRoutes> = Parsed<(typeof inventoryRoutes)[Name], 'body'>;
+
+export function selectItems(db: Db) {
+  return db
+    .selectFrom('inventory_items')
+    .innerJoin('catalog_items', 'catalog_items.id', 'catalogItemId')
+    .selectAll('inventory_items')
+    .select(['name', 'volumeCuFt'])
+    .select((eb) => {
+      const photos = eb
+        .selectFrom('media')
+        .select('media.id')
+        .whereRef('inventoryItemId', '=', 'inventory_items.id')
+        .where('media.removedAt', 'is', null)
+        .orderBy('capturedAt');
+      return sql<string[]>`array${photos}`.as('photoIds');
+    });
+}
+
+const readItem = ({ db }: Scope, id: string) =>
+  selectItems(db).where('inventory_items.id', '=', id).executeTakeFirstOrThrow();
+
+/** Holds the job, so that changes to its inventory go one at a time, and tells of the change on commit. */
+async function beginChange(scope: Scope, jobId: string) {
+  await lockRecord(scope, 'jobs', jobId);
+  await announce(scope, 'inventory', { jobId });
+}
+
+async function refuseTwin(
+  { db }: Scope,
+  { id, jobId, room, catalogItemId }: Pick<Row<'inventory_items'>, 'id' | 'jobId' | 'room' | 'catalogItemId'>,
+) {
+  const twin = await db
+    .selectFrom('inventory_items')
+    .select('id')
+    .where((eb) => eb.and({ jobId, room, catalogItemId }))
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (!twin) return;
+  throw invalid('room', {
+    en: 'That room already lists this item. Change its quantity there.',
+    es: 'Esa habitación ya tiene este artículo. Cambia allí la cantidad.',
+  });
+}
+
+export async function addItem(acting: Acting, jobId: string, body: Body<'createInventoryItem'>) {
+  const { id, catalogItemId, qty = 1 } = body;
+  await beginChange(acting, jobId);
+  const repeat = await findRepeat(acting, 'inventory_items', id);
+  if (repeat && repeat.jobId !== jobId) throw idInUse();
+  if (repeat) return readItem(acting, repeat.id);
+  const inCatalog = await acting.db
+    .selectFrom('catalog_items')
+    .select('room')
+    .where('id', '=', catalogItemId)
+    .executeTakeFirstOrThrow();
+  const item = { ...newRecord(acting, id), jobId, catalogItemId, qty, room: body.room ?? inCatalog.room };
+  await refuseTwin(acting, item);
+  await acting.db.insertInto('inventory_items').values(item).execute();
+  return readItem(acting, item.id);
+}
+
+export async function editItem(scope: Scope, id: string, changes: Body<'updateInventoryItem'>) {
+  await beginChange(scope, (await readItem(scope, id)).jobId);
+  const stored = await lockRecord(scope, 'inventory_items', id);
+  await refuseTwin(scope, { ...stored, ...changes });
+  await editRecord(scope, 'inventory_items', stored, changes);
+  return readItem(scope, id);
+}
+
+export async function removeItem(scope: Scope, id: string): Promise<void> {
+  await beginChange(scope, (await readItem(scope, id)).jobId);
+  await scope.db.deleteFrom('inventory_items').where('id', '=', id).execute();
+}
+
+/** Counts are absolute, so sending them again changes nothing. */
+export async function countRoom(acting: Acting, jobId: string, { room, counts }: Body<'countRoom'>) {
+  await beginChange(acting, jobId);
+  const lastOfEach = [...new Map(counts.map((count) => [count.catalogItemId, count])).values()];
+  const gone = lastOfEach.filter(({ qty }) => qty === 0).map(({ catalogItemId }) => catalogItemId);
+  const held = lastOfEach.filter(({ qty }) => qty > 0);
+  await acting.db
+    .deleteFrom('inventory_items')
+    .where((eb) => eb.and({ jobId, room }))
+    .where(isAnyOf('catalogItemId', gone))
+    .execute();
+  if (held.length === 0) return;
+  await acting.db
+    .insertInto('inventory_items')
+    .values(held.map((count) => ({ ...count, ...newRecord(acting), jobId, room })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['jobId', 'room', 'catalogItemId'])
+        .doUpdateSet((eb) => ({ qty: eb.ref('excluded.qty'), updatedAt: eb.ref('excluded.updatedAt') })),
+    )
+    .execute();
+}
