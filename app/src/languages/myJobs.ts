@@ -1,3 +1,52 @@
 import { texts } from './texts';
 
-export const myJobs = texts({ en: {}, es: {} });
+export const myJobs = texts({
+  en: {
+    empty: 'No jobs for you this week',
+    emptyHint: 'When the office puts you on a move, it shows here.',
+    noneToday: 'You have no moves today.',
+    stillRunning: 'Still running',
+    arrive: 'Arrival {{hours}}',
+    noTruck: 'No truck',
+    alone: 'Only you so far',
+    lead: 'Lead',
+    driver: 'Driver',
+    youLead: 'You lead',
+    youDrive: 'You drive',
+    notice: {
+      added: 'You are on #{{number}}',
+      moved: '#{{number}} has changed',
+      removed: 'You are off #{{number}}',
+    },
+    was: 'Was {{date}}',
+    gotIt: 'Got it',
+    moreNotices_one: '{{count}} more change',
+    moreNotices_other: '{{count}} more changes',
+    unanswered: 'No answer yet',
+    unansweredRemovals: 'Taken off, with no answer yet: {{names}}',
+  },
+  es: {
+    empty: 'No tienes trabajos esta semana',
+    emptyHint: 'Cuando la oficina te asigne una mudanza, aparecerá aquí.',
+    noneToday: 'Hoy no tienes mudanzas.',
+    stillRunning: 'Todavía en curso',
+    arrive: 'Llegada: {{hours}}',
+    noTruck: 'Sin camión',
+    alone: 'Por ahora, solo tú',
+    lead: 'Encargado',
+    driver: 'Conductor',
+    youLead: 'Estás a cargo',
+    youDrive: 'Tú conduces',
+    notice: {
+      added: 'Te asignaron al #{{number}}',
+      moved: 'Hay cambios en el #{{number}}',
+      removed: 'Ya no vas al #{{number}}',
+    },
+    was: 'Antes: {{date}}',
+    gotIt: 'Entendido',
+    moreNotices_one: '{{count}} cambio más',
+    moreNotices_other: '{{count}} cambios más',
+    unanswered: 'Sin confirmar',
+    unansweredRemovals: 'Ya no van, y aún no lo han confirmado: {{names}}',
+  },
+});

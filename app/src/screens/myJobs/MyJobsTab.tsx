@@ -1,4 +1,74 @@
-// TO BUILD
+import { ownShifts } from '@walkboard/domain/ownShifts';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Stack } from '@/components/Layout';
+import { List, ListTitle } from '@/components/List';
+import { Text } from '@/components/Text';
+import { useMyJobs } from '@/hooks/api/myJobs';
+import { useMe } from '@/hooks/useAccount';
+import { useDayName } from '@/hooks/useDayName';
+import { useFormats, useToday } from '@/hooks/useFormats';
+import { JobSplit } from '@/navigation/JobSplit';
+import { useOpenJob } from '@/navigation/useOpenJob';
+import { Notices } from './Notices';
+import { ShiftCard } from './ShiftCard';
+
 export function MyJobsTab() {
-  return null;
+  const { t } = useTranslation();
+  const { user, company } = useMe();
+  const formats = useFormats();
+  const today = useToday();
+  const dayName = useDayName();
+  const { openJob, openJobId } = useOpenJob('crew');
+  const query = useMyJobs();
+
+  const shifts = query.data && ownShifts(query.data, user.id, today, company.timezone);
+  const data = shifts?.map((shift, index) => ({
+    ...shift,
+    id: shift.assignment.id,
+    opensDate: shifts[index - 1]?.date !== shift.date,
+  }));
+  const isDayOff = (shifts?.[0]?.date ?? today) > today;
+
+  return (
+    <JobSplit view="crew">
+      <ListTitle title={t('shell.tab.MyJobs')}>
+        <Text variant="small">{formats.date(today)}</Text>
+      </ListTitle>
+      <List
+        cards
+        query={{ ...query, data }}
+        header={
+          <>
+            <Notices notices={query.data?.notices ?? []} onOpen={openJob} />
+            {isDayOff && (
+              <Stack style={styles.dayOff}>
+                <Banner tone="neutral" icon="cafe-outline" text={t('myJobs.noneToday')} />
+              </Stack>
+            )}
+          </>
+        }
+        empty={{ icon: 'briefcase-outline', title: t('myJobs.empty'), hint: t('myJobs.emptyHint') }}
+        renderItem={({ job, assignment, date, opensDate }) => (
+          <Stack gap={8}>
+            {opensDate && (
+              <Text role="heading" variant="heading">
+                {date ? dayName(date) : t('myJobs.stillRunning')}
+              </Text>
+            )}
+            <ShiftCard
+              job={job}
+              assignment={assignment}
+              withDate={!date}
+              selected={job.id === openJobId}
+              onPress={() => openJob(job.id)}
+            />
+          </Stack>
+        )}
+      />
+    </JobSplit>
+  );
 }
+
+const styles = StyleSheet.create({ dayOff: { paddingHorizontal: 16, paddingBottom: 12 } });

@@ -1,0 +1,97 @@
+import type { Notice } from '@walkboard/domain/api/myJobs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NeedsConnection } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Icon, type IconName } from '@/components/Icon';
+import { Row, Stack } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { RADIUS, TAP, type Tone } from '@/constants/theme';
+import { useAnswerNotice } from '@/hooks/api/myJobs';
+import { useOnline } from '@/hooks/useAccount';
+import { useColors } from '@/hooks/useColors';
+import { useDayName } from '@/hooks/useDayName';
+import { useFormats } from '@/hooks/useFormats';
+
+/** More would push today's move off a phone's screen. */
+const SHOWN_AT_FIRST = 2;
+
+const LOOKS: Record<Notice['kind'], { tone: Tone; icon: IconName }> = {
+  added: { tone: 'info', icon: 'add-circle-outline' },
+  moved: { tone: 'warning', icon: 'swap-horizontal-outline' },
+  removed: { tone: 'danger', icon: 'remove-circle-outline' },
+};
+
+type Open = (jobId: string) => void;
+
+function NoticeCard({ notice, onOpen }: { notice: Notice; onOpen: Open }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const dayName = useDayName();
+  const answer = useAnswerNotice();
+  const { id, kind, jobId, jobNumber, date, start, end, formerDate } = notice;
+  const { tone, icon } = LOOKS[kind];
+
+  const words = (
+    <>
+      <Text variant="strong" color={tone}>
+        {t(`myJobs.notice.${kind}`, { number: jobNumber })}
+      </Text>
+      <Text variant="small" color="text">
+        {start && end ? `${dayName(date)}, ${formats.hours(start, end)}` : dayName(date)}
+      </Text>
+      {!!formerDate && <Text variant="small">{t('myJobs.was', { date: formats.date(formerDate) })}</Text>}
+    </>
+  );
+  return (
+    <Row pad={12} style={[styles.card, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+      <Icon name={icon} size={24} color={tone} />
+      {jobId ? (
+        <Touchable onPress={() => onOpen(jobId)} style={styles.words}>
+          {words}
+        </Touchable>
+      ) : (
+        <View style={styles.words}>{words}</View>
+      )}
+      <Button
+        size="large"
+        label={t('myJobs.gotIt')}
+        name={`${t('myJobs.gotIt')}: #${jobNumber}`}
+        disabled={!useOnline()}
+        onPress={() => answer.mutateAsync({ params: { id } })}
+      />
+    </Row>
+  );
+}
+
+/** The changes that the person has not yet answered, soonest first. */
+export function Notices({ notices, onOpen }: { notices: Notice[]; onOpen: Open }) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? notices : notices.slice(0, SHOWN_AT_FIRST);
+  return (
+    <Stack aria-live="polite" gap={8} style={notices.length > 0 && styles.notices}>
+      {shown.map((notice) => (
+        <NoticeCard key={notice.id} notice={notice} onOpen={onOpen} />
+      ))}
+      {shown.length < notices.length && (
+        <Button
+          kind="plain"
+          size="small"
+          icon="chevron-down"
+          label={t('myJobs.moreNotices', { count: notices.length - shown.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {notices.length > 0 && <NeedsConnection />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { paddingHorizontal: 16, paddingBottom: 16 },
+  card: { borderRadius: RADIUS.medium },
+  words: { flex: 1, minHeight: TAP, justifyContent: 'center' },
+});
