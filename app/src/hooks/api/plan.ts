@@ -1,0 +1,13 @@
+import type { PlainDate } from '@walkboard/domain/time';
+import { useReply, useWrite } from './core';
+
+export const useCreateAssignment = () => useWrite('createAssignment');
+export const useUpdateAssignment = () => useWrite('updateAssignment');
+export const useSaveDayAssignments = () => useWrite('saveDayAssignments');
+export const useCreateDay = () => useWrite('createDay');
+export const useUpdateDay = () => useWrite('updateDay');
+export const useDeleteDay = () => useWrite('deleteDay');
+export const useRescheduleJob = () => useWrite('rescheduleJob');
+
+export const useReschedulePreview = (id: string, date: PlainDate) =>
+  useReply('previewReschedule', { params: { id }, query: { date } });

@@ -1,0 +1,4 @@
+// TO BUILD
+export function DayEditorScreen(_props: { jobId: string; dayId?: string }) {
+  return null;
+}

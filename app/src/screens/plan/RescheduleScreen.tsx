@@ -1,0 +1,4 @@
+// TO BUILD
+export function RescheduleScreen(_props: { jobId: string }) {
+  return null;
+}
