@@ -3,7 +3,7 @@ import { buildPages } from './buildPages';
 import manifest from './package.json' with { type: 'json' };
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', heicWorker: 'src/media/heicWorker.js' },
   outdir: 'dist',
   bundle: true,
   sourcemap: true,

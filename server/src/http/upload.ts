@@ -1,8 +1,49 @@
+import { finished } from 'node:stream/promises';
 import type { MultipartFile } from '@fastify/multipart';
+import type { Words } from '@walkboard/domain/language';
+import { megabytesOf } from '@walkboard/domain/media';
 import type { FastifyRequest } from 'fastify';
+import { fileTypeFromBuffer } from 'file-type';
+import type { FileStore, StagedFile } from '../outside/files';
 import { invalid, Refusal } from './refusal';
 
 export type UploadStream = MultipartFile['file'];
+
+/** As much as file-type needs to tell what a file is. */
+const HEAD_BYTES = 4100;
+
+const diskFull = () =>
+  new Refusal(507, 'storage_full', {
+    en: "The server's disk is full. The file is not stored yet; send it again once there is room.",
+    es: 'El disco del servidor está lleno. El archivo aún no se guardó; envíalo de nuevo cuando haya espacio.',
+  });
+
+const cutShort = () =>
+  invalid('file', {
+    en: 'The upload ended before the file did',
+    es: 'La subida terminó antes que el archivo',
+  });
+
+const tooLarge = (limit: number) =>
+  new Refusal(413, 'too_large', {
+    en: `This file is over the limit of ${megabytesOf(limit)} MB.`,
+    es: `Este archivo supera el límite de ${megabytesOf(limit)} MB.`,
+  });
+
+/** A browser reads no answer until it has sent its whole request, so what is left of that is let through. */
+async function dropRest({ raw, headers }: FastifyRequest) {
+  raw.unpipe().resume();
+  const closesWithAnswer = raw.httpVersion === '1.0' || headers.connection?.toLowerCase() === 'close';
+  if (closesWithAnswer) await finished(raw).catch(() => undefined);
+}
+
+async function filePart(request: FastifyRequest) {
+  const part = await request.file().catch((error: Error & { statusCode?: number }) => {
+    throw error.statusCode ? error : invalid('file', { en: error.message, es: error.message });
+  });
+  if (part?.fieldname === 'file') return part;
+  throw invalid('file', { en: 'This is required', es: 'Este dato es obligatorio' });
+}
 
 /** Hands `use` the fields of a multipart request, and the stream of the part `file` that follows them. */
 export async function withUpload<Result>(
@@ -15,17 +56,77 @@ export async function withUpload<Result>(
       es: 'Envía multipart/form-data.',
     });
   }
-  const part = await request.file();
-  if (part?.fieldname !== 'file')
-    throw invalid('file', { en: 'This is required', es: 'Este dato es obligatorio' });
-  const fields = Object.values(part.fields)
-    .flat()
-    .flatMap((other) =>
-      other?.type === 'field' && other.value !== '' ? [[other.fieldname, other.value] as const] : [],
-    );
   try {
+    const part = await filePart(request);
+    const fields = Object.values(part.fields)
+      .flat()
+      .flatMap((other) =>
+        other?.type === 'field' && other.value !== '' ? [[other.fieldname, other.value] as const] : [],
+      );
     return await use(Object.fromEntries(fields), part.file);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw code === 'ENOSPC' || code === 'EDQUOT' ? diskFull() : error;
   } finally {
-    part.file.resume();
+    await dropRest(request);
+  }
+}
+
+async function* chunksOf(file: UploadStream): AsyncGenerator<Buffer, void> {
+  try {
+    for await (const chunk of file) yield chunk as Buffer;
+  } catch {
+    throw cutShort();
+  }
+}
+
+interface Accepted {
+  /** The most bytes that a file of this type may have, or undefined if the type is not taken. */
+  limitFor: (mimeType: string) => number | undefined;
+  wrongType: Words;
+}
+
+export interface ReceivedFile extends StagedFile {
+  mimeType: string;
+  extension: string;
+}
+
+/**
+ * Streams an upload to disk, with its type read from its content, and deletes it after `use` unless that
+ * keeps it. Call `keepAs` last in the transaction that inserts the record: of two uploads with one id,
+ * only the one whose insert succeeds then reaches the stored file.
+ */
+export async function receiveFile<Result>(
+  { file, services }: { file: UploadStream; services: { files: FileStore } },
+  { limitFor, wrongType }: Accepted,
+  use: (received: ReceivedFile) => Promise<Result>,
+): Promise<Result> {
+  const chunks = chunksOf(file);
+  let head = Buffer.alloc(0);
+  while (head.length < HEAD_BYTES) {
+    const next = await chunks.next();
+    if (next.done) break;
+    head = Buffer.concat([head, next.value]);
+  }
+  const type = await fileTypeFromBuffer(head).catch(() => undefined);
+  const limit = type && limitFor(type.mime);
+  if (!type || !limit) throw new Refusal(415, 'unsupported_type', wrongType);
+
+  async function* upTo(most: number) {
+    let bytes = head.length;
+    yield head;
+    for await (const chunk of chunks) {
+      bytes += chunk.length;
+      if (bytes > most) break;
+      yield chunk;
+    }
+    if (bytes > most || file.truncated) throw tooLarge(most);
+  }
+
+  const staged = await services.files.stage(upTo(limit));
+  try {
+    return await use({ ...staged, mimeType: type.mime, extension: type.ext });
+  } finally {
+    await staged.discard();
   }
 }

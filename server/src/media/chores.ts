@@ -1,4 +1,12 @@
 import type { Chore } from '../background/task';
 
-// TO BUILD
-export const mediaChores: Chore[] = [];
+/** Far longer than the silence after which an upload is ended, so no living upload is this idle. */
+const ABANDONED_AFTER_MS = 30 * 60_000;
+
+export const mediaChores: Chore[] = [
+  {
+    name: 'sweep_uploads',
+    schedule: '*/15 * * * *',
+    run: ({ files }) => files.sweep(new Date(Date.now() - ABANDONED_AFTER_MS)),
+  },
+];

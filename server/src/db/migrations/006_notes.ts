@@ -1,12 +1,17 @@
 import { recordTable } from './recordTable';
 
 export default `
+-- Folded text with a space before each word, and no punctuation.
+create function words_of(text) returns text language sql immutable parallel safe
+  return regexp_replace(' ' || fold($1), '[[:space:][:punct:]]+', ' ', 'g');
+
 ${recordTable(
   'notes',
   `
   "jobId" uuid not null,
   audience text not null check (audience in ('office', 'crew')),
   text text not null,
+  words text not null generated always as (words_of(text)) stored,
   "receivedAt" timestamptz(3) not null,
   "editedAt" timestamptz(3),
   "pinnedAt" timestamptz(3),
@@ -14,8 +19,8 @@ ${recordTable(
   foreign key ("companyId", "jobId") references jobs ("companyId", id)`,
 )}
 create index on notes ("jobId", "createdAt", id);
-create index on notes ("companyId", "receivedAt");
-create index on notes using gin (fold(text) gin_trgm_ops);
+create index on notes ("companyId", "receivedAt", id);
+create index on notes using gin (words gin_trgm_ops);
 
 create table note_versions (
   id bigint primary key generated always as identity,
@@ -46,6 +51,7 @@ ${recordTable(
   audience text not null check (audience in ('office', 'crew')),
   type text not null check (type in ('photo', 'video')),
   "mimeType" text not null,
+  extension text not null,
   bytes int not null,
   caption text,
   tag text check (tag in ('before', 'after', 'damage', 'paperwork')),

@@ -1,14 +1,15 @@
+import type { MediaTag, MediaType } from '@walkboard/domain/media';
+import type { Audience } from '@walkboard/domain/notes';
 import type { Instant } from '@walkboard/domain/time';
 import type { Generated } from 'kysely';
 import type { CompanyColumn, RecordColumns } from './columns';
-
-type Audience = 'office' | 'crew';
 
 export interface NoteTables {
   notes: RecordColumns & {
     jobId: string;
     audience: Audience;
     text: string;
+    words: Generated<string>;
     receivedAt: Instant;
     editedAt: Instant | null;
     pinnedAt: Instant | null;
@@ -21,11 +22,12 @@ export interface NoteTables {
     noteId: string | null;
     inventoryItemId: string | null;
     audience: Audience;
-    type: 'photo' | 'video';
+    type: MediaType;
     mimeType: string;
+    extension: string;
     bytes: number;
     caption: string | null;
-    tag: 'before' | 'after' | 'damage' | 'paperwork' | null;
+    tag: MediaTag | null;
     capturedAt: Instant;
     removedAt: Instant | null;
   };

@@ -1,0 +1,105 @@
+import type { Job } from '@walkboard/domain/api/records/job';
+import { TAG_NAMES } from '@walkboard/domain/media';
+import type { Audience } from '@walkboard/domain/notes';
+import { nowInstant, type Instant } from '@walkboard/domain/time';
+import escape from 'escape-html';
+import type { NoteRow } from '../notes/readNotes';
+import type { Acting } from '../scope';
+import type { MediaRow } from './readMedia';
+
+/** `path` is its place in the ZIP. */
+export type RecordFile = MediaRow & { path: string };
+
+const WORDS = {
+  en: {
+    title: 'Record of job',
+    madeBy: 'Made by',
+    notes: 'Notes',
+    files: 'Photos and videos',
+    none: 'None.',
+    office: 'Office only',
+    written: 'Written',
+    taken: 'Taken',
+    received: 'Received',
+    edited: 'Edited',
+  },
+  es: {
+    title: 'Expediente del trabajo',
+    madeBy: 'Preparado por',
+    notes: 'Notas',
+    files: 'Fotos y videos',
+    none: 'No hay.',
+    office: 'Solo oficina',
+    written: 'Escrita',
+    taken: 'Captura',
+    received: 'Recepción',
+    edited: 'Editada',
+  },
+};
+
+const STYLE = `
+body { font: 15px/1.45 system-ui, sans-serif; color: #333; max-width: 52rem; margin: 2rem auto; padding: 0 1rem }
+h1, h2, a { color: #0458ab }
+h1 { margin-bottom: 0.25rem }
+h2 { border-bottom: 2px solid; break-after: avoid }
+p { margin: 0.2rem 0; white-space: pre-wrap; overflow-wrap: anywhere }
+small { display: block; color: #545257 }
+article, figure { margin: 0; padding: 0.75rem 0; border-bottom: 1px solid #ddd; break-inside: avoid }
+article a { display: block }
+img { display: block; max-width: 100%; max-height: 24rem; margin-bottom: 0.5rem }
+mark { background: #fff3dc; color: #8a5200; padding: 0 0.4rem }`;
+
+/** The printable page at the top of a job's record. It stands alone, with no script and no network. */
+export function recordPage(
+  { actor, company }: Acting,
+  { job, notes, files }: { job: Job; notes: NoteRow[]; files: RecordFile[] },
+): string {
+  const words = WORDS[actor.language];
+  // A claim is read years later and elsewhere, so every time carries its year and zone.
+  const clock = new Intl.DateTimeFormat(`${actor.language}-${company.country}`, {
+    dateStyle: 'medium',
+    timeStyle: 'long',
+    timeZone: company.timezone,
+  });
+  const when = (label: string, at: Instant | null) =>
+    at ? `<small>${escape(label)}: ${clock.format(new Date(at))}</small>` : '';
+  const who = (name: string, audience: Audience) =>
+    `<b>${escape(name)}</b> ${audience === 'office' ? `<mark>${words.office}</mark>` : ''}`;
+  const linkTo = ({ path }: RecordFile) => `<a href="${escape(path)}">${escape(path)}</a>`;
+
+  const noteBlock = (note: NoteRow) => `<article>
+${who(note.authorName, note.audience)}
+<p>${escape(note.text)}</p>
+${files
+  .filter(({ noteId }) => noteId === note.id)
+  .map(linkTo)
+  .join('')}
+${when(words.written, note.createdAt)}${when(words.received, note.receivedAt)}${when(words.edited, note.editedAt)}
+</article>`;
+
+  const fileBlock = (file: RecordFile) => `<figure>
+${file.type === 'photo' ? `<img src="${escape(file.path)}" alt="${escape(file.caption ?? '')}">` : ''}
+<figcaption>
+${who(file.uploaderName, file.audience)}
+<p>${escape([file.tag && TAG_NAMES[file.tag][actor.language], file.caption].filter(Boolean).join(': '))}</p>
+${linkTo(file)}
+${when(words.taken, file.capturedAt)}${when(words.received, file.createdAt)}
+</figcaption>
+</figure>`;
+
+  return `<!doctype html>
+<html lang="${actor.language}">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${words.title} #${job.number}</title>
+<style>${STYLE}</style>
+<h1>${words.title} #${job.number}</h1>
+<p><b>${escape(company.name)}</b> · ${escape(job.customer.name)}</p>
+${job.addresses.map(({ line }) => `<p>${escape(line)}</p>`).join('')}
+${when(`${words.madeBy} ${actor.name}`, nowInstant())}
+<h2>${words.notes}</h2>
+${notes.map(noteBlock).join('\n') || words.none}
+<h2>${words.files}</h2>
+${files.map(fileBlock).join('\n') || words.none}
+</html>`;
+}
