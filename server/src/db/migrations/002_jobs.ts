@@ -7,13 +7,14 @@ ${recordTable(
   name text not null,
   phone text,
   email text,
-  "searchText" text not null generated always as
-    (fold(name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''))) stored`,
+  -- It begins with the name, so it also gives the list its order, without case or accents.
+  "searchText" text collate "C" not null generated always as
+    (fold(' ' || name || chr(10) || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''))) stored`,
 )}
-create index on customers ("companyId", name, id);
+create index on customers ("companyId", "searchText", id);
 create index on customers ("companyId", phone);
 create index on customers ("companyId", email);
-create index on customers using gin ("searchText" gin_trgm_ops);
+create index on customers using gin ("searchText" gin_trgm_ops, "companyId") with (gin_pending_list_limit = 128);
 
 create table job_numbers (
   "companyId" uuid primary key references companies,
@@ -36,12 +37,14 @@ ${recordTable(
   "messageMode" text not null default 'sms_chat' check ("messageMode" in ('sms_chat', 'chat_only')),
   "taxRateBps" int not null check ("taxRateBps" between 0 and 10000),
   "closedAt" timestamptz(3),
+  "searchText" text collate "C" not null,
   unique ("companyId", number),
   check ("arrivalEnd" >= "arrivalStart"),
   foreign key ("companyId", "customerId") references customers ("companyId", id)`,
 )}
 create index on jobs ("companyId", status, number);
 create index on jobs ("customerId", number);
+create index on jobs using gin ("searchText" gin_trgm_ops, "companyId") with (gin_pending_list_limit = 128);
 
 ${recordTable(
   'addresses',
@@ -59,4 +62,34 @@ ${recordTable(
   foreign key ("companyId", "jobId") references jobs ("companyId", id)`,
 )}
 create index on addresses ("jobId", position);
+
+-- A job is found by its number, its addresses and its customer. Contacts stand after the first line break.
+create function fill_job_search_text() returns trigger language plpgsql as $$
+begin
+  new."searchText" := concat(
+    ' #', new.number, ' ',
+    (select fold(replace(string_agg(line, ' '), chr(10), ' ')) from addresses where "jobId" = new.id),
+    (select "searchText" from customers where id = new."customerId" for share));
+  return new;
+end $$;
+create trigger search_text before insert or update of "customerId", "searchText" on jobs
+  for each row execute function fill_job_search_text();
+
+create function renew_job_search_text() returns trigger language plpgsql as $$
+begin
+  if tg_table_name = 'customers' then
+    update jobs set "searchText" = '' where "customerId" = new.id;
+  else
+    update jobs set "searchText" = '' where id = any (array(select "jobId" from changed));
+  end if;
+  return null;
+end $$;
+create trigger search_text after update on customers
+  for each row when (old."searchText" <> new."searchText") execute function renew_job_search_text();
+create trigger search_text_added after insert on addresses
+  referencing new table as changed execute function renew_job_search_text();
+create trigger search_text_edited after update on addresses
+  referencing new table as changed execute function renew_job_search_text();
+create trigger search_text_removed after delete on addresses
+  referencing old table as changed execute function renew_job_search_text();
 `;

@@ -15,6 +15,8 @@ export interface JobTables {
       packing: Generated<boolean>;
       messageMode: Generated<Job['messageMode']>;
       taxRateBps: number;
+      /** Kept by triggers. */
+      searchText: Generated<string>;
     };
   addresses: RecordColumns & Address & { position: number };
 }

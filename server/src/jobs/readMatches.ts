@@ -1,0 +1,54 @@
+import type { Page } from '@walkboard/domain/api/fields';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Db } from '../db/connection';
+import { holdsTyped } from '../db/expressions';
+import { readPage } from '../db/paging';
+
+/** A word that one row in twenty holds fills its page from this many. */
+const HEAD_ROWS = 1000;
+
+interface Search {
+  /** Selects `id`, `searchText` and the columns of `by`. */
+  rows: Expression<unknown>;
+  /** Rows of the same shape, which are listed whatever their text. */
+  also?: Expression<unknown>;
+  words: string[];
+  /** The part of `searchText` to look in, if not all of it. */
+  text?: Expression<string>;
+  by: string[];
+  direction: 'asc' | 'desc';
+  cursor?: string;
+}
+
+function holdsWords(text: Expression<string>, words: string[]) {
+  // The index finds fewer than three characters only at the start of a word.
+  const lead = words.some((word) => word.length >= 3) ? '' : ' ';
+  return sql<SqlBool>`${sql.join(
+    words.map((word) => holdsTyped(text, lead + word)),
+    sql` and `,
+  )}`;
+}
+
+/**
+ * One page of the rows that hold every word. A common word is quickest to find by reading from the top of
+ * the list, and a rare one by the trigram index. A prepared statement has one plan for both, so this tries
+ * the first for a bounded stretch, and then the second.
+ */
+export async function readMatches(
+  db: Db,
+  { rows, also, words, text = sql.ref('searchText'), ...paging }: Search,
+): Promise<Page<{ id: string }>> {
+  const order = sql.join(paging.by.map((column) => sql`${sql.ref(column)} ${sql.raw(paging.direction)}`));
+  const matches = holdsWords(text, words);
+
+  function pageOf(found: Expression<unknown>) {
+    const all = sql<{ id: string } & Record<string, unknown>>`((${found}) ${also ? sql`union all ${also}` : sql``})`;
+    return readPage(db.selectFrom(all.as('found')).selectAll(), paging);
+  }
+
+  const head = await pageOf(
+    sql`select * from (select * from ${rows} as rows order by ${order} limit ${sql.lit(HEAD_ROWS)}) as head where ${matches}`,
+  );
+  // The offset keeps the page's order and limit from drawing the plan away from the index.
+  return head.nextCursor ? head : pageOf(sql`select * from ${rows} as rows where ${matches} offset 0`);
+}
