@@ -16,7 +16,11 @@ export const WINDOW_NEEDED: Words = {
 };
 
 /** The window after an edit that may name only one of its ends. An end that no longer fits follows the start. */
-export function windowAfter(stored: ArrivalWindow, edit: Partial<ArrivalWindow>, zone: string): ArrivalWindow {
+export function windowAfter(
+  stored: ArrivalWindow,
+  edit: Partial<ArrivalWindow>,
+  zone: string,
+): ArrivalWindow {
   const { arrivalStart = stored.arrivalStart, arrivalEnd } = edit;
   if (!arrivalStart) return { arrivalStart, arrivalEnd: arrivalEnd ?? null };
   if (arrivalEnd !== undefined || !stored.arrivalStart || !stored.arrivalEnd)

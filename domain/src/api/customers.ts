@@ -16,9 +16,15 @@ export const customerRoutes = defineRoutes({
   listCustomers: {
     method: 'GET',
     path: '/customers',
-    summary: 'Customers by name. `q` searches names, phones and emails; `phone` and `email` find those who have either.',
+    summary:
+      'Customers by name. `q` searches names, phones and emails; `phone` and `email` find those who have either.',
     access: 'jobs.viewAll',
-    query: z.object({ ...pageable, ...searchable, phone: field.anyText(40).optional(), email: field.anyText(254).toLowerCase().optional() }),
+    query: z.object({
+      ...pageable,
+      ...searchable,
+      phone: field.anyText(40).optional(),
+      email: field.anyText(254).toLowerCase().optional(),
+    }),
     reply: pageOf(customer),
     reads: CUSTOMER_TOPICS,
   },

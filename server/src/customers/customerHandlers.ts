@@ -18,7 +18,10 @@ export const customerHandlers: Handlers<typeof customerRoutes> = {
 
   async updateCustomer(call) {
     const stored = await lockRecord(call, 'customers', call.params.id);
-    await editRecord(call, 'customers', stored, { ...call.body, phone: storedPhone(call.company, call.body.phone) });
+    await editRecord(call, 'customers', stored, {
+      ...call.body,
+      phone: storedPhone(call.company, call.body.phone),
+    });
     // Crews do not hear of customers, but their jobs carry the name and the phone.
     await announce(call, ['customers', 'jobs']);
     return readCustomer(call, stored.id);

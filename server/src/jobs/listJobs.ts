@@ -32,7 +32,9 @@ const jobsOnDate = compiledOnce((db, { date }: { date: string }) =>
     .limit(sql.lit(PAGE_SIZE + 1)),
 );
 
-const jobsByIds = compiledOnce((db, { ids }: { ids: string[] }) => selectJobs(db).where(isAnyOf('jobs.id', ids)));
+const jobsByIds = compiledOnce((db, { ids }: { ids: string[] }) =>
+  selectJobs(db).where(isAnyOf('jobs.id', ids)),
+);
 
 function findIds({ db, actor, company, query }: Listing): Promise<Page<{ id: string }>> {
   const { cursor, date, status, customerId, q = '' } = query;
@@ -55,7 +57,9 @@ function findIds({ db, actor, company, query }: Listing): Promise<Page<{ id: str
   return readMatches(db, {
     ...search,
     rows: rows.where('number', '<>', named.number),
-    also: jobs.select(['searchText', sql.lit(ABOVE_EVERY_NUMBER).as('number')]).where('number', '=', named.number),
+    also: jobs
+      .select(['searchText', sql.lit(ABOVE_EVERY_NUMBER).as('number')])
+      .where('number', '=', named.number),
   });
 }
 

@@ -7,15 +7,20 @@ import { readPage } from '../db/paging';
 /** A word that one row in twenty holds fills its page from this many. */
 const HEAD_ROWS = 1000;
 
+interface Found {
+  id: string;
+  searchText: string;
+  number?: number;
+}
+
 interface Search {
-  /** Selects `id`, `searchText` and the columns of `by`. */
-  rows: Expression<unknown>;
-  /** Rows of the same shape, which are listed whatever their text. */
-  also?: Expression<unknown>;
+  rows: Expression<Found>;
+  /** Rows that are listed whatever their text. */
+  also?: Expression<Found>;
   words: string[];
   /** The part of `searchText` to look in, if not all of it. */
   text?: Expression<string>;
-  by: string[];
+  by: (keyof Found)[];
   direction: 'asc' | 'desc';
   cursor?: string;
 }
@@ -42,7 +47,7 @@ export async function readMatches(
   const matches = holdsWords(text, words);
 
   function pageOf(found: Expression<unknown>) {
-    const all = sql<{ id: string } & Record<string, unknown>>`((${found}) ${also ? sql`union all ${also}` : sql``})`;
+    const all = sql<Found>`((${found}) ${also ? sql`union all ${also}` : sql``})`;
     return readPage(db.selectFrom(all.as('found')).selectAll(), paging);
   }
 
