@@ -1,5 +1,5 @@
 import type { crewRoutes } from '@walkboard/domain/api/crew';
 import type { Handlers } from '../http/handlers';
+import { clockHandlers } from './clockHandlers';
 
-// TO BUILD
-export const crewHandlers: Handlers<typeof crewRoutes> = {};
+export const crewHandlers: Handlers<typeof crewRoutes> = { ...clockHandlers };

@@ -1,10 +1,10 @@
 import type { ScreenTable } from '@/navigation/screenTable';
-import { CrewJob } from './CrewJob';
+import { CrewJobScreen } from './CrewJob';
 
 export interface CrewParams {
-  CrewJob: { jobId: string };
+  CrewJob: { jobId: string; section?: string };
 }
 
 export const crewScreens: ScreenTable<CrewParams> = {
-  CrewJob: { path: 'my-jobs/:jobId', needs: 'signedIn', component: CrewJob },
+  CrewJob: { path: 'my-jobs/:jobId', needs: 'signedIn', component: CrewJobScreen },
 };

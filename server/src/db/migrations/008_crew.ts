@@ -8,11 +8,13 @@ ${recordTable(
   "userId" uuid not null,
   action text not null check (action in ('start', 'loading', 'driving', 'unloading', 'break', 'resume', 'stop')),
   at timestamptz(3) not null,
+  position text collate "C" not null,
+  clock jsonb,
   late boolean not null default false,
   foreign key ("companyId", "jobId") references jobs ("companyId", id),
   foreign key ("companyId", "userId") references users ("companyId", id)`,
 )}
-create index on clock_taps ("userId", at);
+create index on clock_taps ("userId", position);
 
 -- Derived from the taps.
 create table time_entries (
@@ -34,6 +36,7 @@ create index on time_entries ("jobId", start, id);
 create table contract_texts (
   "companyId" uuid primary key references companies,
   body text not null,
+  language text not null check (language in ('en', 'es')),
   "updatedAt" timestamptz(3) not null
 );
 
@@ -47,5 +50,5 @@ ${recordTable(
   late boolean not null default false,
   foreign key ("companyId", "jobId") references jobs ("companyId", id)`,
 )}
-create index on contracts ("jobId", "signedAt");
+create index on contracts ("jobId", "createdAt");
 `;

@@ -1,28 +1,24 @@
+import type { Clock, Entry, Tap } from '@walkboard/domain/clock';
+import type { Language } from '@walkboard/domain/language';
 import type { Instant } from '@walkboard/domain/time';
-import type { Generated } from 'kysely';
 import type { CompanyColumn, RecordColumns } from './columns';
-
-interface JobDelivery {
-  jobId: string;
-  /** It arrived after its job was closed out or cancelled. */
-  late: Generated<boolean>;
-}
 
 export interface CrewTables {
   clock_taps: RecordColumns &
-    JobDelivery & {
+    Tap & {
       userId: string;
-      action: 'start' | 'loading' | 'driving' | 'unloading' | 'break' | 'resume' | 'stop';
-      at: Instant;
+      /** From `positionOf`. */
+      position: string;
+      /** The person's clock just after this tap, so that the next one needs no earlier history. */
+      clock: Clock;
     };
-  time_entries: CompanyColumn &
-    JobDelivery & {
-      id: string;
-      userId: string;
-      kind: 'work' | 'loading' | 'driving' | 'unloading' | 'break';
-      start: Instant;
-      end: Instant | null;
-    };
-  contract_texts: CompanyColumn & { body: string; updatedAt: Instant };
-  contracts: RecordColumns & JobDelivery & { bodyText: string; signerName: string; signedAt: Instant };
+  time_entries: CompanyColumn & Entry & { userId: string };
+  contract_texts: CompanyColumn & { body: string; language: Language; updatedAt: Instant };
+  contracts: RecordColumns & {
+    jobId: string;
+    bodyText: string;
+    signerName: string;
+    signedAt: Instant;
+    late: boolean;
+  };
 }

@@ -1,0 +1,65 @@
+import type { Job } from '@walkboard/domain/api/records/job';
+import { deriveEntries, type ClockAction, type Entry } from '@walkboard/domain/clock';
+import { instantOf, laterOf } from '@walkboard/domain/time';
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useMe } from '../useAccount';
+import { useReply, useWholeList, useWrite } from './core';
+import { useQueued } from './outbox';
+
+export const useTimeEntries = (id: string) => useWholeList('listTimeEntries', { params: { id } });
+export const useRunningClocks = () => useReply('listRunningClocks', {});
+export const useStopClockOf = () => useWrite('stopClockOf');
+
+/** The person's own clock: what the server last said, carried on by the taps that this device holds for any job. */
+export function useMyClock() {
+  const { t } = useTranslation();
+  const { now, outbox } = useAccount();
+  const { data: known } = useReply('getMyClock', {});
+  const queued = useQueued('tapClock').filter(({ refusal }) => !refusal);
+  const knownUntil = known?.lastTapAt ?? instantOf(0);
+  const taps = queued
+    .map(({ id, jobId, queuedAt, input: { body } }) => ({
+      ...body,
+      id,
+      jobId,
+      at: body.at ?? queuedAt,
+      late: false,
+    }))
+    .filter(({ at }) => at > knownUntil);
+  const entries = deriveEntries(taps, known?.clock);
+  const open = entries.find(({ end }) => end === null);
+  const jobNumber = queued.find(({ jobId }) => jobId === open?.jobId)?.jobNumber ?? known?.jobNumber;
+
+  return {
+    running: open && jobNumber ? { ...open, jobNumber } : undefined,
+    /** The running entry, and those that the server may not know yet. */
+    entries,
+
+    async tap(job: Pick<Job, 'id' | 'number'>, action: ClockAction) {
+      const id = randomUUID();
+      // Always after the tap before it, even if the device's clock has just been set back.
+      const lastAt = taps.map(({ at }) => at).reduce(laterOf, knownUntil);
+      const at = laterOf(now(), instantOf(Date.parse(lastAt) + 1));
+      await outbox.add({
+        id,
+        kind: 'clock',
+        jobId: job.id,
+        jobNumber: job.number,
+        summary: t(`crew.action.${action}`),
+        route: 'tapClock',
+        input: { params: { id: job.id }, body: { id, action, at } },
+      });
+    },
+  };
+}
+
+/** The person's own entries on a job, unsent ones included, oldest first. */
+export function useMyEntries(jobId: string): Entry[] {
+  const { user } = useMe();
+  const stored = useTimeEntries(jobId).data?.filter(({ userId }) => userId === user.id) ?? [];
+  const recent = useMyClock().entries.filter((entry) => entry.jobId === jobId);
+  const ended = stored.filter(({ end }) => end !== null);
+  const byId = new Map([...stored, ...recent, ...ended].map((entry) => [entry.id, entry]));
+  return [...byId.values()].sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
+}
