@@ -39,8 +39,10 @@ export function Header({
   leading,
   title,
   subtitle,
+  withoutMarks,
   children,
 }: {
+  withoutMarks?: boolean;
   leading: ReactNode;
   title: string;
   subtitle?: string;
@@ -61,7 +63,7 @@ export function Header({
             </Text>
           )}
         </Stack>
-        <SyncMarks />
+        {!withoutMarks && <SyncMarks />}
         {children}
       </Row>
     </SafeAreaView>

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
@@ -16,7 +16,10 @@ interface Paging {
   fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
+export type ListRef<Item> = FlashListRef<Item>;
+
 interface Props<Item> {
+  ref?: Ref<ListRef<Item>>;
   /** To show something derived from a query, pass `{ ...query, data }`. */
   query: Loadable<readonly Item[]> & Paging;
   renderItem: (item: Item) => ReactElement;
@@ -31,6 +34,7 @@ interface Props<Item> {
 
 /** Every long list: recycled rows, paging, pull to refresh, and its loading, failed, offline and empty states. */
 export function List<Item extends { id: string }>({
+  ref,
   query,
   renderItem,
   empty,
@@ -56,6 +60,7 @@ export function List<Item extends { id: string }>({
     <View style={styles.list}>
       <CacheAge query={query} />
       <FlashList
+        ref={ref}
         data={query.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) =>

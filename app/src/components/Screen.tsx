@@ -19,11 +19,13 @@ interface Props {
   footer?: ReactNode;
   /** Uses the whole width of a large screen, not a column. */
   wide?: boolean;
+  /** A customer holds the device, so the header leads to nothing of the crew's. */
+  forCustomer?: boolean;
   children: ReactNode;
 }
 
 /** A screen above the tabs, with a way back. What it holds scrolls by itself: a `Page` or a `List`. */
-export function Screen({ title, subtitle, action, footer, wide, children }: Props) {
+export function Screen({ title, subtitle, action, footer, wide, forCustomer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -37,7 +39,7 @@ export function Screen({ title, subtitle, action, footer, wide, children }: Prop
   );
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Header leading={back} title={title} subtitle={subtitle}>
+      <Header leading={back} title={title} subtitle={subtitle} withoutMarks={forCustomer}>
         {action && <IconButton color="onHeader" {...action} />}
       </Header>
       <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.fill}>
@@ -55,10 +57,15 @@ export function Screen({ title, subtitle, action, footer, wide, children }: Prop
 }
 
 /** A padded column that scrolls. */
-export function Page({ children }: { children: ReactNode }) {
+export function Page({ scrollEnabled, children }: { scrollEnabled?: boolean; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+    <ScrollView
+      tabIndex={0}
+      scrollEnabled={scrollEnabled}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+    >
       {children}
     </ScrollView>
   );

@@ -79,8 +79,9 @@ export function createQueryCache() {
 
     /** Reloads all that is cached of a job, and tells whether that worked. */
     async reloadJob(jobId: string): Promise<boolean> {
-      const predicate = (query: Query) => jobIdOf(query) === jobId;
-      refresh((query) => !jobIdOf(query));
+      // A person has one clock across all jobs, and it belongs to each of them.
+      const predicate = (query: Query) => jobIdOf(query) === jobId || routeOf(query)?.path === '/me/clock';
+      refresh((query) => !predicate(query) && !jobIdOf(query));
       await client.cancelQueries({ predicate });
       await client.invalidateQueries({ predicate, refetchType: 'all' });
       return cache
