@@ -8,7 +8,7 @@ import { editRecord, editTime, findRepeat, lockRecord, newRecord } from '../db/r
 import type { Call } from '../http/handlers';
 import { Invalid, invalid, Refusal } from '../http/refusal';
 import { followJob } from '../plan/followJob';
-import type { Scope } from '../scope';
+import { nextJobNumber } from './numbers';
 import { saveAddresses } from './saveAddresses';
 
 type Creating = Call<typeof jobRoutes.createJob>;
@@ -33,19 +33,6 @@ function checkStatusChange(from: JobStatus, to: JobStatus): void {
           es: 'Un trabajo avanza paso a paso hasta quedar reservado. El reloj lo inicia y el cierre lo completa.',
         };
   throw new Refusal(409, 'invalid_transition', words, { allowed });
-}
-
-/** The counter's row stays locked until the job is stored, so numbers have neither twins nor gaps. */
-async function nextJobNumber({ db, company }: Scope): Promise<number> {
-  const { last } = await db
-    .insertInto('job_numbers')
-    .values({ companyId: company.id, last: 1 })
-    .onConflict((conflict) =>
-      conflict.column('companyId').doUpdateSet((eb) => ({ last: eb('job_numbers.last', '+', 1) })),
-    )
-    .returning('last')
-    .executeTakeFirstOrThrow();
-  return last;
 }
 
 async function customerIdFor(call: Creating): Promise<string> {
