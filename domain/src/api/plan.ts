@@ -3,7 +3,6 @@ import { creatable, editable, field, out, pageOf } from './fields';
 import { assignment, job, jobDay, STAGES } from './records/job';
 import { defineRoutes } from './route';
 
-export const ABSENCE_REASONS = ['off', 'sick', 'shop'] as const;
 export const MOST_DAYS = 60;
 export const MOST_CREWS_A_DAY = 50;
 
@@ -99,7 +98,11 @@ export const planRoutes = defineRoutes({
     path: '/days/:id/assignments',
     summary: "Replace a day's whole crew, checked as it will stand",
     access: 'dispatch',
-    body: forcing.extend({ assignments: z.array(assignmentFields.extend(creatable)).max(MOST_CREWS_A_DAY) }),
+    body: forcing.extend({
+      assignments: z.array(assignmentFields.extend(creatable)).max(MOST_CREWS_A_DAY),
+      /** The `crewsVersion` that the person started from. If the day's crews have changed since, the answer is 409 `stale_write`. */
+      basedOn: z.string().optional(),
+    }),
     reply: pageOf(assignment),
   },
   createDay: {
@@ -129,12 +132,13 @@ export const planRoutes = defineRoutes({
     body: forcing,
     reply: out.done,
   },
+  /** Not under the job's path, since a change to any other job can alter the answer. */
   previewReschedule: {
     method: 'GET',
-    path: '/jobs/:id/reschedule',
+    path: '/reschedule-conflicts',
     summary: 'The conflicts that moving a job to this date with its crew would meet',
     access: 'dispatch',
-    query: rescheduleFields.pick({ date: true }),
+    query: z.object({ jobId: field.id, date: field.date }),
     reply: conflictList,
     reads: ['jobs', 'absences', 'clock'],
   },

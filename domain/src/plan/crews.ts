@@ -65,3 +65,13 @@ export function crewsOfDayBefore(plan: Plan, day: Pick<PlanDay, 'id' | 'start'>)
   const crews = before ? crewsOf(plan, before.id) : [];
   return crews.map(({ truckId, userIds, leadId, driverId }) => ({ truckId, userIds, leadId, driverId }));
 }
+
+/** Text that changes whenever a day's crews do, also when they only follow their day. */
+export function crewsVersion(crews: readonly PlanAssignment[]): string {
+  return crews
+    .map(({ id, truckId, userIds, leadId, driverId, start, end }) =>
+      [id, truckId, ...userIds, leadId, driverId, start, end].join(),
+    )
+    .sort()
+    .join(';');
+}

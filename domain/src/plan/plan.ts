@@ -24,6 +24,19 @@ export function dayBefore<Day extends PlanDay>(
   return inOrder(days.filter(({ id, start }) => id !== day.id && start < day.start)).at(-1);
 }
 
+/** The earliest day that starts after this one. */
+export function dayAfter<Day extends PlanDay>(
+  days: readonly Day[],
+  day: Pick<PlanDay, 'id' | 'start'>,
+): Day | undefined {
+  return inOrder(days).find(({ id, start }) => id !== day.id && start > day.start);
+}
+
+/** A job with an arrival window always has a day. */
+export function canLoseDay({ arrivalStart, days }: Pick<Job, 'arrivalStart'> & Pick<Plan, 'days'>): boolean {
+  return !arrivalStart || days.length > 1;
+}
+
 export function crewsOf<Crew extends PlanAssignment>(plan: { assignments: Crew[] }, dayId: string): Crew[] {
   return plan.assignments.filter(({ jobDayId }) => jobDayId === dayId);
 }

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { DONE } from '@walkboard/domain/api/fields';
 import type { planRoutes } from '@walkboard/domain/api/plan';
 import { can } from '@walkboard/domain/permissions';
+import { crewsVersion } from '@walkboard/domain/plan/crews';
 import { arrivalDrift, datesToShift, newDayHours, shiftPlan } from '@walkboard/domain/plan/moves';
-import { crewsOf } from '@walkboard/domain/plan/plan';
+import { canLoseDay, crewsOf } from '@walkboard/domain/plan/plan';
 import { isClosed } from '@walkboard/domain/status';
 import { editTime, findRepeat } from '../db/records';
 import type { Handlers } from '../http/handlers';
@@ -14,7 +15,7 @@ import { changePlan } from './changePlan';
 import { findConflicts } from './conflicts';
 import { addCrew, checkedCrew, replaceCrews } from './crewEdits';
 import { addDay, editDay, moveArrival } from './dayEdits';
-import { jobClosed, lastDay, notScheduled } from './refusals';
+import { crewsChanged, jobClosed, lastDay, notScheduled } from './refusals';
 import { partOf, replacing, type DayRow } from './storedPlan';
 
 function dayAsSeenBy({ actor }: Acting, day: DayRow) {
@@ -62,6 +63,8 @@ export const planHandlers: Handlers<typeof planRoutes> = {
     const { params, body } = call;
     const { after } = await changePlan(call, ['job_days', params.id], body, (plan, job) => {
       if (job.status === 'cancelled') throw jobClosed();
+      const { basedOn } = body;
+      if (basedOn !== undefined && basedOn !== crewsVersion(crewsOf(plan, params.id))) throw crewsChanged();
       return replaceCrews(call, plan, partOf(plan.days, params.id), body.assignments);
     });
     return { items: crewsOf(after, params.id), nextCursor: null };
@@ -91,15 +94,15 @@ export const planHandlers: Handlers<typeof planRoutes> = {
   async deleteDay(call) {
     const { params, query, body } = call;
     await changePlan(call, ['job_days', params.id], { ...query, ...body }, (plan, job) => {
+      if (!canLoseDay({ ...job, ...plan })) throw lastDay();
       const days = plan.days.filter(({ id }) => id !== params.id);
-      if (days.length === 0 && job.arrivalStart) throw lastDay();
       return { days, assignments: plan.assignments.filter(({ jobDayId }) => jobDayId !== params.id) };
     });
     return DONE;
   },
 
   async previewReschedule(call) {
-    const job = await readJob(call, call.params.id);
+    const job = await readJob(call, call.query.jobId);
     const moved = shiftPlan(job, datesToShift(job, call.query.date), call.company.timezone);
     return { conflicts: await findConflicts(call, job, job, moved) };
   },

@@ -13,6 +13,12 @@ export const inactive = (field: string, name: string) =>
     es: `${name} está de baja y no se puede asignar`,
   });
 
+export const crewsChanged = () =>
+  new Refusal(409, 'stale_write', {
+    en: "Someone changed this day's crews meanwhile. Check them, and save again if yours should stand.",
+    es: 'Alguien cambió entretanto las cuadrillas de este día. Revísalas y guarda de nuevo si deben quedar las tuyas.',
+  });
+
 export const jobClosed = () =>
   new Refusal(409, 'job_closed', {
     en: 'This job is closed, so it cannot be planned.',

@@ -9,5 +9,5 @@ export const useUpdateDay = () => useWrite('updateDay');
 export const useDeleteDay = () => useWrite('deleteDay');
 export const useRescheduleJob = () => useWrite('rescheduleJob');
 
-export const useReschedulePreview = (id: string, date: PlainDate) =>
-  useReply('previewReschedule', { params: { id }, query: { date } });
+export const useReschedulePreview = (jobId: string, date: PlainDate) =>
+  useReply('previewReschedule', { query: { jobId, date } });

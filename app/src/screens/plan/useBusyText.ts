@@ -1,13 +1,15 @@
-import { ABSENCE_REASONS, type BusySpan } from '@walkboard/domain/api/plan';
+import type { BusySpan } from '@walkboard/domain/api/plan';
 import { addDays, minutesBetween, toWallClock, type Span } from '@walkboard/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
+import { useReasonText } from '../dispatch/useReasonText';
 
 /** Says why someone is not free: "Busy: job #12, 9:00 AM–1:00 PM". */
 export function useBusyText() {
   const { t } = useTranslation();
   const formats = useFormats();
+  const reasonText = useReasonText();
   const { timezone } = useMe().company;
 
   function when({ start, end }: Span) {
@@ -32,10 +34,8 @@ export function useBusyText() {
         return t('plan.busy.overnight', { number, time: formats.dateTime(span.end) });
       case 'overrun':
         return t('plan.busy.overrun', { number, time: formats.time(span.start) });
-      case 'absence': {
-        const reason = ABSENCE_REASONS.find((known) => known === span.reason) ?? 'off';
-        return t(`plan.busy.${reason}`, { time: when(span) });
-      }
+      case 'absence':
+        return `${reasonText(span.reason ?? 'off')}: ${when(span)}`;
     }
   };
 }

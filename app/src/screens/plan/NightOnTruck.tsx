@@ -1,0 +1,45 @@
+import type { Job, JobDay } from '@walkboard/domain/api/records/job';
+import { crewsOf, dayAfter } from '@walkboard/domain/plan/plan';
+import { daysBetween, type Instant } from '@walkboard/domain/time';
+import { useTranslation } from 'react-i18next';
+import { IconLine } from '@/components/Card';
+import { Stack } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { RADIUS } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useColors';
+import { useFormats } from '@/hooks/useFormats';
+
+const trucksOn = (job: Job, day: JobDay) => [
+  ...new Set(crewsOf(job, day.id).flatMap(({ truckName }) => truckName ?? [])),
+];
+
+/** The time after `day` during which the load stays on its trucks. */
+export function NightOnTruck({ job, day, until }: { job: Job; day: JobDay; until: Instant }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formats = useFormats();
+  const loaded = trucksOn(job, day);
+  const next = dayAfter(job.days, day);
+  const leftBehind = loaded.filter((name) => next && !trucksOn(job, next).includes(name));
+  return (
+    <Stack gap={4} style={styles.night}>
+      <Text variant="label" color="info">
+        {t('plan.night.title', { count: daysBetween(day.date, formats.dateOf(until)) })}
+      </Text>
+      <Text variant="small" color="text">
+        {loaded.length > 0
+          ? t('plan.night.until', { trucks: loaded.join(', '), time: formats.dateTime(until) })
+          : t('plan.night.noTruck')}
+      </Text>
+      {leftBehind.length > 0 && (
+        <IconLine icon="warning-outline" color="warning">
+          {t('plan.night.leftBehind', { trucks: leftBehind.join(', ') })}
+        </IconLine>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  night: { padding: 16, borderRadius: RADIUS.medium, backgroundColor: colors.infoTint },
+}));
