@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { clockRoutes } from '@walkboard/domain/api/crew';
+import type { clockRoutes } from '@walkboard/domain/api/clock';
 import { DONE } from '@walkboard/domain/api/fields';
 import { can } from '@walkboard/domain/permissions';
 import { isClosed } from '@walkboard/domain/status';

@@ -1,5 +1,5 @@
 import type { Job } from '@walkboard/domain/api/records/job';
-import { deriveEntries, type ClockAction, type Entry } from '@walkboard/domain/clock';
+import { deriveEntries, type ClockAction } from '@walkboard/domain/clock';
 import { instantOf, laterOf } from '@walkboard/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { useAccount, useMe } from '../useAccount';
 import { useReply, useWholeList, useWrite } from './core';
 import { useQueued } from './outbox';
 
-export const useTimeEntries = (id: string) => useWholeList('listTimeEntries', { params: { id } });
 export const useRunningClocks = () => useReply('listRunningClocks', {});
 export const useStopClockOf = () => useWrite('stopClockOf');
 
@@ -33,8 +32,8 @@ export function useMyClock() {
 
   return {
     running: open && jobNumber ? { ...open, jobNumber } : undefined,
-    /** The running entry, and those that the server may not know yet. */
-    entries,
+    /** Those that queued taps have opened, named or ended. */
+    unsentEntries: taps.length > 0 ? entries : [],
 
     async tap(job: Pick<Job, 'id' | 'number'>, action: ClockAction) {
       const id = randomUUID();
@@ -54,12 +53,16 @@ export function useMyClock() {
   };
 }
 
-/** The person's own entries on a job, unsent ones included, oldest first. */
-export function useMyEntries(jobId: string): Entry[] {
+/** The job's entries that the person may see, oldest first, with their own unsent taps counted in. */
+export function useTimeEntries(jobId: string) {
   const { user } = useMe();
-  const stored = useTimeEntries(jobId).data?.filter(({ userId }) => userId === user.id) ?? [];
-  const recent = useMyClock().entries.filter((entry) => entry.jobId === jobId);
+  const query = useWholeList('listTimeEntries', { params: { id: jobId } });
+  const own = useMyClock()
+    .unsentEntries.filter((entry) => entry.jobId === jobId)
+    .map((entry) => ({ ...entry, userId: user.id, userName: user.name }));
+  // Once the server has ended an entry, its word stands.
+  const stored = query.data ?? [];
   const ended = stored.filter(({ end }) => end !== null);
-  const byId = new Map([...stored, ...recent, ...ended].map((entry) => [entry.id, entry]));
-  return [...byId.values()].sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
+  const byId = new Map([...stored, ...own, ...ended].map((entry) => [entry.id, entry]));
+  return { query, entries: [...byId.values()].sort((a, b) => Date.parse(a.start) - Date.parse(b.start)) };
 }

@@ -1,34 +1,56 @@
 import type { Job } from '@walkboard/domain/api/records/job';
 import { isWorkable } from '@walkboard/domain/clock';
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/Layout';
+import { Card } from '@/components/Card';
+import { Row, Rule, Stack } from '@/components/Layout';
 import { Page } from '@/components/Screen';
-import { useMyEntries } from '@/hooks/api/clock';
+import { useTimeEntries } from '@/hooks/api/clock';
+import { useCan, useMe } from '@/hooks/useAccount';
 import { AddressList } from '../jobs/AddressList';
 import { AddMediaButton } from '../media/AddMediaButton';
 import { PinnedNotes } from '../notes/PinnedNotes';
 import { ClockPanel } from './ClockPanel';
 import { CrewCards } from './CrewCards';
 import { EntriesCard } from './EntriesCard';
-import { MoveCard } from './MoveCard';
+import { ExtrasCard } from './ExtrasCard';
+import { MoveFacts } from './MoveFacts';
 import { NotWorkable } from './NotWorkable';
+import { AddExtraButton, CloseOutButton, ContractButton } from './RunButtons';
 import { RunningClockBanner } from './RunningClockBanner';
 
 /** All that a crew needs on site, with what they touch most at the top. */
 export function OnSiteSection({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const entries = useMyEntries(job.id);
+  const { user } = useMe();
+  const runsJob = useCan('jobs.run');
+  const isOpen = isWorkable(job.status);
+  const entries = useTimeEntries(job.id).entries.filter(({ userId }) => userId === user.id);
   return (
     <Page>
       <PinnedNotes job={job} />
-      {isWorkable(job.status) ? <ClockPanel job={job} /> : <NotWorkable job={job} />}
+      {isOpen ? <ClockPanel job={job} /> : <NotWorkable job={job} />}
       <RunningClockBanner exceptJobId={job.id} />
-      <Row gap={12} align="stretch">
-        <AddMediaButton job={job} />
-      </Row>
-      <AddressList addresses={job.addresses} />
-      <MoveCard job={job} />
+      <Rule />
+      <Stack>
+        <Row gap={12} align="stretch">
+          <AddMediaButton job={job} />
+          {runsJob && (isOpen ? <AddExtraButton job={job} /> : <ContractButton job={job} />)}
+        </Row>
+        {runsJob && isOpen && (
+          <Row gap={12} align="stretch">
+            <ContractButton job={job} />
+            <CloseOutButton job={job} />
+          </Row>
+        )}
+      </Stack>
+      {job.addresses.length > 0 && (
+        <Card flush title={t('crew.addresses')} icon="location-outline">
+          <AddressList addresses={job.addresses} />
+        </Card>
+      )}
+      <MoveFacts job={job} />
       <CrewCards job={job} />
+      {runsJob && <ExtrasCard jobId={job.id} />}
       {entries.length > 0 && <EntriesCard title={t('crew.yourTime')} icon="time-outline" entries={entries} />}
     </Page>
   );

@@ -6,7 +6,7 @@ import { Card, IconLine } from '@/components/Card';
 import { useFormats } from '@/hooks/useFormats';
 
 /** When the customer expects the crew, how large the move is, and for those who run it the customer's phone. */
-export function MoveCard({ job }: { job: Job }) {
+export function MoveFacts({ job }: { job: Job }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { phone } = job.customer;

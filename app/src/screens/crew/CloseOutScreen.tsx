@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Job } from '@walkboard/domain/api/records/job';
+import { isWorkable, minutesByStage } from '@walkboard/domain/clock';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, NeedsConnection } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card, FilledCard } from '@/components/Card';
+import { confirm } from '@/components/Dialog';
+import { Rule } from '@/components/Layout';
+import { NotLoaded } from '@/components/Loaded';
+import { Page, Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { showSuccess } from '@/components/Toast';
+import { useTimeEntries } from '@/hooks/api/clock';
+import { useCloseOut, useWorkSummary, type WorkSummary } from '@/hooks/api/crew';
+import { useJob } from '@/hooks/api/jobs';
+import { useOutbox } from '@/hooks/api/outbox';
+import { useFormats, useNow, useToday } from '@/hooks/useFormats';
+import { ExtrasCard } from './ExtrasCard';
+import { NotWorkable } from './NotWorkable';
+import { RunningClocksCard } from './RunningClocksCard';
+import { STAGE_ICONS } from './stageIcons';
+import { SummaryLine } from './SummaryLine';
+
+function StagesCard({ jobId }: { jobId: string }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const stages = minutesByStage(useTimeEntries(jobId).entries, useNow());
+  return (
+    <Card title={t('crew.closeOut.stages')} icon="time-outline">
+      {stages.map(({ kind, minutes }) => (
+        <SummaryLine
+          key={kind}
+          icon={STAGE_ICONS[kind]}
+          label={t(`crew.kind.${kind}`)}
+          figure={formats.duration(minutes)}
+        />
+      ))}
+      <Text variant="small">{t(stages.length > 0 ? 'crew.closeOut.stagesHint' : 'crew.noTime')}</Text>
+    </Card>
+  );
+}
+
+function Totals({ summary }: { summary: WorkSummary }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <FilledCard>
+      <SummaryLine label={t('crew.closeOut.subtotal')} figure={formats.money(summary.subtotalCents)} />
+      <SummaryLine label={t('crew.closeOut.tax')} figure={formats.money(summary.taxCents)} />
+      <Rule />
+      <SummaryLine strong label={t('crew.closeOut.total')} figure={formats.money(summary.totalCents)} />
+    </FilledCard>
+  );
+}
+
+function CloseOut({ job, summary }: { job: Job; summary: WorkSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const today = useToday();
+  const closeOut = useCloseOut(job.id);
+  const running = useTimeEntries(job.id).entries.filter(({ end }) => end === null);
+  const isOpen = isWorkable(job.status);
+  const hasRefused = closeOut.unsent.some(({ refusal }) => refusal);
+
+  async function complete() {
+    const lastDate = job.days.at(-1)?.date ?? today;
+    const question = {
+      title: t('crew.closeOut.earlyTitle'),
+      message: t('crew.closeOut.earlyBody', { date: formats.date(lastDate) }),
+      confirmLabel: t('crew.closeOut.earlyYes'),
+      cancelLabel: t('crew.closeOut.earlyNo'),
+    };
+    if (today < lastDate && !(await confirm(question))) return;
+    await closeOut.complete();
+    showSuccess(t('crew.closeOut.done', { number: job.number }));
+    navigation.goBack();
+  }
+
+  const openContract = {
+    label: t('crew.contract.open'),
+    onPress: () => navigation.navigate('Contract', { jobId: job.id }),
+  };
+  const obstacle = summary.contractSigned ? (
+    running.length > 0 && <Banner tone="warning" text={t('crew.closeOut.clocksBlock')} />
+  ) : (
+    <Banner tone="danger" text={t('crew.contract.notSigned')} action={openContract} />
+  );
+  const footer = isOpen && (
+    <>
+      {obstacle || <NeedsConnection />}
+      <Button
+        size="large"
+        icon="checkmark-circle-outline"
+        label={t('crew.closeOut.confirm')}
+        disabled={Boolean(obstacle)}
+        onPress={complete}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('crew.closeOut.title')}
+      subtitle={`${t('common.job', { number: job.number })} · ${job.customer.name}`}
+      footer={footer}
+    >
+      <Page>
+        {!isOpen && <NotWorkable job={job} />}
+        {closeOut.unsent.length > 0 && (
+          <Banner
+            tone={hasRefused ? 'danger' : 'warning'}
+            icon="cloud-upload-outline"
+            text={t(hasRefused ? 'crew.closeOut.refused' : 'crew.closeOut.unsent')}
+            action={{ label: t('pending.title'), onPress: () => navigation.navigate('Pending') }}
+          />
+        )}
+        {running.length > 0 && <RunningClocksCard job={job} clocks={running} />}
+        <StagesCard jobId={job.id} />
+        <ExtrasCard jobId={job.id} evenIfNone />
+        <Totals summary={summary} />
+      </Page>
+    </Screen>
+  );
+}
+
+export function CloseOutScreen({ jobId }: { jobId: string }) {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const job = useJob(jobId);
+  const summary = useWorkSummary(jobId);
+  useEffect(() => void outbox.flush(jobId), [outbox, jobId]);
+  if (job.data && summary.data) return <CloseOut job={job.data} summary={summary.data} />;
+  return (
+    <Screen title={t('crew.closeOut.title')}>
+      <NotLoaded query={job.data ? summary : job} />
+    </Screen>
+  );
+}

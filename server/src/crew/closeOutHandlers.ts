@@ -1,0 +1,85 @@
+import type { closeOutRoutes } from '@walkboard/domain/api/closeOut';
+import { isWorkable, minutesByStage } from '@walkboard/domain/clock';
+import { lineAmount } from '@walkboard/domain/money';
+import { isClosed } from '@walkboard/domain/status';
+import { nowInstant } from '@walkboard/domain/time';
+import { readPrices } from '../billing/estimate';
+import { addLine } from '../billing/lines';
+import { compiledOnce } from '../db/compiledOnce';
+import { claimedTime, findRepeat, lockRecord } from '../db/records';
+import type { Row } from '../db/tables';
+import type { Handlers } from '../http/handlers';
+import { Refusal } from '../http/refusal';
+import { deliverableJob, visibleJob } from '../jobs/access';
+import { readJob } from '../jobs/readJobs';
+import { announce } from '../live/events';
+import type { Scope } from '../scope';
+import { isSigned } from './contracts';
+import { endOpenEntries } from './endOpenEntries';
+import { checkMadeInTime, notWorkable } from './lateness';
+import { selectEntries } from './timeEntries';
+
+const entriesOf = compiledOnce((db, { id }: { id: string }) =>
+  selectEntries(db).where('jobId', '=', id).orderBy('start'),
+);
+
+async function complete(scope: Scope, job: Row<'jobs'>) {
+  if (!(await isSigned(scope, job.id)))
+    throw new Refusal(409, 'contract_not_signed', { en: 'Contract not signed', es: 'Contrato sin firmar' });
+  if (!isWorkable(job.status)) throw notWorkable(job);
+
+  const running = (await entriesOf(scope, job)).filter(({ end }) => end === null);
+  if (running.length > 0) {
+    const names = running.map(({ userName }) => userName).join(', ');
+    const words = { en: `Clocks are still running: ${names}`, es: `Aún hay relojes en marcha: ${names}` };
+    throw new Refusal(409, 'clock_running', words, { userIds: running.map(({ userId }) => userId) });
+  }
+
+  await scope.db
+    .updateTable('jobs')
+    .set({ status: 'completed', closedAt: nowInstant() })
+    .where('id', '=', job.id)
+    .execute();
+  await endOpenEntries(scope, job.id);
+  await announce(scope, 'jobs', { jobId: job.id });
+}
+
+export const closeOutHandlers: Handlers<typeof closeOutRoutes> = {
+  async addExtra(call) {
+    const { id, createdAt, ...fields } = call.body;
+    const job = await lockRecord(call, 'jobs', call.params.id);
+    const repeat = await findRepeat(call, 'estimate_lines', id);
+    const madeAt = repeat?.createdAt ?? claimedTime(createdAt);
+    const { mayRead } = await deliverableJob(call, job.id, madeAt);
+    if (!repeat) checkMadeInTime(job, madeAt);
+    const line = await addLine(call, job.id, {
+      ...fields,
+      id,
+      madeAt,
+      kind: 'extra',
+      late: isClosed(job.status),
+    });
+    // Someone who was taken off the job learns nothing of what the office has changed since.
+    return mayRead ? line : { ...line, ...fields, amountCents: lineAmount(fields) };
+  },
+
+  async getCloseOut(call) {
+    const job = await visibleJob(call, call.params.id);
+    const prices = await readPrices(call, job);
+    const entries = await entriesOf(call, job);
+    return {
+      ...prices,
+      extras: prices.lines.filter(({ kind }) => kind === 'extra'),
+      stages: minutesByStage(entries, nowInstant()),
+      runningClocks: entries.filter(({ end }) => end === null),
+      contractSigned: await isSigned(call, job.id),
+    };
+  },
+
+  async closeOut(call) {
+    await visibleJob(call, call.params.id);
+    const job = await lockRecord(call, 'jobs', call.params.id);
+    if (job.status !== 'completed') await complete(call, job);
+    return readJob(call, job.id);
+  },
+};
