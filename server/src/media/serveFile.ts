@@ -1,3 +1,4 @@
+import { downloadNameOf } from '@walkboard/domain/media';
 import type { FastifyReply } from 'fastify';
 import { notFound, Refusal } from '../http/refusal';
 import { requireReadable } from '../notes/access';
@@ -31,7 +32,7 @@ export async function serveFile(call: FileCall) {
     });
   }
   const content = await services.files.read(fileKey(media), range);
-  const name = `job-${job.number}-${media.id.slice(0, 8)}.${media.extension}`;
+  const name = downloadNameOf(job, media);
   reply.type(media.mimeType).headers({
     'accept-ranges': 'bytes',
     'content-length': range ? range.end - range.start + 1 : media.bytes,

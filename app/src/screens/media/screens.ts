@@ -1,6 +1,10 @@
 import type { ScreenTable } from '@/navigation/screenTable';
+import { MediaScreen, type MediaLink } from './viewer/MediaScreen';
 
-// TO BUILD
-export type MediaParams = Record<never, never>;
+export interface MediaParams {
+  Media: MediaLink;
+}
 
-export const mediaScreens: ScreenTable<MediaParams> = {};
+export const mediaScreens: ScreenTable<MediaParams> = {
+  Media: { path: 'media/:jobId/:mediaId', needs: 'signedIn', component: MediaScreen },
+};

@@ -1,0 +1,43 @@
+import type { DropListener } from './desktopInput';
+import { pickedFileOf } from './pickMedia.web';
+
+const isUnderDialog = () => document.querySelector('[aria-modal="true"]') !== null;
+
+export function hearDroppedFiles({ onFiles, onHover }: DropListener): () => void {
+  const listening = new AbortController();
+  const { signal } = listening;
+
+  function take(event: Event, data: DataTransfer | null) {
+    onHover(false);
+    if (!data?.files.length) return;
+    event.preventDefault();
+    if (!isUnderDialog()) onFiles(Array.from(data.files, pickedFileOf));
+  }
+
+  function hover(event: DragEvent) {
+    if (!event.dataTransfer?.types.includes('Files')) return;
+    event.preventDefault();
+    onHover(!isUnderDialog());
+  }
+
+  function paste(event: ClipboardEvent) {
+    // Word and Excel put a picture of the copied text beside the text itself, and the text is what is meant.
+    const isRichText = ['text/html', 'text/plain'].every((type) => event.clipboardData?.getData(type).trim());
+    if (!isRichText) take(event, event.clipboardData);
+  }
+
+  window.addEventListener('dragover', hover, { signal });
+  window.addEventListener('dragleave', (event) => event.relatedTarget ?? onHover(false), { signal });
+  window.addEventListener('drop', (event) => take(event, event.dataTransfer), { signal });
+  window.addEventListener('paste', paste, { signal });
+  return () => listening.abort();
+}
+
+export function hearKeys(onKey: (key: string) => void): () => void {
+  function press({ key, target, altKey, metaKey }: KeyboardEvent) {
+    const seeks = target instanceof HTMLVideoElement && key !== 'Escape';
+    if (!seeks && !altKey && !metaKey && !isUnderDialog()) onKey(key);
+  }
+  window.addEventListener('keydown', press);
+  return () => window.removeEventListener('keydown', press);
+}

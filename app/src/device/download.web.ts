@@ -1,0 +1,7 @@
+/** The browser keeps downloads in the person's own folder. */
+export function forgetDownloads(): void {}
+
+export function download(address: string, fileName: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: address, download: fileName }).click();
+  return Promise.resolve();
+}

@@ -1,0 +1,117 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { LARGEST_BYTES, megabytesOf } from '@walkboard/domain/media';
+import { earlierOf, type Instant } from '@walkboard/domain/time';
+import { openSettings } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { confirm } from '@/components/Dialog';
+import { Icon, type IconName } from '@/components/Icon';
+import { FONTS, RADIUS } from '@/constants/theme';
+import type { MediaSource, PickedFile, ReadyFile } from '@/device/pickedFile';
+import { hasCamera, pickMedia } from '@/device/pickMedia';
+import { useServerClock } from '@/hooks/api/media';
+import { themedStyles, useScheme } from '@/hooks/useColors';
+import { useFormats } from '@/hooks/useFormats';
+import { useLayout } from '@/hooks/useLayout';
+
+const SOURCES: { source: MediaSource; icon: IconName }[] = [
+  { source: 'camera', icon: 'camera-outline' },
+  { source: 'videoCamera', icon: 'videocam-outline' },
+  { source: 'library', icon: 'images-outline' },
+];
+
+/** The system's sheet and not one of ours, since iOS cannot open a picker while a modal is closing. */
+function useChooseSource(): () => Promise<MediaSource | undefined> {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const scheme = useScheme();
+  const { bottom } = useSafeAreaInsets();
+  const { showActionSheetWithOptions } = useActionSheet();
+  const isDesktop = useLayout().isSplit && !hasCamera();
+  if (isDesktop) return () => Promise.resolve('library');
+
+  const sheet = {
+    title: t('media.add'),
+    options: [...SOURCES.map(({ source }) => t(`media.source.${source}`)), t('common.cancel')],
+    icons: [...SOURCES, { icon: 'close' as const }].map(({ icon }) => (
+      <Icon key={icon} name={icon} size={24} />
+    )),
+    cancelButtonIndex: SOURCES.length,
+    userInterfaceStyle: scheme,
+    containerStyle: { ...styles.sheet, paddingBottom: bottom + 8 },
+    titleTextStyle: styles.title,
+    textStyle: styles.option,
+  };
+  return () =>
+    new Promise((resolve) =>
+      showActionSheetWithOptions(sheet, (index = -1) => resolve(SOURCES[index]?.source)),
+    );
+}
+
+/** Gets photos and videos from the person, and hands each one that is within the limits to `keep`. */
+export function useCapture() {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const now = useServerClock();
+  const chooseSource = useChooseSource();
+
+  type Keep = (file: ReadyFile, capturedAt: Instant) => Promise<void>;
+
+  /** Gives the reason if the file is not kept. */
+  async function takeOne(picked: PickedFile, keep: Keep) {
+    const file = await picked.prepare();
+    if (!file) return t('media.wrongType');
+    const limit = LARGEST_BYTES[file.type];
+    if (file.bytes > limit)
+      return t(`media.tooLarge.${file.type}`, {
+        size: formats.number(megabytesOf(file.bytes)),
+        limit: megabytesOf(limit),
+      });
+    await keep(file, earlierOf(file.takenAt ?? now(), now()));
+    return undefined;
+  }
+
+  /** One bad file does not stop the others. Gives the number that were kept. */
+  async function take(files: PickedFile[], keep: Keep): Promise<number> {
+    const refusals: string[] = [];
+    for (const file of files) {
+      const reason = await takeOne(file, keep).catch(() => t('media.notKept'));
+      if (reason) refusals.push([file.name, reason].filter(Boolean).join('\n'));
+    }
+    if (refusals.length > 0) {
+      const title = t('media.refused', { count: refusals.length });
+      void confirm({
+        title,
+        message: refusals.join('\n\n'),
+        confirmLabel: t('common.ok'),
+        cancelLabel: null,
+      });
+    }
+    return files.length - refusals.length;
+  }
+
+  async function pick(keep: Keep): Promise<number> {
+    const source = await chooseSource();
+    const picked = source ? await pickMedia(source) : [];
+    if (picked !== 'denied') return take(picked, keep);
+    const agrees = await confirm({
+      title: t(source === 'library' ? 'media.denied.library' : 'media.denied.camera'),
+      message: t('media.denied.why'),
+      confirmLabel: t('media.denied.settings'),
+    });
+    if (agrees) await openSettings();
+    return 0;
+  }
+
+  return { pick, take };
+}
+
+const useStyles = themedStyles((colors) => ({
+  sheet: {
+    borderTopLeftRadius: RADIUS.large,
+    borderTopRightRadius: RADIUS.large,
+    backgroundColor: colors.raised,
+  },
+  title: { fontFamily: FONTS.bold, fontSize: 18, color: colors.title },
+  option: { fontFamily: FONTS.regular, fontSize: 16, color: colors.text },
+}));

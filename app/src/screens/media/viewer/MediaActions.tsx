@@ -1,0 +1,78 @@
+import { mayChangeMedia } from '@walkboard/domain/media';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/Button';
+import { confirm } from '@/components/Dialog';
+import { useLabelMedia, useRemoveMedia, useRestoreMedia, type NumberedJob } from '@/hooks/api/media';
+import { useOutbox } from '@/hooks/api/outbox';
+import { useMe } from '@/hooks/useAccount';
+import type { ShownMedia } from '@/offline/pendingNotes';
+import { LabelSheet } from '../LabelSheet';
+import { useDownload } from './useDownload';
+
+export function MediaActions({
+  job,
+  media,
+  onRemoved,
+}: {
+  job: NumberedJob;
+  media: ShownMedia;
+  onRemoved: () => void;
+}) {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  const label = useLabelMedia(job);
+  const removal = useRemoveMedia();
+  const restoration = useRestoreMedia();
+  const download = useDownload(media);
+  const mayChange = mayChangeMedia(useMe().user, media.uploaderId);
+  const [isLabelling, setLabelling] = useState(false);
+  const params = { id: media.id };
+
+  async function remove() {
+    const isUnsent = media.pending?.id === media.id;
+    const question = isUnsent
+      ? {
+          title: t('pending.discardTitle'),
+          message: t('pending.discardBody'),
+          confirmLabel: t('common.discard'),
+        }
+      : { title: t('media.removeTitle'), message: t('media.removeBody'), confirmLabel: t('common.remove') };
+    if (!(await confirm({ ...question, danger: true }))) return;
+    await (isUnsent ? outbox.discard(media.id) : removal.mutateAsync({ params }));
+    onRemoved();
+  }
+
+  return (
+    <>
+      {mayChange && (
+        <IconButton
+          icon="pricetag-outline"
+          color="white"
+          label={t('media.labels')}
+          onPress={() => setLabelling(true)}
+        />
+      )}
+      {download && <IconButton color="white" {...download} />}
+      {media.removedAt ? (
+        <IconButton
+          icon="arrow-undo-outline"
+          color="white"
+          label={t('notes.restore')}
+          onPress={() => restoration.mutateAsync({ params })}
+        />
+      ) : (
+        mayChange && (
+          <IconButton icon="trash-outline" color="white" label={t('common.remove')} onPress={remove} />
+        )
+      )}
+      {isLabelling && (
+        <LabelSheet
+          labels={media}
+          onSave={(changes) => label(media, changes)}
+          onClose={() => setLabelling(false)}
+        />
+      )}
+    </>
+  );
+}
