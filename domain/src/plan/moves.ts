@@ -108,13 +108,17 @@ export function datesToShift({ days }: Pick<Plan, 'days'>, date: PlainDate): num
   return daysBetween(inOrder(days)[0]?.date ?? date, date);
 }
 
-/** By how many dates the arrival window shifts: it goes along when the last day on its date moves to another. */
+/**
+ * By how many dates the arrival window shifts so that it stays on a planned date. It goes along with the last
+ * day to leave its date, or to the first day if that one is removed.
+ */
 export function arrivalDrift({ arrivalStart }: Arrival, before: Plan, after: Plan, zone: string): number {
   if (!arrivalStart) return 0;
   const { date } = toWallClock(arrivalStart, zone);
   if (after.days.some((day) => day.date === date)) return 0;
   const left = before.days.find((day) => day.date === date);
-  return daysBetween(date, after.days.find(({ id }) => id === left?.id)?.date ?? date);
+  const landing = left && (after.days.find(({ id }) => id === left.id) ?? inOrder(after.days)[0]);
+  return daysBetween(date, landing?.date ?? date);
 }
 
 function followArrival<P extends Plan>(plan: P, was: Instant | null, arrival: Instant, zone: string): P {

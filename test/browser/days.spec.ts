@@ -1,0 +1,112 @@
+import { addDays } from '@walkboard/domain/time';
+import { newYard, TUESDAY } from '../support/yard';
+import { button, expect, input, test, text } from './fixtures';
+
+const WEDNESDAY = addDays(TUESDAY, 1);
+const ADDRESSES = [
+  { kind: 'origin', line: '12 Elm St' },
+  { kind: 'destination', line: '80 Lake Rd' },
+];
+const daysOf = (job) => `jobs/${job.id}?section=days`;
+const toggle = (page, name) => page.getByRole('switch', { name });
+
+async function crewedMove(server) {
+  const yard = await newYard(server);
+  const job = await yard.book({ addresses: ADDRESSES });
+  await yard.assign(job, [yard.ana, yard.ben], { truckId: yard.truck.id });
+  return { yard, job };
+}
+
+test('a move becomes two days with a night on the truck, and one again', async ({ server, open }) => {
+  const { yard, job } = await crewedMove(server);
+  await yard.change('createEstimateLine', job, { kind: 'labor', label: 'Crew', qty: 1, unitCents: 200_000 });
+  const page = await open(yard.owner, daysOf(job));
+
+  await button(page, 'Edit Move, Tue, Jun 6, 2090').click();
+  await toggle(page, 'Overnight on truck').click();
+  await input(page, 'Day price').fill('$1,250');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Truck 1: loaded until Wed, Jun 7, 2090, 8:00 AM')).toBeVisible();
+  await expect(text(page, '$750.00 less than the subtotal of $2,000.00')).toBeVisible();
+
+  await button(page, 'Add day').click();
+  await input(page, 'Start').fill('10:00');
+  await input(page, 'Day price').fill('750');
+  await toggle(page, 'Same crew as the day before').click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Truck 1: loaded until Wed, Jun 7, 2090, 10:00 AM')).toBeVisible();
+  await expect(text(page, '80 Lake Rd')).toBeVisible();
+  await expect(text(page, 'than the subtotal')).toBeHidden();
+  expect((await yard.reread(job)).assignments[1]).toMatchObject({ truckName: 'Truck 1', userNames: ['Ana', 'Ben'] });
+
+  await button(page, 'Remove Unloading, Wed, Jun 7, 2090').click();
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Edit Move, Tue, Jun 6, 2090')).toBeVisible();
+});
+
+test('longer hours that clash ask first, and declining keeps what was typed', async ({ server, open }) => {
+  const { yard, job } = await crewedMove(server);
+  const other = await yard.book({ time: '14:00' });
+  await yard.assign(other, [yard.ben]);
+  const page = await open(await yard.hire('dispatcher'), daysOf(job));
+
+  await button(page, 'Edit Move, Tue, Jun 6, 2090').click();
+  await input(page, 'End').fill('15:00');
+  await expect(input(page, 'Day price')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(text(page, `Busy: job #${other.number}, 2:00 PM–6:00 PM`)).toBeVisible();
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  await expect(input(page, 'End')).toHaveValue('15:00');
+
+  await button(page, 'Save').click();
+  await button(page, 'Save anyway').click();
+  await expect(button(page, 'Add day')).toBeVisible();
+  expect((await yard.reread(job)).days).toMatchObject([{ endTime: '15:00' }]);
+});
+
+test("a lead's first day leads on to its crew", async ({ server, open }) => {
+  const yard = await newYard(server);
+  const lead = await yard.book({ status: 'lead', arrivalStart: null, arrivalEnd: null });
+  const page = await open(yard.owner, daysOf(lead));
+  await expect(text(page, 'No days planned')).toBeVisible();
+  await button(page, 'Add day').click();
+  await input(page, 'Start').fill('22:00');
+  await expect(text(page, 'ends the next day')).toBeVisible();
+  await toggle(page, 'Choose trucks and crew after saving').click();
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL(/dispatch/);
+  await expect(text(page, 'Truck 1').first()).toBeVisible();
+});
+
+test('Reschedule shows clashes as they arise, and moves the job without its crew', async ({ server, open }) => {
+  const { yard, job } = await crewedMove(server);
+  const page = await open(yard.owner, daysOf(job));
+  await button(page, 'Reschedule').click();
+  await page.getByRole('radio', { name: 'Day later' }).click();
+  await expect(text(page, 'All its trucks and people are free then.')).toBeVisible();
+
+  const other = await yard.book({ date: WEDNESDAY });
+  await yard.assign(other, [yard.ana]);
+  await expect(text(page, `Busy: job #${other.number}, 9:00 AM–1:00 PM`)).toBeVisible();
+
+  await toggle(page, 'Keep trucks and crew').click();
+  await expect(text(page, '1 conflict')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit Move, Wed, Jun 7, 2090')).toBeVisible();
+  expect((await yard.reread(job)).assignments).toEqual([]);
+});
+
+test("a device in Los Angeles plans July in the company's zone, and saving again shifts nothing", async ({ server, open }) => {
+  const yard = await newYard(server);
+  const job = await yard.book({ date: '2027-01-12', time: '11:00' });
+  const page = await open(yard.owner, daysOf(job), { timezoneId: 'America/Los_Angeles' });
+
+  for (const typed of [{ Date: '2027-07-10', Start: '09:00' }, {}, { End: '16:00' }]) {
+    await page.getByRole('button', { name: /^Edit Move/ }).click();
+    for (const [label, value] of Object.entries(typed)) await input(page, label).fill(value);
+    await button(page, 'Save').click();
+    await expect(button(page, 'Add day')).toBeVisible();
+    expect((await yard.reread(job)).days[0].start).toBe('2027-07-10T13:00:00.000Z');
+  }
+  await expect(text(page, '9:00 AM–4:00 PM EDT')).toBeVisible();
+});
