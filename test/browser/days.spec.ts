@@ -37,7 +37,10 @@ test('a move becomes two days with a night on the truck, and one again', async (
   await expect(text(page, 'Truck 1: loaded until Wed, Jun 7, 2090, 10:00 AM')).toBeVisible();
   await expect(text(page, '80 Lake Rd')).toBeVisible();
   await expect(text(page, 'than the subtotal')).toBeHidden();
-  expect((await yard.reread(job)).assignments[1]).toMatchObject({ truckName: 'Truck 1', userNames: ['Ana', 'Ben'] });
+  expect((await yard.reread(job)).assignments[1]).toMatchObject({
+    truckName: 'Truck 1',
+    userNames: ['Ana', 'Ben'],
+  });
 
   await button(page, 'Remove Unloading, Wed, Jun 7, 2090').click();
   await button(page, 'Remove').click();
@@ -78,7 +81,10 @@ test("a lead's first day leads on to its crew", async ({ server, open }) => {
   await expect(text(page, 'Truck 1').first()).toBeVisible();
 });
 
-test('Reschedule shows clashes as they arise, and moves the job without its crew', async ({ server, open }) => {
+test('Reschedule shows clashes as they arise, and moves the job without its crew', async ({
+  server,
+  open,
+}) => {
   const { yard, job } = await crewedMove(server);
   const page = await open(yard.owner, daysOf(job));
   await button(page, 'Reschedule').click();
@@ -96,7 +102,10 @@ test('Reschedule shows clashes as they arise, and moves the job without its crew
   expect((await yard.reread(job)).assignments).toEqual([]);
 });
 
-test("a device in Los Angeles plans July in the company's zone, and saving again shifts nothing", async ({ server, open }) => {
+test("a device in Los Angeles plans July in the company's zone, and saving again shifts nothing", async ({
+  server,
+  open,
+}) => {
   const yard = await newYard(server);
   const job = await yard.book({ date: '2027-01-12', time: '11:00' });
   const page = await open(yard.owner, daysOf(job), { timezoneId: 'America/Los_Angeles' });

@@ -80,7 +80,9 @@ describe('overlaps', () => {
   test('an absence counts, with its reason', async () => {
     const absence = { userId: ana.id, reason: 'sick', ...hours('12:00', '18:00') };
     await yard.owner.call('createAbsence', { body: absence });
-    expect((await yard.tryAssign(first, [ana, ben])).body.conflicts).toMatchObject([{ kind: 'absence', ...absence }]);
+    expect((await yard.tryAssign(first, [ana, ben])).body.conflicts).toMatchObject([
+      { kind: 'absence', ...absence },
+    ]);
   });
 
   test('a cancelled job holds nobody, and takes nobody', async () => {
@@ -102,13 +104,25 @@ describe('overlaps', () => {
 describe('a night on the truck', () => {
   const onTruck = (from, to, date) => ({ truckId: truck.id, ...hours(from, to, date) });
   const addUnloading = async (date) =>
-    (await yard.change('createDay', first, { date, stage: 'unloading', startTime: '10:00', endTime: '12:00' })).body;
+    (
+      await yard.change('createDay', first, {
+        date,
+        stage: 'unloading',
+        startTime: '10:00',
+        endTime: '12:00',
+      })
+    ).body;
 
   beforeEach(() => yard.assign(first, [ana], { truckId: truck.id }));
 
   test('holds the truck alone, until 08:00 or else the next stage', async () => {
     await yard.change('updateDay', first.days[0], { overnightOnTruck: true });
-    const night = { kind: 'overnight', truckId: truck.id, jobNumber: first.number, start: at(TUESDAY, '13:00') };
+    const night = {
+      kind: 'overnight',
+      truckId: truck.id,
+      jobNumber: first.number,
+      start: at(TUESDAY, '13:00'),
+    };
     const evening = () => yard.tryAssign(second, [ana], onTruck('15:00', '17:00'));
     expect((await evening()).body.conflicts).toMatchObject([{ ...night, end: at(WEDNESDAY, '08:00') }]);
 
@@ -129,14 +143,20 @@ describe('a night on the truck', () => {
     await addUnloading(THURSDAY);
     await yard.assign(second, [], onTruck('10:30', '17:00', WEDNESDAY));
     expect((await yard.change('updateDay', middle, { startTime: '11:00' })).status).toBe(409);
-    expect((await yard.change('deleteDay', middle)).body.conflicts).toMatchObject([{ jobNumber: second.number }]);
+    expect((await yard.change('deleteDay', middle)).body.conflicts).toMatchObject([
+      { jobNumber: second.number },
+    ]);
     expect((await yard.owner.send('DELETE', `/days/${middle.id}?force=true`)).status).toBe(200);
   });
 });
 
 test('a clock that runs past the planned end holds the person and their truck, under a lasting key', async () => {
   const now = nowInstant();
-  const from = (start, end) => ({ truckId: truck.id, start: addMinutes(now, start), end: addMinutes(now, end) });
+  const from = (start, end) => ({
+    truckId: truck.id,
+    start: addMinutes(now, start),
+    end: addMinutes(now, end),
+  });
   const driver = await yard.hire('driver');
   const late = await yard.assign(first, [driver, ana], from(-240, -20));
   await driver.send('POST', `/jobs/${first.id}/clock`, { action: 'start', at: addMinutes(now, -240) });
@@ -154,7 +174,8 @@ test('a clock that runs past the planned end holds the person and their truck, u
 });
 
 describe("a day's whole crew", () => {
-  const save = (assignments, more = {}) => yard.change('saveDayAssignments', first.days[0], { assignments, ...more });
+  const save = (assignments, more = {}) =>
+    yard.change('saveDayAssignments', first.days[0], { assignments, ...more });
 
   test('is checked as it will stand, so two people can swap trucks', async () => {
     const other = await yard.addTruck('Truck 2');
@@ -198,7 +219,10 @@ describe('an assignment', () => {
     const driver = await yard.addPerson('Dev', 'driver', { canDrive: true });
     const crew = await yard.assign(first, [ana, foreman, driver, ana]);
     expect(crew).toMatchObject({ userNames: ['Ana', 'Flo', 'Dev'], leadId: foreman.id, driverId: driver.id });
-    const { body } = await yard.change('updateAssignment', crew, { userIds: [ana.id, foreman.id], leadId: ana.id });
+    const { body } = await yard.change('updateAssignment', crew, {
+      userIds: [ana.id, foreman.id],
+      leadId: ana.id,
+    });
     expect(body).toMatchObject({ leadId: ana.id, driverId: foreman.id });
   });
 
@@ -215,7 +239,9 @@ describe('an assignment', () => {
     expect(await fieldsOf({ end: at(addDays(TUESDAY, 40), '10:00') })).toEqual(['end']);
     expect(await fieldsOf({ driverId: ben.id })).toEqual(['driverId']);
     const old = { userIds: [], updatedAt: addMinutes(nowInstant(), -5) };
-    expect((await yard.change('updateAssignment', await yard.assign(first, [ana]), old)).body.code).toBe('stale_write');
+    expect((await yard.change('updateAssignment', await yard.assign(first, [ana]), old)).body.code).toBe(
+      'stale_write',
+    );
   });
 
   test('loses someone who is deactivated, and cannot be forced to take them', async () => {

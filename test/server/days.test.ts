@@ -30,9 +30,12 @@ describe('when the clocks change', () => {
     ['2027-11-07T06:30:00.000Z', 90],
   ])('a start at %s stays when only the end changes', async (start, minutes) => {
     const night = await yard.book({ arrivalStart: start, arrivalEnd: start });
-    const crew = await yard.change('updateAssignment', await yard.assign(night, [ana]), { end: '2027-11-07T08:00:00Z' });
+    const crew = await yard.change('updateAssignment', await yard.assign(night, [ana]), {
+      end: '2027-11-07T08:00:00Z',
+    });
     const day = await yard.change('updateDay', night.days[0], { startTime: '01:30', endTime: '03:00' });
-    for (const { body } of [crew, day]) expect([body.start, minutesBetween(body.start, body.end)]).toEqual([start, minutes]);
+    for (const { body } of [crew, day])
+      expect([body.start, minutesBetween(body.start, body.end)]).toEqual([start, minutes]);
   });
 
   test('a reschedule keeps wall-clock times, yard time included', async () => {
@@ -69,7 +72,9 @@ describe('the plan follows the job', () => {
 
   test('estimated hours leave an end that was set by hand, and fill at most 24', async () => {
     await yard.change('updateDay', job.days[0], { endTime: '15:00' });
-    expect((await yard.change('updateJob', job, { estHours: 9 })).body.days).toMatchObject([{ endTime: '15:00' }]);
+    expect((await yard.change('updateJob', job, { estHours: 9 })).body.days).toMatchObject([
+      { endTime: '15:00' },
+    ]);
     expect((await yard.book({ estHours: 30 })).days).toMatchObject([{ end: at(WEDNESDAY, '09:00') }]);
   });
 
@@ -85,7 +90,8 @@ describe('the plan follows the job', () => {
   test('a first arrival window leaves days that were planned for its date', async () => {
     const lead = await yard.book({ status: 'lead', arrivalStart: null, arrivalEnd: null });
     expect((await yard.change('rescheduleJob', lead, { date: TUESDAY })).body.code).toBe('not_scheduled');
-    for (const date of [TUESDAY, WEDNESDAY]) await yard.change('createDay', lead, { date, startTime: '08:00', endTime: '16:00' });
+    for (const date of [TUESDAY, WEDNESDAY])
+      await yard.change('createDay', lead, { date, startTime: '08:00', endTime: '16:00' });
     const { body } = await yard.change('updateJob', lead, arriving(WEDNESDAY, '09:00'));
     expect(body.days).toMatchObject([hours('08:00', '16:00'), hours('08:00', '16:00', WEDNESDAY)]);
   });
@@ -96,7 +102,10 @@ describe('a day', () => {
     await yard.assign(job, [ana], hours('08:00', '13:00'));
     await yard.assign(job, [ben], hours('09:00', '11:00'));
     await yard.change('updateDay', job.days[0], { startTime: '10:00', endTime: '17:00' });
-    expect((await yard.reread(job)).assignments).toMatchObject([hours('09:00', '17:00'), hours('10:00', '12:00')]);
+    expect((await yard.reread(job)).assignments).toMatchObject([
+      hours('09:00', '17:00'),
+      hours('10:00', '12:00'),
+    ]);
   });
 
   test('that ends before its late crew would start gives that crew its own hours', async () => {
@@ -118,7 +127,11 @@ describe('a day', () => {
     await yard.change('createDay', job, { ...next, startTime: '13:00' });
     const { days, assignments } = await yard.reread(job);
     expect(days).toHaveLength(2);
-    expect(assignments[1]).toMatchObject({ truckName: 'Truck 1', userNames: ['Ana', 'Ben'], ...hours('13:00', '16:00', WEDNESDAY) });
+    expect(assignments[1]).toMatchObject({
+      truckName: 'Truck 1',
+      userNames: ['Ana', 'Ben'],
+      ...hours('13:00', '16:00', WEDNESDAY),
+    });
   });
 
   test('goes with its assignments, unless it is the last', async () => {
@@ -126,21 +139,29 @@ describe('a day', () => {
     expect((await yard.change('deleteDay', job.days[0])).body.code).toBe('last_day');
     await yard.change('createDay', job, { date: WEDNESDAY });
     await yard.change('deleteDay', job.days[0]);
-    expect(await yard.reread(job)).toMatchObject({ days: [{ date: WEDNESDAY }], assignments: [], ...arriving(WEDNESDAY, '09:00') });
+    expect(await yard.reread(job)).toMatchObject({
+      days: [{ date: WEDNESDAY }],
+      assignments: [],
+      ...arriving(WEDNESDAY, '09:00'),
+    });
   });
 
   test('has a price only for those with finance', async () => {
     const params = { id: job.days[0].id };
     const dispatcher = await yard.hire('dispatcher');
     await yard.change('updateDay', params, { priceCents: 45_000 });
-    expect(await dispatcher.call('updateDay', { params, body: { stage: 'packing' } })).not.toHaveProperty('priceCents');
+    expect(await dispatcher.call('updateDay', { params, body: { stage: 'packing' } })).not.toHaveProperty(
+      'priceCents',
+    );
     expect((await dispatcher.attempt('updateDay', { params, body: { priceCents: null } })).status).toBe(403);
     expect((await yard.reread(job)).days).toMatchObject([{ stage: 'packing', priceCents: 45_000 }]);
   });
 
   test("takes none of another job's addresses", async () => {
     const { addresses } = await yard.book({ addresses: [{ kind: 'origin', line: '1 Main St' }] });
-    expect((await yard.change('updateDay', job.days[0], { addressId: addresses[0].id })).body.fields).toHaveProperty('addressId');
+    expect(
+      (await yard.change('updateDay', job.days[0], { addressId: addresses[0].id })).body.fields,
+    ).toHaveProperty('addressId');
   });
 });
 
@@ -155,7 +176,9 @@ describe('a reschedule', () => {
   test('meets the conflicts that its preview showed, and none without its crew', async () => {
     await yard.assign(job, [ana]);
     await yard.assign(await yard.book({ date: THURSDAY }), [ana]);
-    const { conflicts } = await yard.owner.call('previewReschedule', { query: { jobId: job.id, date: THURSDAY } });
+    const { conflicts } = await yard.owner.call('previewReschedule', {
+      query: { jobId: job.id, date: THURSDAY },
+    });
     expect(conflicts).toMatchObject([{ name: 'Ana' }]);
     expect((await yard.change('rescheduleJob', job, { date: THURSDAY })).body.conflicts).toEqual(conflicts);
     const { body } = await yard.change('rescheduleJob', job, { date: THURSDAY, keepCrew: false });

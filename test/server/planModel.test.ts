@@ -27,7 +27,11 @@ const CHANGES = {
   assign({ day, team, span, flag }) {
     const crew = { id: randomUUID(), ...team, ...(flag ? span : { start: day.start, end: day.end }) };
     day.crews.push(crew);
-    return ['createAssignment', null, { jobDayId: day.id, id: crew.id, ...team, ...(flag && withInstants(span)) }];
+    return [
+      'createAssignment',
+      null,
+      { jobDayId: day.id, id: crew.id, ...team, ...(flag && withInstants(span)) },
+    ];
   },
   editCrew({ crew, team, span, flag }) {
     if (!crew) return undefined;
@@ -110,14 +114,21 @@ async function openingWorld(yard) {
   const hours = { start: 9 * 60, end: 13 * 60, overnight: false };
   const jobs = await Promise.all([1, 2, 3].map(() => yard.book()));
   return {
-    jobs: jobs.map(({ id, days }) => ({ id, arrival: hours.start, estHours: 4, days: [{ id: days[0].id, ...hours, crews: [] }] })),
+    jobs: jobs.map(({ id, days }) => ({
+      id,
+      arrival: hours.start,
+      estHours: 4,
+      days: [{ id: days[0].id, ...hours, crews: [] }],
+    })),
     absences: [],
   };
 }
 
 function expectSamePlan(stored, { days }) {
   const byId = (parts) => parts.toSorted((a, b) => a.id.localeCompare(b.id));
-  expect(byId(stored.days)).toMatchObject(byId(days.map(({ id, start, end }) => withInstants({ id, start, end }))));
+  expect(byId(stored.days)).toMatchObject(
+    byId(days.map(({ id, start, end }) => withInstants({ id, start, end }))),
+  );
   expect(byId(stored.assignments)).toMatchObject(byId(days.flatMap(({ crews }) => crews.map(withInstants))));
 }
 
@@ -160,13 +171,17 @@ async function play(steps, refusedChanges) {
   }
 }
 
-test('no overlap comes about without a confirmation, and no free slot is refused', { timeout: 180_000 }, async () => {
-  const refusedChanges = new Set();
-  const steps = fc.array(step, { minLength: 50, maxLength: 50 });
-  await fc.assert(
-    fc.asyncProperty(steps, (played) => play(played, refusedChanges)),
-    { seed: 630, numRuns: 12, unbiased: true, endOnFailure: true },
-  );
-  const neverRefused = Object.keys(CHANGES).filter((change) => !refusedChanges.has(change));
-  expect(neverRefused).toEqual(['unassign', 'cancel', 'absent']);
-});
+test(
+  'no overlap comes about without a confirmation, and no free slot is refused',
+  { timeout: 180_000 },
+  async () => {
+    const refusedChanges = new Set();
+    const steps = fc.array(step, { minLength: 50, maxLength: 50 });
+    await fc.assert(
+      fc.asyncProperty(steps, (played) => play(played, refusedChanges)),
+      { seed: 630, numRuns: 12, unbiased: true, endOnFailure: true },
+    );
+    const neverRefused = Object.keys(CHANGES).filter((change) => !refusedChanges.has(change));
+    expect(neverRefused).toEqual(['unassign', 'cancel', 'absent']);
+  },
+);

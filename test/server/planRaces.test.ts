@@ -24,9 +24,14 @@ async function race({ owner }, requests) {
 test.each([10, 50])('of %i requests at once for one person, exactly one is saved', async (count) => {
   const yard = await newYard(server);
   const jobs = await many(count, () => yard.book());
-  const requests = jobs.map(({ days }) => ['createAssignment', { body: { jobDayId: days[0].id, userIds: [yard.ana.id] } }]);
+  const requests = jobs.map(({ days }) => [
+    'createAssignment',
+    { body: { jobDayId: days[0].id, userIds: [yard.ana.id] } },
+  ]);
   expect(await race(yard, requests)).toEqual({ 201: 1, 409: count - 1 });
-  expect(await server.db.selectFrom('assignments').select('id').where('companyId', '=', yard.id).execute()).toHaveLength(1);
+  expect(
+    await server.db.selectFrom('assignments').select('id').where('companyId', '=', yard.id).execute(),
+  ).toHaveLength(1);
 });
 
 test('every kind of change races for the same crew, named in any order, and one wins', async () => {
@@ -34,7 +39,11 @@ test('every kind of change races for the same crew, named in any order, and one 
   const requests = await many(24, async (index) => {
     const people = index % 3 ? [yard.ana, yard.ben] : [yard.ben, yard.ana];
     const crew = { truckId: yard.truck.id, userIds: people.map(({ id }) => id) };
-    const { days: [wanted], arrivalStart, arrivalEnd } = await yard.book();
+    const {
+      days: [wanted],
+      arrivalStart,
+      arrivalEnd,
+    } = await yard.book();
     const job = await yard.book({ date: addDays(TUESDAY, index + 1) });
     await yard.assign(job, people, crew);
     return [
@@ -50,6 +59,7 @@ test('every kind of change races for the same crew, named in any order, and one 
 // A retry would hide a deadlock from the callers. PostgreSQL counts them, at the latest when a connection ends.
 test('none of those races met a deadlock', async () => {
   await stopProcesses();
-  const { rows } = await sql`select deadlocks from pg_stat_database where datname = current_database()`.execute(server.db);
+  const { rows } =
+    await sql`select deadlocks from pg_stat_database where datname = current_database()`.execute(server.db);
   expect(rows).toEqual([{ deadlocks: 0 }]);
 });

@@ -19,9 +19,17 @@ function claimsOf({ jobs, absences }) {
   for (const job of jobs.filter(({ cancelled }) => !cancelled)) {
     for (const day of job.days) {
       for (const { id, truckId, userIds, start, end } of day.crews) {
-        for (const holder of [truckId, ...userIds].filter(Boolean)) claims.push({ holder, start, end, job, name: id });
+        for (const holder of [truckId, ...userIds].filter(Boolean))
+          claims.push({ holder, start, end, job, name: id });
         if (day.overnight && truckId)
-          claims.push({ holder: truckId, start: day.end, end: nightEnd(day, job.days), job, name: `night ${id}`, night: true });
+          claims.push({
+            holder: truckId,
+            start: day.end,
+            end: nightEnd(day, job.days),
+            job,
+            name: `night ${id}`,
+            night: true,
+          });
       }
     }
   }

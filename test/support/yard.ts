@@ -7,7 +7,8 @@ export const TUESDAY = '2090-06-06';
 export async function newYard(server) {
   const company = await server.newCompany();
   const { owner } = company;
-  const addPerson = (name, role = 'helper', fields = {}) => owner.call('createUser', { body: { name, role, ...fields } });
+  const addPerson = (name, role = 'helper', fields = {}) =>
+    owner.call('createUser', { body: { name, role, ...fields } });
   const addTruck = (name) => owner.call('createTruck', { body: { name } });
   const [ana, ben, truck] = await Promise.all([addPerson('Ana'), addPerson('Ben'), addTruck('Truck 1')]);
   return {

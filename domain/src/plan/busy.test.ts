@@ -15,7 +15,8 @@ const crew = (id: string, from: number, to: number) => ({
 
 describe('a running clock', () => {
   const crews = [crew('packing', 9, 12), crew('loading', 12, 16), crew('unloading', 32, 36)];
-  const overrun = (since: number, now: number) => overrunSpans({ job, userId: 'ana', since: at(since), crews }, at(now));
+  const overrun = (since: number, now: number) =>
+    overrunSpans({ job, userId: 'ana', since: at(since), crews }, at(now));
 
   test('is on time while any of its assignments lasts', () => {
     expect(overrun(9, 14)).toEqual([]);
@@ -34,7 +35,9 @@ describe('a running clock', () => {
 
 test('standing clashes are each found once, and two absences make none', () => {
   const busy = [
-    ...[crew('late', 14, 15), crew('long', 8, 18), crew('early', 9, 14)].flatMap((one) => assignmentSpans(job, one)),
+    ...[crew('late', 14, 15), crew('long', 8, 18), crew('early', 9, 14)].flatMap((one) =>
+      assignmentSpans(job, one),
+    ),
     ...[crew('off', 17, 22), crew('sick', 20, 24)].flatMap((one) => absenceSpans({ ...one, reason: one.id })),
   ];
   expect(standingClashes(busy).map((pair) => pair.map((span) => span.assignmentId ?? span.reason))).toEqual([

@@ -93,11 +93,16 @@ export const planHandlers: Handlers<typeof planRoutes> = {
 
   async deleteDay(call) {
     const { params, query, body, company } = call;
-    const { job, before, after } = await changePlan(call, ['job_days', params.id], { ...query, ...body }, (plan, { arrivalStart }) => {
-      if (!canLoseDay({ arrivalStart, days: plan.days })) throw lastDay();
-      const days = plan.days.filter(({ id }) => id !== params.id);
-      return { days, assignments: plan.assignments.filter(({ jobDayId }) => jobDayId !== params.id) };
-    });
+    const { job, before, after } = await changePlan(
+      call,
+      ['job_days', params.id],
+      { ...query, ...body },
+      (plan, { arrivalStart }) => {
+        if (!canLoseDay({ arrivalStart, days: plan.days })) throw lastDay();
+        const days = plan.days.filter(({ id }) => id !== params.id);
+        return { days, assignments: plan.assignments.filter(({ jobDayId }) => jobDayId !== params.id) };
+      },
+    );
     await moveArrival(call, job, arrivalDrift(job, before, after, company.timezone));
     return DONE;
   },

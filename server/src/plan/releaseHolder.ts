@@ -1,13 +1,23 @@
 import { nowInstant } from '@walkboard/domain/time';
 import { sql, type SqlBool } from 'kysely';
 import { overlapsSpan } from '../db/expressions';
-import type { Acting } from '../scope';
+import type { Acting, Scope } from '../scope';
 import { changePlan } from './changePlan';
 import type { CrewRow } from './storedPlan';
 
+/** A person's or truck's assignments that have not ended, on jobs that are not closed. */
+export function openAssignmentsOf({ db }: Scope, holderId: string) {
+  return db
+    .selectFrom('assignments')
+    .innerJoin('jobs', 'jobs.id', 'assignments.jobId')
+    .where(overlapsSpan('assignments', { start: nowInstant(), end: 'infinity' }))
+    .where(sql<SqlBool>`${holderId} = any("userIds" || "truckId")`)
+    .where('jobs.closedAt', 'is', null);
+}
+
 /**
- * Takes a person or truck off every assignment of an open job that has not ended, and gives those jobs. Call it
- * after marking them inactive: the lock on their row then keeps a new assignment from slipping in.
+ * Takes a person or truck off their open assignments, and gives those jobs. Call it after marking them
+ * inactive: the lock on their row then keeps a new assignment from slipping in.
  */
 export async function releaseHolder(
   acting: Acting,
@@ -15,14 +25,9 @@ export async function releaseHolder(
 ): Promise<{ jobId: string; jobNumber: number }[]> {
   const id = 'userId' in holder ? holder.userId : holder.truckId;
   const now = nowInstant();
-  const jobs = await acting.db
-    .selectFrom('assignments')
-    .innerJoin('jobs', 'jobs.id', 'jobId')
+  const jobs = await openAssignmentsOf(acting, id)
     .select(['jobId', 'number as jobNumber'])
     .distinct()
-    .where(overlapsSpan('assignments', { start: now, end: 'infinity' }))
-    .where(sql<SqlBool>`${id} = any("userIds" || "truckId")`)
-    .where('closedAt', 'is', null)
     .orderBy('number')
     .execute();
 
