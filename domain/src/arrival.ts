@@ -15,6 +15,11 @@ export const WINDOW_NEEDED: Words = {
   es: 'Una mudanza reservada necesita un horario de llegada',
 };
 
+export const ENDS_TOO_EARLY: Words = {
+  en: 'The window ends before it starts',
+  es: 'El horario termina antes de empezar',
+};
+
 /** The window after an edit that may name only one of its ends. An end that no longer fits follows the start. */
 export function windowAfter(
   stored: ArrivalWindow,
@@ -38,9 +43,7 @@ export function windowProblem(
   { arrivalStart, arrivalEnd }: ArrivalWindow,
 ): Record<string, Words> | null {
   if (arrivalStart) {
-    return arrivalEnd && arrivalEnd < arrivalStart
-      ? { arrivalEnd: { en: 'The window ends before it starts', es: 'El horario termina antes de empezar' } }
-      : null;
+    return arrivalEnd && arrivalEnd < arrivalStart ? { arrivalEnd: ENDS_TOO_EARLY } : null;
   }
   if (WON_STATUSES.includes(status)) return { arrivalStart: WINDOW_NEEDED };
   return arrivalEnd

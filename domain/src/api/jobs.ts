@@ -10,7 +10,7 @@ import { defineRoutes } from './route';
 /** A job's reply holds the names of its customer, people and trucks. */
 export const JOB_TOPICS = ['jobs', 'customers', 'people', 'trucks'] as const;
 
-export const FIRST_STATUSES = ['lead', 'estimated', 'booked'] as const;
+export const firstStatus = z.enum(['lead', 'estimated', 'booked']);
 export const MOST_ADDRESSES = 20;
 
 export const addressFields = z.object({
@@ -89,7 +89,7 @@ export const jobRoutes = defineRoutes({
     body: jobFields.extend({
       ...creatable,
       customer: customerFields.optional(),
-      status: z.enum(FIRST_STATUSES).default('lead'),
+      status: firstStatus.default('lead'),
     }),
     reply: job,
     status: 201,

@@ -1,4 +1,109 @@
-// TO BUILD
-export function TodayTab() {
-  return null;
+import type { Job } from '@walkboard/domain/api/records/job';
+import { addDays, type PlainDate } from '@walkboard/domain/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row, Stack } from '@/components/Layout';
+import { List, ListTitle } from '@/components/List';
+import type { Loadable } from '@/components/Loaded';
+import { Text } from '@/components/Text';
+import { useJobsOn } from '@/hooks/api/jobs';
+import { useDayName } from '@/hooks/useDayName';
+import { useFormats, useToday } from '@/hooks/useFormats';
+import { JobSplit } from '@/navigation/JobSplit';
+import { useOpenJob } from '@/navigation/useOpenJob';
+import { MoneyTiles } from '../billing/MoneyTiles';
+import { AttentionSummary } from '../calendar/AttentionSummary';
+import { SetupChecklist } from '../company/SetupChecklist';
+import { useJobActions } from '../jobs/useJobActions';
+import { UnreadReplies } from '../messages/UnreadReplies';
+import { MoveCard } from './MoveCard';
+
+/** A date's heading, or one of its moves. */
+type Entry = { id: string; date: PlainDate } & ({ count: number } | { job: Job });
+
+function entriesOf(date: PlainDate, jobs: Job[] | undefined): Entry[] {
+  if (!jobs) return [];
+  return [
+    { id: date, date, count: jobs.length },
+    ...jobs.map((job) => ({ id: `${date}/${job.id}`, date, job })),
+  ];
 }
+
+/** Today's moves show even if tomorrow's are not on the device, as after midnight with no signal. */
+function useTwoDays(date: PlainDate): Loadable<Entry[]> {
+  const next = addDays(date, 1);
+  const [today, tomorrow] = [useJobsOn(date), useJobsOn(next)];
+  const hasMoves = Boolean(today.data?.length) || Boolean(tomorrow.data?.length);
+  const entries = hasMoves
+    ? [...entriesOf(date, today.data), ...entriesOf(next, tomorrow.data)]
+    : tomorrow.data && [];
+  return {
+    data: today.data && entries,
+    error: today.error ?? tomorrow.error,
+    fetchStatus: today.fetchStatus === 'idle' ? tomorrow.fetchStatus : today.fetchStatus,
+    dataUpdatedAt: today.dataUpdatedAt,
+    refetch: () => Promise.all([today.refetch(), tomorrow.refetch()]),
+  };
+}
+
+function DateHeading({ date, count }: { date: PlainDate; count: number }) {
+  const { t } = useTranslation();
+  return (
+    <Row justify="space-between" align="baseline" style={styles.heading}>
+      <Text role="heading" variant="heading" color="text">
+        {useDayName()(date)}
+      </Text>
+      <Text variant="small">{count > 0 ? t('jobs.moves', { count }) : t('jobs.noMoves')}</Text>
+    </Row>
+  );
+}
+
+export function TodayTab() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { openJob, openJobId } = useOpenJob();
+  const add = useJobActions().add();
+  const title = useFormats().datePart(today, { weekday: 'long', month: 'short', day: 'numeric' });
+  return (
+    <JobSplit>
+      <List
+        cards
+        query={useTwoDays(today)}
+        header={
+          <>
+            <ListTitle title={title.charAt(0).toUpperCase() + title.slice(1)} add={add} />
+            <Stack style={styles.summaries}>
+              <SetupChecklist />
+              <MoneyTiles />
+              <AttentionSummary />
+              <UnreadReplies />
+            </Stack>
+          </>
+        }
+        empty={{
+          icon: 'today-outline',
+          title: t('jobs.noMoves'),
+          hint: t('jobs.noMovesHint'),
+          action: add && { ...add, label: t('jobs.addFirst') },
+        }}
+        renderItem={(entry) =>
+          'job' in entry ? (
+            <MoveCard
+              job={entry.job}
+              date={entry.date}
+              selected={entry.job.id === openJobId}
+              onPress={() => openJob(entry.job.id)}
+            />
+          ) : (
+            <DateHeading date={entry.date} count={entry.count} />
+          )
+        }
+      />
+    </JobSplit>
+  );
+}
+
+const styles = StyleSheet.create({
+  summaries: { paddingHorizontal: 16, paddingBottom: 8 },
+  heading: { paddingTop: 8 },
+});

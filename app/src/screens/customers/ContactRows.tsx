@@ -1,0 +1,42 @@
+import type { Job } from '@walkboard/domain/api/records/job';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/Avatar';
+import { Stack } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { showFailure } from '@/components/Toast';
+import { useFormats } from '@/hooks/useFormats';
+
+const open = (link: string) => void openURL(link).catch(showFailure);
+
+/** Rows that call and write to the customer, for a flush card. */
+export function ContactRows({ customer: { phone, email } }: { customer: Job['customer'] }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <>
+      {!!phone && (
+        <ListRow
+          leading={<Avatar icon="call-outline" />}
+          title={formats.phone(phone)}
+          subtitle={t('customers.call')}
+          onPress={() => open(`tel:${phone}`)}
+        />
+      )}
+      {!!email && (
+        <ListRow
+          leading={<Avatar icon="mail-outline" />}
+          title={email}
+          subtitle={t('customers.write')}
+          onPress={() => open(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
+        />
+      )}
+      {!phone && !email && (
+        <Stack pad={16}>
+          <Text variant="small">{t('customers.noContacts')}</Text>
+        </Stack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { customerFields } from '@walkboard/domain/api/customers';
+import type { Customer } from '@walkboard/domain/api/records/job';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormFrames';
+import { useAppForm } from '@/components/form/useAppForm';
+import { NotLoaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { useEditTime } from '@/hooks/api/core';
+import { useCreateCustomer, useCustomer, useUpdateCustomer } from '@/hooks/api/customers';
+import { useFormats } from '@/hooks/useFormats';
+import { useLayout } from '@/hooks/useLayout';
+import { useNewId } from '@/hooks/useNewId';
+import { CustomerFields } from './CustomerFields';
+
+function CustomerForm({ customer }: { customer?: Customer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const { isSplit } = useLayout();
+  const id = useNewId();
+  const editTime = useEditTime();
+  const create = useCreateCustomer();
+  const update = useUpdateCustomer();
+  const form = useAppForm(customerFields, {
+    name: customer?.name ?? '',
+    phone: customer?.phone ? formats.phone(customer.phone) : '',
+    email: customer?.email ?? '',
+  });
+
+  const showNewCustomer = () =>
+    navigation.dispatch(
+      isSplit
+        ? StackActions.popTo('Tabs', { screen: 'Customers', params: { customerId: id } })
+        : StackActions.replace('Customer', { customerId: id }),
+    );
+
+  return (
+    <FormScreen
+      title={t(customer ? 'customers.edit' : 'customers.add')}
+      form={form}
+      onSave={(values) =>
+        customer
+          ? update.mutateAsync({
+              params: { id: customer.id },
+              body: { ...form.changesIn(values), updatedAt: editTime(customer) },
+            })
+          : create.mutateAsync({ body: { ...values, id } })
+      }
+      onSaved={customer ? undefined : showNewCustomer}
+    >
+      <FormProvider {...form}>
+        <CustomerFields
+          matchLabel={t('customers.open')}
+          onMatch={
+            customer ? undefined : (match) => navigation.navigate('Customer', { customerId: match.id })
+          }
+        />
+      </FormProvider>
+    </FormScreen>
+  );
+}
+
+function EditedCustomer({ customerId }: { customerId: string }) {
+  const { t } = useTranslation();
+  const query = useCustomer(customerId);
+  if (query.data) return <CustomerForm customer={query.data} />;
+  return (
+    <Screen title={t('customers.edit')}>
+      <NotLoaded query={query} />
+    </Screen>
+  );
+}
+
+export function CustomerFormScreen({ customerId }: { customerId?: string }) {
+  return customerId ? <EditedCustomer key={customerId} customerId={customerId} /> : <CustomerForm />;
+}

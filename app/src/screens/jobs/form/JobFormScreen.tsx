@@ -1,0 +1,104 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { field } from '@walkboard/domain/api/fields';
+import { firstStatus } from '@walkboard/domain/api/jobs';
+import type { Job } from '@walkboard/domain/api/records/job';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/form/FormFrames';
+import { useAppForm } from '@/components/form/useAppForm';
+import { NotLoaded } from '@/components/Loaded';
+import { Screen } from '@/components/Screen';
+import { showSuccess } from '@/components/Toast';
+import { useCustomer } from '@/hooks/api/customers';
+import { useCreateJob, useJob } from '@/hooks/api/jobs';
+import { useMe } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { useNewId } from '@/hooks/useNewId';
+import { useSaveJob } from '../useJobActions';
+import { AddressCards } from './AddressCards';
+import { ArrivalCard } from './ArrivalCard';
+import { CustomerCard } from './CustomerCard';
+import { bodyOf, changesOf, customerValuesOf, jobSchema, jobValuesOf, type JobValues } from './jobValues';
+import { MoveFields } from './MoveFields';
+
+function JobForm({ job, known }: { job?: Job; known?: Partial<JobValues> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timezone } = useMe().company;
+  const { isSplit } = useLayout();
+  const id = useNewId();
+  const create = useCreateJob();
+  const saveJob = useSaveJob();
+  // Changes are counted from the job as it was opened, so what others edit meanwhile is left alone.
+  const [opened] = useState(() => ({ ...jobValuesOf(job, timezone), ...known }));
+  const form = useAppForm(jobSchema, opened);
+
+  async function save(values: JobValues) {
+    if (job) return saveJob(job, changesOf(opened, values, timezone));
+    const { number } = await create.mutateAsync({
+      body: { ...bodyOf(values, timezone), id, status: firstStatus.parse(values.status) },
+    });
+    showSuccess(t('jobs.created', { number }));
+  }
+
+  const showNewJob = () =>
+    navigation.dispatch(
+      isSplit
+        ? StackActions.popTo('Tabs', { screen: 'Jobs', params: { jobId: id } })
+        : StackActions.replace('Job', { jobId: id }),
+    );
+
+  return (
+    <FormScreen
+      title={t(job ? 'jobs.edit' : 'jobs.add')}
+      subtitle={job && t('common.job', { number: job.number })}
+      form={form}
+      onSave={save}
+      onSaved={job ? undefined : showNewJob}
+    >
+      <FormProvider {...form}>
+        <CustomerCard isNewJob={!job} />
+        <ArrivalCard job={job} />
+        <MoveFields />
+        <AddressCards />
+      </FormProvider>
+    </FormScreen>
+  );
+}
+
+function EditedJob({ jobId }: { jobId: string }) {
+  const { t } = useTranslation();
+  const query = useJob(jobId);
+  if (query.data) return <JobForm job={query.data} />;
+  return (
+    <Screen title={t('jobs.edit')}>
+      <NotLoaded query={query} />
+    </Screen>
+  );
+}
+
+function CustomersNewJob({ customerId }: { customerId: string }) {
+  const { t } = useTranslation();
+  const query = useCustomer(customerId);
+  if (query.data) return <JobForm known={customerValuesOf(query.data)} />;
+  return (
+    <Screen title={t('jobs.add')}>
+      <NotLoaded query={query} />
+    </Screen>
+  );
+}
+
+export function JobFormScreen({
+  jobId,
+  customerId,
+  date,
+}: {
+  jobId?: string;
+  customerId?: string;
+  date?: string;
+}) {
+  if (jobId) return <EditedJob key={jobId} jobId={jobId} />;
+  if (customerId) return <CustomersNewJob customerId={customerId} />;
+  return <JobForm known={{ date: field.date.safeParse(date).data ?? '' }} />;
+}
