@@ -26,6 +26,10 @@ export function governs(actor: Rights, role: Role): boolean {
   return can(actor, isOfficeRole(role) ? 'owner' : 'company.manage');
 }
 
+export function maySignOut(actor: Rights & { id: string }, person: { id: string; role: Role }): boolean {
+  return actor.id === person.id || governs(actor, person.role);
+}
+
 export function permissionChange(before: readonly Permission[], after: readonly Permission[]) {
   const gained = PERMISSIONS.filter((each) => after.includes(each) && !before.includes(each));
   const lost = PERMISSIONS.filter((each) => before.includes(each) && !after.includes(each));

@@ -26,10 +26,10 @@ export const authRoutes = defineRoutes({
   requestCode: {
     method: 'POST',
     path: '/auth/code',
-    summary: 'Send a sign-in code',
+    summary: 'Send a sign-in code, by SMS where the company has that on, unless channel asks for email',
     access: 'public',
     perMinute: SIGN_INS_PER_MINUTE,
-    body: z.object({ email: field.email }),
+    body: z.object({ email: field.email, channel: z.literal('email').optional() }),
     reply: z.object({ channel: z.enum(['email', 'sms']) }),
   },
   verifyCode: {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
 import { PERMISSIONS, ROLES } from '../permissions';
-import { creatable, editable, field, orBlank, pageable, pageOf } from './fields';
-import { user } from './records/company';
+import { creatable, editable, field, orBlank, out, pageable, pageOf } from './fields';
+import { device, upcomingWork, user } from './records/company';
 import { defineRoutes } from './route';
 
 export const personFields = z.object({
@@ -25,15 +25,15 @@ export const peopleRoutes = defineRoutes({
     access: 'jobs.viewAll',
     query: z.object(pageable),
     reply: pageOf(user),
-    reads: ['people'],
+    reads: ['people', 'activity'],
   },
   getUser: {
     method: 'GET',
     path: '/users/:id',
-    summary: 'One person',
+    summary: 'One person, and whether wrong codes have locked their sign-in',
     access: 'jobs.viewAll',
-    reply: user,
-    reads: ['people'],
+    reply: user.extend({ lockedOut: z.boolean() }),
+    reads: ['people', 'activity'],
   },
   createUser: {
     method: 'POST',
@@ -51,5 +51,44 @@ export const peopleRoutes = defineRoutes({
     access: 'company.manage',
     body: personFields.partial().extend(editable),
     reply: user,
+  },
+  listUserUpcoming: {
+    method: 'GET',
+    path: '/users/:id/upcoming',
+    summary: 'The assignments that deactivating a person would take them off',
+    access: 'company.manage',
+    query: z.object(pageable),
+    reply: pageOf(upcomingWork),
+    reads: ['jobs'],
+  },
+  unlockUser: {
+    method: 'POST',
+    path: '/users/:id/unlock',
+    summary: "Forget a person's wrong sign-in codes",
+    access: 'company.manage',
+    reply: out.done,
+  },
+  listDevices: {
+    method: 'GET',
+    path: '/users/:id/devices',
+    summary: "Where a person is signed in. Another person's need company.manage.",
+    access: 'signedIn',
+    query: z.object(pageable),
+    reply: pageOf(device),
+    reads: ['me', 'activity'],
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/users/:id/devices/:deviceId',
+    summary: "End one sign-in: one's own, with company.manage a crew member's, as an owner anyone's",
+    access: 'signedIn',
+    reply: out.done,
+  },
+  signOutEverywhere: {
+    method: 'DELETE',
+    path: '/users/:id/devices',
+    summary: "End all sign-ins: one's own, with company.manage a crew member's, as an owner anyone's",
+    access: 'signedIn',
+    reply: out.done,
   },
 });

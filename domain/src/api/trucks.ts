@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { creatable, editable, field, pageable, pageOf } from './fields';
-import { truck } from './records/company';
+import { truck, upcomingWork } from './records/company';
 import { defineRoutes } from './route';
 
 export const truckFields = z.object({
@@ -35,5 +35,14 @@ export const truckRoutes = defineRoutes({
     access: 'company.manage',
     body: truckFields.partial().extend(editable),
     reply: truck,
+  },
+  listTruckUpcoming: {
+    method: 'GET',
+    path: '/trucks/:id/upcoming',
+    summary: 'The assignments that deactivating a truck would take it off',
+    access: 'company.manage',
+    query: z.object(pageable),
+    reply: pageOf(upcomingWork),
+    reads: ['jobs'],
   },
 });

@@ -1,17 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import type { authRoutes, Me } from '@walkboard/domain/api/auth';
 import { DONE } from '@walkboard/domain/api/fields';
-import { can, SEES_PRICES } from '@walkboard/domain/permissions';
-import { nowInstant } from '@walkboard/domain/time';
-import { logActivity } from '../company/logActivity';
+import { companyAsSeenBy } from '@walkboard/domain/companyView';
 import { tellPerson } from '../company/tellPerson';
 import type { Db } from '../db/connection';
 import type { Handlers } from '../http/handlers';
 import { companyInactive, Refusal } from '../http/refusal';
 import { announce } from '../live/events';
-import { inTransaction, scopeOf, type Acting, type Scope } from '../scope';
-import { actingAs } from './acting';
-import { CODE_MINUTES, issueCode, spendCode } from './codes';
+import { inTransaction, scopeOf, type Acting } from '../scope';
+import { CODE_MINUTES, issueCode, spendCode, withdrawCode } from './codes';
+import { endSignIn, startSignIn } from './signIns';
 import { issueToken } from './tokens';
 
 async function findAccount(unscopedDb: Db, email: string) {
@@ -32,26 +29,8 @@ async function findAccount(unscopedDb: Db, email: string) {
   return { user, scope };
 }
 
-async function startSignIn(
-  { db, company }: Scope,
-  userId: string,
-  deviceName: string | null,
-): Promise<Acting> {
-  const id = randomUUID();
-  const now = nowInstant();
-  await db
-    .insertInto('sign_ins')
-    .values({ id, companyId: company.id, userId, deviceName, createdAt: now, lastSeenAt: now })
-    .execute();
-  await db.updateTable('users').set({ lastSeenAt: now }).where('id', '=', userId).execute();
-  const acting = await actingAs(db, id);
-  await logActivity(acting, { kind: 'signed_in', deviceName });
-  await announce(acting, 'people', { needs: 'company.manage' });
-  return acting;
-}
-
 function meOf({ actor, company }: Acting): Me {
-  return { user: actor, company: can(actor, SEES_PRICES) ? company : { ...company, taxRateBps: undefined } };
+  return { user: actor, company: companyAsSeenBy(actor, company) };
 }
 
 function codeLetter(company: string, code: string) {
@@ -67,16 +46,17 @@ function codeLetter(company: string, code: string) {
 export const authHandlers: Handlers<typeof authRoutes> = {
   async requestCode({ body, services }) {
     const { user, scope } = await findAccount(services.unscopedDb, body.email);
-    const { id, code } = await inTransaction(scope, (locked) =>
+    const { id, code, person } = await inTransaction(scope, (locked) =>
       issueCode(locked, services.settings.JWT_SECRET, user.id),
     );
+    const addressee = body.channel === 'email' ? { ...person, phone: null } : person;
     try {
       return {
-        channel: (await tellPerson(scope, services, user, codeLetter(scope.company.name, code))) ?? 'email',
+        channel: (await tellPerson(scope, services, addressee, codeLetter(scope.company.name, code))) ?? 'email',
       };
     } catch (error) {
       services.log.error({ err: error }, 'a sign-in code could not be sent');
-      await scope.db.deleteFrom('sign_in_codes').where('id', '=', id).execute();
+      await withdrawCode(scope, id);
       throw new Refusal(503, 'mail_failed', {
         en: 'The code could not be sent, because the mail server did not take it. Try again in a moment.',
         es: 'No se pudo enviar el código porque el servidor de correo no lo aceptó. Inténtalo en un momento.',
@@ -94,8 +74,8 @@ export const authHandlers: Handlers<typeof authRoutes> = {
     return { ...meOf(outcome), token: issueToken(request.server, outcome.actor, 'api') };
   },
 
-  async signOut({ db, actor }) {
-    await db.deleteFrom('sign_ins').where('id', '=', actor.signInId).execute();
+  async signOut(call) {
+    await endSignIn(call, call.actor.id, call.actor.signInId);
     return DONE;
   },
 
@@ -106,6 +86,7 @@ export const authHandlers: Handlers<typeof authRoutes> = {
 
   async updateMe(call) {
     await call.db.updateTable('users').set(call.body).where('id', '=', call.actor.id).execute();
+    await announce(call, 'people', { needs: 'company.manage' });
     return meOf({ ...call, actor: { ...call.actor, ...call.body } });
   },
 };

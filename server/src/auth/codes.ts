@@ -3,6 +3,7 @@ import { CODE_LENGTH } from '@walkboard/domain/api/auth';
 import { addMinutes, minutesBetween, nowInstant } from '@walkboard/domain/time';
 import { lockRecord } from '../db/records';
 import { Refusal } from '../http/refusal';
+import { announce } from '../live/events';
 import type { Scope } from '../scope';
 
 export const CODE_MINUTES = 10;
@@ -32,24 +33,41 @@ function hashOf(
   return createHmac('sha256', secret).update(`${person.email} ${person.phone} ${code}`).digest();
 }
 
-/** Locks the person, so that requests at the same moment are counted one by one. */
-async function recentCodes(scope: Scope, userId: string) {
-  const person = await lockRecord(scope, 'users', userId);
-  const dayAgo = addMinutes(nowInstant(), -24 * 60);
-  await scope.db
-    .deleteFrom('sign_in_codes')
-    .where('userId', '=', userId)
-    .where('createdAt', '<', dayAgo)
-    .execute();
-  const codes = await scope.db
+const dayAgo = () => addMinutes(nowInstant(), -24 * 60);
+
+/** The last 24 hours' codes, newest first. */
+async function codesOfDay({ db }: Scope, userId: string) {
+  const codes = await db
     .selectFrom('sign_in_codes')
     .selectAll()
     .where('userId', '=', userId)
-    .orderBy('createdAt', 'desc')
+    .where('createdAt', '>=', dayAgo())
+    .orderBy('position', 'desc')
     .execute();
-  const triesLeftToday = TRIES_PER_DAY - codes.reduce((sum, code) => sum + code.wrongTries, 0);
-  if (triesLeftToday <= 0) throw lockedOut();
-  return { person, codes, triesLeftToday };
+  return { codes, triesLeftToday: TRIES_PER_DAY - codes.reduce((sum, code) => sum + code.wrongTries, 0) };
+}
+
+export async function isLockedOut(scope: Scope, userId: string): Promise<boolean> {
+  return (await codesOfDay(scope, userId)).triesLeftToday <= 0;
+}
+
+/** Lifts both limits: on wrong tries, and on new codes. */
+export async function forgetCodes({ db }: Scope, userId: string): Promise<void> {
+  await db.deleteFrom('sign_in_codes').where('userId', '=', userId).execute();
+}
+
+/** Takes back a code that could not be sent. Guesses made at it meanwhile still count. */
+export async function withdrawCode({ db }: Scope, id: string): Promise<void> {
+  await db.updateTable('sign_in_codes').set({ spent: true }).where('id', '=', id).execute();
+  await db.deleteFrom('sign_in_codes').where('id', '=', id).where('wrongTries', '=', 0).execute();
+}
+
+/** Locks the person, so that requests at the same moment are counted one by one. */
+async function recentCodes(scope: Scope, userId: string) {
+  const person = await lockRecord(scope, 'users', userId);
+  const day = await codesOfDay(scope, userId);
+  if (day.triesLeftToday <= 0) throw lockedOut();
+  return { person, ...day };
 }
 
 /** Stores a new code, which replaces the person's earlier ones. */
@@ -69,11 +87,12 @@ export async function issueCode(scope: Scope, secret: string, userId: string) {
   const id = randomUUID();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const hash = hashOf(secret, person, code).toString('hex');
+  await scope.db.deleteFrom('sign_in_codes').where('userId', '=', userId).where('createdAt', '<', dayAgo()).execute();
   await scope.db
     .insertInto('sign_in_codes')
     .values({ id, companyId: scope.company.id, userId, hash, createdAt })
     .execute();
-  return { id, code };
+  return { id, code, person };
 }
 
 /** Uses up the person's latest code. A wrong try is returned, not thrown, so that its count is committed. */
@@ -100,7 +119,10 @@ export async function spendCode(
   const wrongTries = code.wrongTries + (spent ? 0 : 1);
   await scope.db.updateTable('sign_in_codes').set({ spent, wrongTries }).where('id', '=', code.id).execute();
   if (spent) return null;
-  if (triesLeftToday === 1) return lockedOut();
+  if (triesLeftToday === 1) {
+    await announce(scope, 'activity');
+    return lockedOut();
+  }
   const triesLeft = Math.min(TRIES_PER_CODE - wrongTries, triesLeftToday - 1);
   if (triesLeft === 0) return tooManyTries();
   const words =

@@ -1,18 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { currency, timeZone } from '@walkboard/domain/api/company';
+import { companyFields } from '@walkboard/domain/api/company';
 import { field } from '@walkboard/domain/api/fields';
+import { personFields } from '@walkboard/domain/api/people';
 import { presetOf } from '@walkboard/domain/permissions';
 import { nowInstant } from '@walkboard/domain/time';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Db } from '../db/connection';
 import { parseInput } from '../http/input';
 
 /** Named as the operator's command names them, so that a refusal points at the right option. */
-const options = z.object({
-  name: field.text(100),
-  timezone: timeZone,
-  currency: currency.default('USD'),
-  'owner-name': field.text(100),
+const options = companyFields.pick({ name: true, timezone: true }).extend({
+  currency: companyFields.shape.currency.default('USD'),
+  'owner-name': personFields.shape.name,
   'owner-email': field.email,
 });
 

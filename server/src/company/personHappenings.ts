@@ -2,9 +2,11 @@ import type { Happening } from '@walkboard/domain/api/records/activity';
 import type { User } from '@walkboard/domain/api/records/company';
 import { permissionChange, usualPermissions } from '@walkboard/domain/staffing';
 
+export const about = ({ id, name }: User) => ({ personId: id, personName: name });
+
 /** What the activity log keeps of a person being added (`before` is null) or edited. */
 export function* personHappenings(before: User | null, after: User): Generator<Happening> {
-  const person = { personId: after.id, personName: after.name };
+  const person = about(after);
   if (!before) yield { kind: 'person_added', ...person, role: after.role };
   else if (before.role !== after.role)
     yield { kind: 'role_changed', ...person, from: before.role, to: after.role };

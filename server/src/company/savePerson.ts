@@ -4,6 +4,7 @@ import { can, type Rights } from '@walkboard/domain/permissions';
 import { isOwnerWhoCanSignIn, permissionsAfter, whyNotAllowed } from '@walkboard/domain/staffing';
 import pg from 'pg';
 import { actingAs } from '../auth/acting';
+import { endAllSignIns } from '../auth/signIns';
 import { enqueue } from '../background/task';
 import { editRecord, lockRecord, newRecord } from '../db/records';
 import { forbidden, invalid, Refusal } from '../http/refusal';
@@ -97,6 +98,6 @@ export async function editPerson(
   );
   if (before.role === 'owner') await checkAnOwnerRemains(acting);
   if (!after.active || after.email !== before.email)
-    await acting.db.deleteFrom('sign_ins').where('userId', '=', id).execute();
+    await endAllSignIns(acting, id);
   return publish(acting, before, after);
 }

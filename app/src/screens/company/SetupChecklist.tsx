@@ -1,4 +1,48 @@
-// TO BUILD
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { ListRow } from '@/components/ListRow';
+import { useCompanySetup } from '@/hooks/api/company';
+import { useCan } from '@/hooks/useAccount';
+
+const STEPS = [
+  { name: 'hasTruck', icon: 'bus-outline', screen: 'TruckForm' },
+  { name: 'hasPeople', icon: 'people-outline', screen: 'PersonForm' },
+  { name: 'hasJob', icon: 'cube-outline', screen: 'JobForm' },
+] as const;
+
+function Steps() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mayAddJobs = useCan('jobs.edit');
+  const setup = useCompanySetup().data;
+  const steps = STEPS.filter(({ name }) => mayAddJobs || name !== 'hasJob');
+  const done = steps.filter(({ name }) => setup?.[name]).length;
+  if (!setup || done === steps.length) return null;
+  return (
+    <Card
+      flush
+      icon="flag-outline"
+      title={t('company.setup.title')}
+      action={<Chip tone="info" label={t('company.setup.progress', { done, all: steps.length })} />}
+    >
+      {steps.map(({ name, icon, screen }) => (
+        <ListRow
+          key={name}
+          leading={<Avatar icon={icon} />}
+          title={t(`company.setup.${name}`)}
+          subtitle={setup[name] ? t('company.setup.addMore') : t(`company.setupHint.${name}`)}
+          trailing={setup[name] && <Chip tone="good" icon="checkmark" label={t('common.done')} />}
+          onPress={() => navigation.navigate(screen, {})}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** A new company's first steps, for those who can take them, until all are taken. */
 export function SetupChecklist() {
-  return null;
+  return useCan('company.manage') ? <Steps /> : null;
 }

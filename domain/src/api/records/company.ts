@@ -36,6 +36,28 @@ export const user = z.object({
 });
 export type User = z.output<typeof user>;
 
+/** One sign-in of a person's. */
+export const device = z.object({
+  id: out.id,
+  deviceName: z.string().nullable(),
+  createdAt: out.instant,
+  lastSeenAt: out.instant,
+  /** It is the one that is asking. */
+  isCurrent: z.boolean(),
+});
+export type Device = z.output<typeof device>;
+
+/** An assignment that a person or truck would be taken off by being deactivated. */
+export const upcomingWork = z.object({
+  id: out.id,
+  jobId: out.id,
+  jobNumber: z.number(),
+  customerName: z.string(),
+  start: out.instant,
+  end: out.instant,
+});
+export type UpcomingWork = z.output<typeof upcomingWork>;
+
 export const truck = z.object({
   id: out.id,
   companyId: out.id,

@@ -14,6 +14,9 @@ create function fold(text) returns text language sql immutable parallel safe
 create function iso(timestamptz) returns text language sql stable parallel safe
   return to_char($1 at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
+-- Names in the order that people expect: "Truck 2" before "Truck 10", and "Ángel" beside "Ana".
+create collation by_name (provider = icu, locale = 'und-u-kn-true');
+
 create table companies (
   id uuid primary key,
   name text not null,
@@ -32,7 +35,7 @@ create table companies (
 ${recordTable(
   'users',
   `
-  name text not null,
+  name text collate by_name not null,
   email text check (email = lower(email)),
   phone text,
   role text not null check (role in ('owner', 'manager', 'dispatcher', 'foreman', 'driver', 'helper')),
@@ -48,7 +51,7 @@ create index on users ("companyId", name, id);
 ${recordTable(
   'trucks',
   `
-  name text not null,
+  name text collate by_name not null,
   "capacityCuFt" int check ("capacityCuFt" >= 0),
   active boolean not null default true`,
 )}
@@ -58,13 +61,14 @@ create table sign_in_codes (
   id uuid primary key,
   "companyId" uuid not null,
   "userId" uuid not null,
+  position bigint generated always as identity,
   hash text not null,
   "wrongTries" int not null default 0,
   spent boolean not null default false,
   "createdAt" timestamptz(3) not null,
   foreign key ("companyId", "userId") references users ("companyId", id)
 );
-create index on sign_in_codes ("userId", "createdAt");
+create index on sign_in_codes ("userId");
 
 create table sign_ins (
   id uuid primary key,
@@ -84,12 +88,14 @@ create table activity (
   "actorId" uuid not null,
   kind text not null,
   details jsonb not null,
+  "personId" uuid generated always as ((details ->> 'personId')::uuid) stored,
   "createdAt" timestamptz(3) not null,
   foreign key ("companyId", "actorId") references users ("companyId", id)
 );
 create index on activity ("companyId", position);
 create index on activity ("companyId", kind, position);
 create index on activity ("actorId", position);
+create index on activity ("personId", position) where "personId" is not null;
 
 create function refuse_change() returns trigger language plpgsql as $$
 begin

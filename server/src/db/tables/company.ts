@@ -34,6 +34,7 @@ export interface CompanyTables {
   sign_in_codes: CompanyColumn & {
     id: string;
     userId: string;
+    position: Generated<number>;
     hash: string;
     wrongTries: Generated<number>;
     spent: Generated<boolean>;
@@ -52,6 +53,8 @@ export interface CompanyTables {
     actorId: string;
     kind: string;
     details: object;
+    /** Whom it was done to. */
+    personId: Generated<string | null>;
     createdAt: Instant;
   };
 }
