@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { field } from '@walkboard/domain/api/fields';
 import { normalPhone } from '@walkboard/domain/phone';
 import type { Updateable } from 'kysely';
-import { createCompany } from './company/createCompany';
+import { addOwner, createCompany } from './company/createCompany';
 import { connect, type Db } from './db/connection';
 import { migrate } from './db/migrate';
 import type { Tables } from './db/tables';
@@ -14,27 +14,35 @@ const USAGE = `Usage: npm run company -- COMMAND
   list
   deactivate ID
   activate ID
-  sms-number ID NUMBER`;
+  sms-number ID NUMBER
+  add-owner ID --owner-name NAME --owner-email EMAIL`;
 
-async function change(db: Db, id: string | undefined, changes: Updateable<Tables['companies']>) {
-  const changed =
-    id &&
-    field.id.safeParse(id).success &&
-    (await db
-      .updateTable('companies')
-      .set(changes)
-      .where('id', '=', id)
-      .returning('name')
-      .executeTakeFirst());
-  if (!changed) throw new Error(`No company has the id "${id ?? ''}". The command list shows them all.`);
-  return changed.name;
+async function findCompany(db: Db, typed = '') {
+  const id = field.id.safeParse(typed).data;
+  const company =
+    id && (await db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst());
+  if (!company) throw new Error(`No company has the id "${typed}". The command list shows them all.`);
+  return company;
 }
+
+async function change(db: Db, typed: string | undefined, changes: Updateable<Tables['companies']>) {
+  const { id, name } = await findCompany(db, typed);
+  await db.updateTable('companies').set(changes).where('id', '=', id).execute();
+  return name;
+}
+
+const TEXT = { type: 'string' } as const;
+const OWNER_OPTIONS = { 'owner-name': TEXT, 'owner-email': TEXT };
 
 const COMMANDS: Record<string, (db: Db, args: string[]) => Promise<string>> = {
   async create(db, args) {
-    const text = { type: 'string' } as const;
-    const options = { name: text, timezone: text, currency: text, 'owner-name': text, 'owner-email': text };
+    const options = { name: TEXT, timezone: TEXT, currency: TEXT, ...OWNER_OPTIONS };
     return (await createCompany(db, parseArgs({ args, options }).values)).companyId;
+  },
+  async 'add-owner'(db, [typed, ...args]) {
+    const { id, name } = await findCompany(db, typed);
+    const owner = await addOwner(db, id, parseArgs({ args, options: OWNER_OPTIONS }).values);
+    return `${owner.name} is an owner of ${name}.`;
   },
   async list(db) {
     const companies = await db.selectFrom('companies').selectAll().orderBy('name').execute();
@@ -47,20 +55,22 @@ const COMMANDS: Record<string, (db: Db, args: string[]) => Promise<string>> = {
   deactivate: async (db, [id]) => `${await change(db, id, { active: false })} is inactive.`,
   activate: async (db, [id]) => `${await change(db, id, { active: true })} is active.`,
   async 'sms-number'(db, [id, ...typed]) {
-    const companies = await db.selectFrom('companies').selectAll().execute();
-    const smsNumber = normalPhone(
-      typed.join(' '),
-      companies.find((company) => company.id === id)?.country ?? 'US',
-    );
+    const company = await findCompany(db, id);
+    const smsNumber = normalPhone(typed.join(' '), company.country);
     if (!smsNumber) throw new Error('Give a whole phone number, such as +12125550100.');
-    const holder = companies.find((company) => company.smsNumber === smsNumber && company.id !== id);
+    const holder = await db
+      .selectFrom('companies')
+      .select('name')
+      .where('smsNumber', '=', smsNumber)
+      .where('id', '!=', company.id)
+      .executeTakeFirst();
     if (holder) throw new Error(`${holder.name} already texts from ${smsNumber}.`);
     return `${await change(db, id, { smsNumber })} texts from ${smsNumber}.`;
   },
 };
 
 async function main([name = '', ...args]: string[]) {
-  const command = COMMANDS[name];
+  const command = Object.hasOwn(COMMANDS, name) && COMMANDS[name];
   if (!command) throw new Error(USAGE);
   const database = connect(readDatabaseUrl(environment()));
   await migrate(database);

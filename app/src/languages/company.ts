@@ -55,7 +55,8 @@ export const company = texts({
       fixedLater: 'The time zone and currency cannot change after your first job.',
       fixed: 'The time zone ({{timezone}}) and currency ({{currency}}) are fixed, because you have jobs.',
       texting: 'Text messages',
-      smsHint: 'Sign-in codes and crew notices go by SMS to people who have a phone number, and else by email.',
+      smsHint:
+        'Sign-in codes and crew notices go by SMS to people who have a phone number, and else by email.',
       smsNumber: 'Texts come from',
       noSmsNumber:
         'You have no number to text from yet, so codes and notices go by email. Whoever runs your Walkboard server can set one.',

@@ -12,7 +12,11 @@ export const companyRights = texts({
       helper: 'Own jobs and own clock',
     },
     permission: {
-      jobs: { viewAll: 'See every job and customer', edit: 'Edit jobs and customers', run: 'Run jobs on site' },
+      jobs: {
+        viewAll: 'See every job and customer',
+        edit: 'Edit jobs and customers',
+        run: 'Run jobs on site',
+      },
       dispatch: 'Dispatch trucks and crews',
       notes: { office: 'Read and write office notes' },
       finance: 'See and record money',

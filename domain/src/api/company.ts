@@ -1,6 +1,7 @@
 import { getCountries } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
+import { taxRateFields } from './billing';
 import { editable, field, orBlank, pageable, pageOf } from './fields';
 import { problem } from './problems';
 import { ACTIVITY_GROUPS, activityEntry } from './records/activity';
@@ -37,7 +38,7 @@ export const companyFields = z.object({
     (typed) => /^[A-Z]{3}$/.test(typed),
     problem({ en: 'Use a code such as USD', es: 'Usa un código como USD' }),
   ),
-  taxRateBps: z.int().min(0).max(10_000),
+  ...taxRateFields.shape,
   phone: orBlank(field.text(40)),
   smsEnabled: z.boolean(),
 });

@@ -52,7 +52,8 @@ export const authHandlers: Handlers<typeof authRoutes> = {
     const addressee = body.channel === 'email' ? { ...person, phone: null } : person;
     try {
       return {
-        channel: (await tellPerson(scope, services, addressee, codeLetter(scope.company.name, code))) ?? 'email',
+        channel:
+          (await tellPerson(scope, services, addressee, codeLetter(scope.company.name, code))) ?? 'email',
       };
     } catch (error) {
       services.log.error({ err: error }, 'a sign-in code could not be sent');

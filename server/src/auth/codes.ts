@@ -87,7 +87,11 @@ export async function issueCode(scope: Scope, secret: string, userId: string) {
   const id = randomUUID();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const hash = hashOf(secret, person, code).toString('hex');
-  await scope.db.deleteFrom('sign_in_codes').where('userId', '=', userId).where('createdAt', '<', dayAgo()).execute();
+  await scope.db
+    .deleteFrom('sign_in_codes')
+    .where('userId', '=', userId)
+    .where('createdAt', '<', dayAgo())
+    .execute();
   await scope.db
     .insertInto('sign_in_codes')
     .values({ id, companyId: scope.company.id, userId, hash, createdAt })

@@ -17,7 +17,11 @@ export async function startSignIn(
 ): Promise<Acting> {
   const id = randomUUID();
   const now = nowInstant();
-  await db.deleteFrom('sign_ins').where('userId', '=', userId).where('lastSeenAt', '<', idleSince()).execute();
+  await db
+    .deleteFrom('sign_ins')
+    .where('userId', '=', userId)
+    .where('lastSeenAt', '<', idleSince())
+    .execute();
   await db
     .insertInto('sign_ins')
     .values({ id, companyId: company.id, userId, deviceName, createdAt: now, lastSeenAt: now })
@@ -30,7 +34,12 @@ export async function startSignIn(
 }
 
 export async function endSignIn(scope: Scope, userId: string, id: string): Promise<void> {
-  await scope.db.deleteFrom('sign_ins').where('userId', '=', userId).where('id', '=', id).execute();
+  await scope.db
+    .deleteFrom('sign_ins')
+    .where('userId', '=', userId)
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await announce(scope, 'activity');
 }
 

@@ -14,7 +14,7 @@ import { storedPhone } from './storedPhone';
 const readSetup = compiledOnce((db) =>
   db.selectNoFrom((eb) => [
     eb.exists(eb.selectFrom('trucks').select('id')).as('hasTruck'),
-    eb.exists(eb.selectFrom('users').select('id').where('createdBy', 'is not', null)).as('hasPeople'),
+    eb.exists(eb.selectFrom('users').select('id').offset(1)).as('hasPeople'),
     eb.selectFrom('jobs').select('number').orderBy('number').limit(1).as('firstJob'),
   ]),
 );

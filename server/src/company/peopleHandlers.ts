@@ -72,7 +72,11 @@ export const peopleHandlers: Handlers<typeof peopleRoutes> = {
     if (params.id !== actor.id && !can(actor, 'company.manage')) throw forbidden();
     await readPerson(call, params.id);
     const page = await readPage(
-      db.selectFrom('sign_ins').selectAll().where('userId', '=', params.id).where('lastSeenAt', '>=', idleSince()),
+      db
+        .selectFrom('sign_ins')
+        .selectAll()
+        .where('userId', '=', params.id)
+        .where('lastSeenAt', '>=', idleSince()),
       { ...query, by: ['createdAt', 'id'], direction: 'desc' },
     );
     return { ...page, items: page.items.map((each) => ({ ...each, isCurrent: each.id === actor.signInId })) };

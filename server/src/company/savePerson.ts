@@ -9,6 +9,7 @@ import { enqueue } from '../background/task';
 import { editRecord, lockRecord, newRecord } from '../db/records';
 import { forbidden, invalid, Refusal } from '../http/refusal';
 import { announce } from '../live/events';
+import { releaseHolder } from '../plan/releaseHolder';
 import type { Acting, Scope } from '../scope';
 import { logActivity } from './logActivity';
 import { personHappenings } from './personHappenings';
@@ -97,7 +98,7 @@ export async function editPerson(
     explainTakenEmail,
   );
   if (before.role === 'owner') await checkAnOwnerRemains(acting);
-  if (!after.active || after.email !== before.email)
-    await endAllSignIns(acting, id);
+  if (!after.active || after.email !== before.email) await endAllSignIns(acting, id);
+  if (before.active && !after.active) await releaseHolder(acting, { userId: id });
   return publish(acting, before, after);
 }

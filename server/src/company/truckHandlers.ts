@@ -3,6 +3,8 @@ import { readPage } from '../db/paging';
 import { editRecord, findRepeat, lockRecord, newRecord } from '../db/records';
 import type { Handlers } from '../http/handlers';
 import { announce } from '../live/events';
+import { releaseHolder } from '../plan/releaseHolder';
+import { upcomingWork } from './upcomingWork';
 
 export const truckHandlers: Handlers<typeof truckRoutes> = {
   listTrucks: ({ db, query }) =>
@@ -22,7 +24,15 @@ export const truckHandlers: Handlers<typeof truckRoutes> = {
 
   async updateTruck(call) {
     const stored = await lockRecord(call, 'trucks', call.params.id);
+    const truck = await editRecord(call, 'trucks', stored, call.body);
+    if (stored.active && !truck.active) await releaseHolder(call, { truckId: truck.id });
     await announce(call, 'trucks');
-    return editRecord(call, 'trucks', stored, call.body);
+    return truck;
+  },
+
+  async listTruckUpcoming(call) {
+    const { id } = call.params;
+    await call.db.selectFrom('trucks').select('id').where('id', '=', id).executeTakeFirstOrThrow();
+    return upcomingWork(call, id, call.query);
   },
 };

@@ -19,7 +19,8 @@ export function useAuth() {
   return {
     chooseLanguage,
 
-    requestCode: (email: string) => signIn.callAsGuest('requestCode', { body: { email } }),
+    requestCode: (email: string, channel?: 'email') =>
+      signIn.callAsGuest('requestCode', { body: { email, channel } }),
 
     verifyCode: async (email: string, code: string) => {
       const signedIn = await signIn.callAsGuest('verifyCode', {

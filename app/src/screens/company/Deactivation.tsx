@@ -26,7 +26,8 @@ export function Deactivation({ name, upcoming, warning, onDeactivate }: Props) {
   const formats = useFormats();
   const { openJob } = useOpenJob();
   const work = upcoming.data ?? [];
-  const what = (each: UpcomingWork) => `${t('common.job', { number: each.jobNumber })} · ${each.customerName}`;
+  const what = (each: UpcomingWork) =>
+    `${t('common.job', { number: each.jobNumber })} · ${each.customerName}`;
   const when = ({ start, end }: UpcomingWork) =>
     `${formats.date(formats.dateOf(start))}, ${formats.hours(start, end)}`;
 

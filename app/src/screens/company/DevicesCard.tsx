@@ -33,7 +33,8 @@ function DeviceRow({ userId, device, mayEnd }: { userId: string; device: Device;
       subtitle={device.isCurrent ? null : t('company.lastSeenAt', { when: recentText(device.lastSeenAt) })}
       trailing={device.isCurrent && <Chip tone="good" label={t('company.devices.current')} />}
       actions={
-        mayEnd && !device.isCurrent && <IconButton danger icon="log-out-outline" label={label} onPress={end} />
+        mayEnd &&
+        !device.isCurrent && <IconButton danger icon="log-out-outline" label={label} onPress={end} />
       }
     >
       <Text variant="caption">{t('company.devices.since', { when: recentText(device.createdAt) })}</Text>

@@ -70,7 +70,10 @@ function PersonForm({ person }: { person: User | null }) {
       {mayEditAll ? (
         <>
           <ChoiceField control={control} name="role" label={t('company.people.role')} options={roles} />
-          <Banner icon="eye-outline" text={sightText({ role, permissions: usualPermissions(person, role) })} />
+          <Banner
+            icon="eye-outline"
+            text={sightText({ role, permissions: usualPermissions(person, role) })}
+          />
           <TextField
             control={control}
             name="email"

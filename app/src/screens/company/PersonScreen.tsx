@@ -32,7 +32,9 @@ function PersonCard({ person }: { person: User }) {
         leading={<Avatar name={name} />}
         title={name}
         subtitle={
-          lastSeenAt ? t('company.lastSeenAt', { when: recentText(lastSeenAt) }) : t('company.people.neverSeen')
+          lastSeenAt
+            ? t('company.lastSeenAt', { when: recentText(lastSeenAt) })
+            : t('company.people.neverSeen')
         }
         trailing={<RoleChip person={person} />}
       />

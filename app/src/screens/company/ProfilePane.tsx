@@ -31,7 +31,10 @@ function DetailsCard({ company }: { company: Company }) {
       <Row wrap gap={12} align="flex-start">
         <Fact label={t('company.field.phone')} value={company.phone && formats.phone(company.phone)} />
         {company.taxRateBps !== undefined && (
-          <Fact label={t('company.field.taxRateBps')} value={`${formats.number(company.taxRateBps / 100)}%`} />
+          <Fact
+            label={t('company.field.taxRateBps')}
+            value={`${formats.number(company.taxRateBps / 100)}%`}
+          />
         )}
         <Fact label={t('company.field.country')} value={nameIn(countries, company.country)} />
         <Fact label={t('company.field.currency')} value={nameIn(currencies, company.currency)} />

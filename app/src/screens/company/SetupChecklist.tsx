@@ -10,7 +10,7 @@ import { useCan } from '@/hooks/useAccount';
 const STEPS = [
   { name: 'hasTruck', icon: 'bus-outline', screen: 'TruckForm' },
   { name: 'hasPeople', icon: 'people-outline', screen: 'PersonForm' },
-  { name: 'hasJob', icon: 'cube-outline', screen: 'JobForm' },
+  { name: 'hasJob', icon: 'cube-outline', screen: 'Tabs' },
 ] as const;
 
 function Steps() {
@@ -35,7 +35,11 @@ function Steps() {
           title={t(`company.setup.${name}`)}
           subtitle={setup[name] ? t('company.setup.addMore') : t(`company.setupHint.${name}`)}
           trailing={setup[name] && <Chip tone="good" icon="checkmark" label={t('common.done')} />}
-          onPress={() => navigation.navigate(screen, {})}
+          onPress={() =>
+            screen === 'Tabs'
+              ? navigation.navigate(screen, { screen: 'Jobs' })
+              : navigation.navigate(screen, {})
+          }
         />
       ))}
     </Card>

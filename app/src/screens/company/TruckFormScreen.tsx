@@ -18,7 +18,10 @@ function TruckForm({ truck }: { truck?: Truck }) {
   const editTime = useEditTime();
   const create = useCreateTruck();
   const update = useUpdateTruck();
-  const form = useAppForm(truckFields, { name: truck?.name ?? '', capacityCuFt: truck?.capacityCuFt ?? null });
+  const form = useAppForm(truckFields, {
+    name: truck?.name ?? '',
+    capacityCuFt: truck?.capacityCuFt ?? null,
+  });
 
   async function save(values: z.output<typeof truckFields>) {
     if (truck) {

@@ -21,7 +21,9 @@ export function useActivityText() {
     const names = { actor, name: 'personName' in entry ? entry.personName : '' };
     switch (entry.kind) {
       case 'signed_in':
-        return entry.deviceName ? t('signed_in_on', { actor, device: entry.deviceName }) : t('signed_in', names);
+        return entry.deviceName
+          ? t('signed_in_on', { actor, device: entry.deviceName })
+          : t('signed_in', names);
       case 'person_added':
         return t(entry.kind, { ...names, role: roleText(entry.role) });
       case 'role_changed':
@@ -34,7 +36,9 @@ export function useActivityText() {
       case 'email_changed':
         return entry.to ? t(entry.kind, { ...names, to: entry.to }) : t('email_removed', names);
       case 'phone_changed':
-        return entry.to ? t(entry.kind, { ...names, to: formats.phone(entry.to) }) : t('phone_removed', names);
+        return entry.to
+          ? t(entry.kind, { ...names, to: formats.phone(entry.to) })
+          : t('phone_removed', names);
       case 'device_signed_out':
       case 'signed_out_everywhere':
         return entry.personId === entry.actorId ? t(`own.${entry.kind}`, names) : t(entry.kind, names);

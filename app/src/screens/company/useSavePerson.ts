@@ -23,7 +23,8 @@ export function useSavePerson() {
   function confirmRole(person: User, role: Role) {
     if (!isOfficeRole(role) && !isOfficeRole(person.role)) return true;
     const isMe = person.id === me.id;
-    const sight = role === 'owner' ? t('company.ask.owner') : sightText({ role, permissions: presetOf(role) });
+    const sight =
+      role === 'owner' ? t('company.ask.owner') : sightText({ role, permissions: presetOf(role) });
     return confirm({
       title: t('company.ask.role', { name: person.name, role: t(`common.role.${role}`).toLowerCase() }),
       message: `${sight} ${t(isMe ? 'company.ask.ownRole' : 'company.ask.roleResets')}`,

@@ -8,7 +8,9 @@ export function useListText() {
   const { t } = useTranslation();
   return (words: readonly string[], link: 'and' | 'nor' = 'and') => {
     const last = words.at(-1) ?? '';
-    return words.length > 1 ? t(`company.list.${link}`, { first: words.slice(0, -1).join(', '), last }) : last;
+    return words.length > 1
+      ? t(`company.list.${link}`, { first: words.slice(0, -1).join(', '), last })
+      : last;
   };
 }
 

@@ -13,6 +13,7 @@ import type { SentCode } from './EmailStep';
 import { SignInProblem } from './SignInProblem';
 
 const RESEND_SECONDS = 30;
+const FATAL_TO_CODE = ['too_many_tries', 'code_expired', 'locked_out'];
 
 function useSecondsLeft(sentAt: number): number {
   const [left, setLeft] = useState(RESEND_SECONDS);
@@ -41,7 +42,7 @@ export function CodeStep({
   const [code, setCode] = useState('');
   const [busy, setBusy] = useState(false);
   const [failed, setFailed] = useState<{ error: Error; step: () => Promise<void> }>();
-  const isDead = ['too_many_tries', 'code_expired'].some((reason) => isRefusal(failed?.error, reason));
+  const [isDead, setDead] = useState(false);
   const secondsLeft = useSecondsLeft(sent.sentAt);
   const seconds = isDead ? 0 : secondsLeft;
 
@@ -51,13 +52,16 @@ export function CodeStep({
     await step().catch((error: Error) => {
       setFailed({ error, step });
       if (isRefusal(error, 'wrong_code')) setCode('');
+      if (FATAL_TO_CODE.some((reason) => isRefusal(error, reason))) setDead(true);
     });
     setBusy(false);
   }
 
   const verify = (digits: string) => attempt(() => auth.verifyCode(sent.email, digits));
-  const resend = () =>
-    attempt(async () => onResent({ ...sent, ...(await auth.requestCode(sent.email)), sentAt: Date.now() }));
+  const resend = (channel?: 'email') =>
+    attempt(async () =>
+      onResent({ ...sent, ...(await auth.requestCode(sent.email, channel)), sentAt: Date.now() }),
+    );
 
   function type(text: string) {
     const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
@@ -98,8 +102,11 @@ export function CodeStep({
           kind={isDead ? 'filled' : 'plain'}
           label={seconds > 0 ? t('signIn.resendIn', { seconds }) : t('signIn.resend')}
           disabled={seconds > 0}
-          onPress={resend}
+          onPress={() => resend(sent.channel === 'email' ? 'email' : undefined)}
         />
+        {sent.channel === 'sms' && (
+          <Button kind="plain" label={t('signIn.byEmail')} onPress={() => resend('email')} />
+        )}
         <Button kind="plain" label={t('signIn.otherEmail')} onPress={onBack} />
       </Stack>
     </Stack>

@@ -7,7 +7,15 @@ const onPerson = z.object({ personId: out.id, personName: z.string() });
 const role = z.enum(ROLES);
 const permissions = z.array(z.enum(PERMISSIONS));
 
-export const PROFILE_FIELDS = ['name', 'country', 'timezone', 'currency', 'taxRateBps', 'phone', 'smsEnabled'] as const;
+export const PROFILE_FIELDS = [
+  'name',
+  'country',
+  'timezone',
+  'currency',
+  'taxRateBps',
+  'phone',
+  'smsEnabled',
+] as const;
 
 /** What the activity log records, apart from who did it and when. */
 const happening = z.discriminatedUnion('kind', [
@@ -17,7 +25,13 @@ const happening = z.discriminatedUnion('kind', [
   onPerson.extend({ kind: z.literal('permissions_changed'), gained: permissions, lost: permissions }),
   onPerson.extend({ kind: z.enum(['email_changed', 'phone_changed']), to: z.string().nullable() }),
   onPerson.extend({
-    kind: z.enum(['person_deactivated', 'person_reactivated', 'device_signed_out', 'signed_out_everywhere', 'sign_in_unlocked']),
+    kind: z.enum([
+      'person_deactivated',
+      'person_reactivated',
+      'device_signed_out',
+      'signed_out_everywhere',
+      'sign_in_unlocked',
+    ]),
   }),
   z.object({ kind: z.literal('profile_changed'), fields: z.array(z.enum(PROFILE_FIELDS)) }),
   /** `names` are the people and trucks that were busy. */
@@ -41,7 +55,15 @@ export const activityEntry = z
 export type ActivityEntry = z.output<typeof activityEntry>;
 
 /** The log is filtered by these. */
-export const ACTIVITY_GROUPS = ['sign_ins', 'rights', 'people', 'dispatch', 'notes', 'payments', 'profile'] as const;
+export const ACTIVITY_GROUPS = [
+  'sign_ins',
+  'rights',
+  'people',
+  'dispatch',
+  'notes',
+  'payments',
+  'profile',
+] as const;
 export type ActivityGroup = (typeof ACTIVITY_GROUPS)[number];
 
 export const GROUP_OF_KIND: Record<Happening['kind'], ActivityGroup> = {
