@@ -31,7 +31,7 @@ export function apiClient(baseUrl: string, token?: string) {
   /** A route by its name, and its answer whatever the status. */
   function attempt<Name extends RouteName>(name: Name, input?: Input<Name>, file?: Blob) {
     const route: Route = routes[name];
-    const { body, ...address } = (input ?? {}) as AnyInput;
+    const { body, ...address } = (input as AnyInput | undefined) ?? {};
     return send(route.method, urlOf(route, address), file ? formOf(body ?? {}, file) : body);
   }
 
