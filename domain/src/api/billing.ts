@@ -107,7 +107,7 @@ const payment = z.object({
 });
 export type Payment = z.output<typeof payment>;
 
-const ofJob = { jobId: out.id, jobNumber: z.number(), customerName: z.string() };
+const ofJob = { jobNumber: z.number(), customerName: z.string() };
 
 export const billingRoutes = defineRoutes({
   getEstimate: {
@@ -209,7 +209,7 @@ export const billingRoutes = defineRoutes({
     access: 'finance',
     query: z.object(pageable),
     reply: pageOf(
-      z.object({ ...ofJob, status: z.enum(JOB_STATUSES), totalCents: z.number(), dueCents: z.number() }),
+      z.object({ id: out.id, ...ofJob, status: z.enum(JOB_STATUSES), totalCents: z.number(), dueCents: z.number() }),
     ),
     reads: ['payments', 'estimate', 'jobs', 'customers'],
   },

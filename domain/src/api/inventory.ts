@@ -11,6 +11,7 @@ export const catalogFields = z.object({
   name: field.text(120),
   room,
   volumeCuFt: field.decimal(10_000),
+  active: z.boolean().optional(),
 });
 
 export const inventoryFields = z.object({ room, qty: z.int().min(1).max(MOST_OF_ONE_ITEM) });
@@ -69,7 +70,7 @@ export const inventoryRoutes = defineRoutes({
     path: '/catalog/:id',
     summary: 'Edit, deactivate or reactivate a catalog item',
     access: 'company.manage',
-    body: catalogFields.extend({ active: z.boolean() }).partial().extend(editable),
+    body: catalogFields.partial().extend(editable),
     reply: catalogItem,
   },
   loadStarterCatalog: {
@@ -113,17 +114,15 @@ export const inventoryRoutes = defineRoutes({
     access: 'jobs.edit',
     reply: out.done,
   },
-  countRoom: {
+  countInventory: {
     method: 'POST',
     path: '/jobs/:id/inventory/counts',
-    summary:
-      'Set how many of each given catalog item a room holds. Zero takes one off; others are left alone.',
+    summary: 'Set many quantities at once. Zero takes an item off; items not named are left alone.',
     access: 'jobs.edit',
     body: z.object({
-      room,
       counts: z
-        .array(z.object({ catalogItemId: field.id, qty: z.int().min(0).max(MOST_OF_ONE_ITEM) }))
-        .max(500),
+        .array(z.object({ room, catalogItemId: field.id, qty: z.int().min(0).max(MOST_OF_ONE_ITEM) }))
+        .max(1000),
     }),
     reply: out.done,
   },

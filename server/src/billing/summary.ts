@@ -50,7 +50,7 @@ export function listOwed({ db }: Scope, cursor: string | undefined) {
     .selectFrom('job_balances')
     .innerJoin('jobs', 'jobs.id', 'job_balances.jobId')
     .innerJoin('customers', 'customers.id', 'jobs.customerId')
-    .select(['jobId', 'jobNumber', 'jobs.status', 'totalCents'])
+    .select(['jobs.id', 'jobNumber', 'jobs.status', 'totalCents'])
     .select(['owedCents as dueCents', 'customers.name as customerName'])
     // A literal, so that the prepared plan can use the partial index.
     .where('owedCents', '>', sql.lit(0));

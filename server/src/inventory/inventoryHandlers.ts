@@ -6,7 +6,7 @@ import type { Handlers } from '../http/handlers';
 import { visibleJob } from '../jobs/access';
 import { announce } from '../live/events';
 import { loadStarterCatalog } from './catalog';
-import { addItem, countRoom, editItem, removeItem, selectItems } from './items';
+import { addItem, countInventory, editItem, removeItem, selectItems } from './items';
 
 export const inventoryHandlers: Handlers<typeof inventoryRoutes> = {
   listCatalog: ({ db, query }) =>
@@ -51,8 +51,8 @@ export const inventoryHandlers: Handlers<typeof inventoryRoutes> = {
     return DONE;
   },
 
-  async countRoom(call) {
-    await countRoom(call, call.params.id, call.body);
+  async countInventory(call) {
+    await countInventory(call, call.params.id, call.body);
     return DONE;
   },
 };

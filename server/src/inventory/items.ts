@@ -84,21 +84,21 @@ export async function removeItem(scope: Scope, id: string): Promise<void> {
   await scope.db.deleteFrom('inventory_items').where('id', '=', id).execute();
 }
 
-/** Counts are absolute, so sending them again changes nothing. */
-export async function countRoom(acting: Acting, jobId: string, { room, counts }: Body<'countRoom'>) {
+const placeOf = (item: { catalogItemId: string; room: string }) => item.catalogItemId + item.room;
+
+/** Counts are absolute, so sending them again changes nothing. Of two for one place, the last stands. */
+export async function countInventory(acting: Acting, jobId: string, body: Body<'countInventory'>) {
+  const { db } = acting;
   await beginChange(acting, jobId);
-  const lastOfEach = [...new Map(counts.map((count) => [count.catalogItemId, count])).values()];
-  const gone = lastOfEach.filter(({ qty }) => qty === 0).map(({ catalogItemId }) => catalogItemId);
-  const held = lastOfEach.filter(({ qty }) => qty > 0);
-  await acting.db
-    .deleteFrom('inventory_items')
-    .where((eb) => eb.and({ jobId, room }))
-    .where(isAnyOf('catalogItemId', gone))
-    .execute();
+  const counts = new Map(body.counts.map((count) => [placeOf(count), count]));
+  const stored = await db.selectFrom('inventory_items').selectAll().where('jobId', '=', jobId).execute();
+  const goneIds = stored.filter((item) => counts.get(placeOf(item))?.qty === 0).map(({ id }) => id);
+  await db.deleteFrom('inventory_items').where(isAnyOf('id', goneIds)).execute();
+  const held = [...counts.values()].filter(({ qty }) => qty > 0);
   if (held.length === 0) return;
-  await acting.db
+  await db
     .insertInto('inventory_items')
-    .values(held.map((count) => ({ ...count, ...newRecord(acting), jobId, room })))
+    .values(held.map((count) => ({ ...count, ...newRecord(acting), jobId })))
     .onConflict((conflict) =>
       conflict
         .columns(['jobId', 'room', 'catalogItemId'])

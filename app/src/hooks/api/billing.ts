@@ -1,4 +1,4 @@
-import { usePages, useReply, useWrite } from './core';
+import { usePages, useReply, useWholeList, useWrite } from './core';
 
 export const useEstimate = (jobId: string, options?: { enabled?: boolean }) =>
   useReply('getEstimate', { params: { id: jobId } }, options);
@@ -7,7 +7,7 @@ export const useCreateLine = () => useWrite('createEstimateLine');
 export const useUpdateLine = () => useWrite('updateEstimateLine');
 export const useRemoveLine = () => useWrite('removeEstimateLine');
 
-export const usePayments = (jobId: string) => usePages('listPayments', { params: { id: jobId } });
+export const usePayments = (jobId: string) => useWholeList('listPayments', { params: { id: jobId } });
 export const useCreatePayment = () => useWrite('createPayment');
 export const useVoidPayment = () => useWrite('voidPayment');
 

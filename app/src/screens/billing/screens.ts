@@ -1,6 +1,12 @@
 import type { ScreenTable } from '@/navigation/screenTable';
+import { OwedScreen, ReceivedScreen } from './MoneyLists';
 
-// TO BUILD
-export type BillingParams = Record<never, never>;
+export interface BillingParams {
+  Received: undefined;
+  Owed: undefined;
+}
 
-export const billingScreens: ScreenTable<BillingParams> = {};
+export const billingScreens: ScreenTable<BillingParams> = {
+  Received: { path: 'received', needs: 'finance', component: ReceivedScreen },
+  Owed: { path: 'owed', needs: 'finance', component: OwedScreen },
+};

@@ -1,6 +1,10 @@
 import type { ScreenTable } from '@/navigation/screenTable';
+import { AddItemsScreen } from './AddItemsScreen';
 
-// TO BUILD
-export type InventoryParams = Record<never, never>;
+export interface InventoryParams {
+  AddItems: { jobId: string; room?: string };
+}
 
-export const inventoryScreens: ScreenTable<InventoryParams> = {};
+export const inventoryScreens: ScreenTable<InventoryParams> = {
+  AddItems: { path: 'jobs/:jobId/add-items', needs: 'jobs.edit', component: AddItemsScreen },
+};
