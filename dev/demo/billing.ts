@@ -12,7 +12,12 @@ function linesFor({ number, moversCount, estHours, packing, days }: Job) {
   const movers = moversCount ?? 2;
   const dayCount = Math.max(days.length, 1);
   const lines: (Input<'createEstimateLine'>['body'] | false)[] = [
-    { kind: 'labor', label: `${movers} movers, per hour`, qty: (estHours ?? 4) * dayCount, unitCents: movers * MOVER_HOUR_CENTS },
+    {
+      kind: 'labor',
+      label: `${movers} movers, per hour`,
+      qty: (estHours ?? 4) * dayCount,
+      unitCents: movers * MOVER_HOUR_CENTS,
+    },
     { kind: 'truck', label: 'Truck and fuel', qty: dayCount, unitCents: 14_500, taxable: false },
     packing && { kind: 'packing', label: 'Kitchen and fragile items', qty: 2.5, unitCents: 8900 },
     number % 3 !== 0 && { kind: 'material', label: 'Mattress bags', qty: movers - 1, unitCents: 1299 },
@@ -25,7 +30,8 @@ function linesFor({ number, moversCount, estHours, packing, days }: Job) {
 async function addPayments({ owner }: Demo, job: Job, totalCents: number) {
   const now = nowInstant();
   const end = job.days.at(-1)?.end ?? now;
-  const pay = (body: Input<'createPayment'>['body']) => owner.call('createPayment', { params: { id: job.id }, body });
+  const pay = (body: Input<'createPayment'>['body']) =>
+    owner.call('createPayment', { params: { id: job.id }, body });
   const paidAt = addMinutes(earlierOf(end, now), -(1 + (job.number % 9)) * DAY_MINUTES);
   const deposit = { amountCents: DEPOSIT_CENTS, paidAt, note: 'Deposit' };
   if (job.number % 20 === 2) {
@@ -34,7 +40,11 @@ async function addPayments({ owner }: Demo, job: Job, totalCents: number) {
   }
   await pay({ ...deposit, method: 'card' });
   if (addMinutes(end, DAY_MINUTES) < now && job.number % 6 !== 0)
-    await pay({ amountCents: totalCents - DEPOSIT_CENTS, paidAt: end, method: PAYMENT_METHODS[job.number % 4] });
+    await pay({
+      amountCents: totalCents - DEPOSIT_CENTS,
+      paidAt: end,
+      method: PAYMENT_METHODS[job.number % 4],
+    });
 }
 
 async function splitOverDays({ owner }: Demo, { days }: Job, subtotalCents: number) {

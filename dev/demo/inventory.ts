@@ -32,7 +32,10 @@ export async function addInventory({ owner, db, jobs }: Demo): Promise<void> {
       .flatMap(([room, , quantities]) => countsIn(room, quantities));
     // Boxes make up the rest of the job's volume.
     const rest = volumeCuFt - loadOf(furniture).volumeCuFt;
-    const boxes = countsIn('Boxes', { 'Medium box': Math.floor(rest / 6), 'Large box': Math.floor(rest / 9) });
+    const boxes = countsIn('Boxes', {
+      'Medium box': Math.floor(rest / 6),
+      'Large box': Math.floor(rest / 9),
+    });
     await owner.call('countInventory', { params: { id }, body: { counts: [...furniture, ...boxes] } });
   }
 }

@@ -8,7 +8,8 @@ export interface Counted {
 
 /** Summed in thousandths, so that thirty times 0.1 is 3, and does not round up to 4. */
 export function loadOf(items: readonly Counted[]) {
-  const volumeCuFt = items.reduce((sum, item) => sum + item.qty * Math.round(item.volumeCuFt * 1000), 0) / 1000;
+  const volumeCuFt =
+    items.reduce((sum, item) => sum + item.qty * Math.round(item.volumeCuFt * 1000), 0) / 1000;
   return {
     pieces: items.reduce((sum, item) => sum + item.qty, 0),
     volumeCuFt,

@@ -28,13 +28,16 @@ test('on a job that is already overpaid, the whole payment is too much', () => {
   expect([overpaidBy(500, 500), overpaidBy(501, 500), overpaidBy(500, -200)]).toEqual([0, 1, 500]);
 });
 
-test.each(['subtotalCents', 'taxCents', 'totalCents', 'dueCents'] as const)('a cent off in %s is noticed', (name) => {
-  const lines = [{ ...line(1, 10005), amountCents: 10005 }];
-  const totals = { subtotalCents: 10005, taxCents: 1001, totalCents: 11006, paidCents: 6, dueCents: 11000 };
-  const figures = { lines, taxRateBps: 1000, ...totals };
-  expect(addsUp(figures)).toBe(true);
-  expect(addsUp({ ...figures, [name]: figures[name] + 1 })).toBe(false);
-});
+test.each(['subtotalCents', 'taxCents', 'totalCents', 'dueCents'] as const)(
+  'a cent off in %s is noticed',
+  (name) => {
+    const lines = [{ ...line(1, 10005), amountCents: 10005 }];
+    const totals = { subtotalCents: 10005, taxCents: 1001, totalCents: 11006, paidCents: 6, dueCents: 11000 };
+    const figures = { lines, taxRateBps: 1000, ...totals };
+    expect(addsUp(figures)).toBe(true);
+    expect(addsUp({ ...figures, [name]: figures[name] + 1 })).toBe(false);
+  },
+);
 
 /** Checks with no division: within a half of the fraction, and on a tie the one farther from zero. */
 function isNearest(cents: number, numerator: bigint, denominator: bigint): boolean {
@@ -45,7 +48,11 @@ function isNearest(cents: number, numerator: bigint, denominator: bigint): boole
 test('totals agree with exact fractions', () => {
   const drawnLine = fc.record({
     // Quarters land on a half cent often.
-    thousandths: fc.oneof(fc.nat(100_000_000), fc.nat(20_000), fc.nat(80).map((quarters) => quarters * 250)),
+    thousandths: fc.oneof(
+      fc.nat(100_000_000),
+      fc.nat(20_000),
+      fc.nat(80).map((quarters) => quarters * 250),
+    ),
     unitCents: fc.oneof(fc.integer({ min: -100_000_000, max: 100_000_000 }), fc.nat(30_000)),
     taxable: fc.boolean(),
   });

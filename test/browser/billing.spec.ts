@@ -37,7 +37,10 @@ test('acceptance check 4: paying $200 of $500 leaves $300 due', async ({ company
   await expect(figure(colleague, 'Due: $300.00')).toBeVisible();
 });
 
-test('a discount is typed as a plain amount, and a line can change its kind or go', async ({ company, open }) => {
+test('a discount is typed as a plain amount, and a line can change its kind or go', async ({
+  company,
+  open,
+}) => {
   const job = await pricedMove(company.owner, [[1, 10000]]);
   const page = await open(company.owner, `jobs/${job.id}?section=estimate`);
   await addLine(page, 'Discount', { Description: 'Coupon', Quantity: '0,5', 'Amount off': '10.01' });
@@ -56,7 +59,10 @@ test('a discount is typed as a plain amount, and a line can change its kind or g
   await expect(figure(page, 'Total: $100.00')).toBeVisible();
 });
 
-test('100.05 at 10% is settled by "110.06" with no warning, and 8.875% is refused', async ({ company, open }) => {
+test('100.05 at 10% is settled by "110.06" with no warning, and 8.875% is refused', async ({
+  company,
+  open,
+}) => {
   const job = await pricedMove(company.owner, [[1, 10005]]);
   const page = await open(company.owner, `jobs/${job.id}?section=estimate`);
   await button(page, 'Tax rate').click();
@@ -119,7 +125,9 @@ test('a double tap, and a try after a lost reply, each record one payment', asyn
   await expect(button(page, 'Save')).toBeHidden();
 
   const loseReply = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/payments', (route) => (route.request().method() === 'POST' ? loseReply(route) : route.continue()));
+  await page.route('**/payments', (route) =>
+    route.request().method() === 'POST' ? loseReply(route) : route.continue(),
+  );
   await pay(page, '50');
   await expect(text(page, 'Cannot reach the server')).toBeVisible();
   await page.unrouteAll({ behavior: 'wait' });

@@ -20,7 +20,14 @@ describe('an estimate', () => {
     [[[0.57, 4950]], 0, { totalCents: 2822 }],
     [Array(2).fill([0.5, 1001]), 0, { totalCents: 1002 }],
     [Array(3).fill([1, 1005]), 1000, { taxCents: 302, totalCents: 3317 }],
-    [[[1, 10000], [0.5, -1001]], 0, { totalCents: 9499 }],
+    [
+      [
+        [1, 10000],
+        [0.5, -1001],
+      ],
+      0,
+      { totalCents: 9499 },
+    ],
   ])('of %j at %i bps gives %j, and the app agrees', async (lines, taxRateBps, totals) => {
     const estimate = await (await pricedMove(owner, lines, { taxRateBps })).estimate();
     expect(estimate).toMatchObject(totals);
@@ -52,10 +59,14 @@ describe('an estimate', () => {
     const job = await pricedMove(owner, [[1, 100]]);
     const [{ id }] = (await job.estimate()).lines;
     const answers = [
-      await owner.attempt('createEstimateLine', { params: job.params, body: { label: 'x', unitCents: 1, ...fields } }),
+      await owner.attempt('createEstimateLine', {
+        params: job.params,
+        body: { label: 'x', unitCents: 1, ...fields },
+      }),
       await owner.attempt('updateEstimateLine', { params: { id }, body: fields }),
     ];
-    for (const { status, body } of answers) expect([status, Object.keys(body.fields)]).toEqual([400, [named]]);
+    for (const { status, body } of answers)
+      expect([status, Object.keys(body.fields)]).toEqual([400, [named]]);
   });
 
   test.each([887.5, -1, 10_001])('refuses a rate of %d basis points', async (taxRateBps) => {
@@ -67,7 +78,10 @@ describe('an estimate', () => {
     const job = await pricedMove(owner, [], { taxRateBps: 10_000, status: 'lead' });
     const body = { kind: 'labor', label: 'Most', qty: 100_000, unitCents: 100_000_000 };
     const row = () => ({ ...newRecord(owner), ...body, jobId: job.id, amountCents: 1e13 });
-    await server.db.insertInto('estimate_lines').values(Array.from({ length: MOST_LINES - 1 }, row)).execute();
+    await server.db
+      .insertInto('estimate_lines')
+      .values(Array.from({ length: MOST_LINES - 1 }, row))
+      .execute();
     const answers = await times(2, () => owner.attempt('createEstimateLine', { params: job.params, body }));
     expect(statuses(answers)).toEqual([201, 409]);
     expect((await job.estimate()).totalCents).toBe(8e15);
@@ -77,9 +91,14 @@ describe('an estimate', () => {
 describe('a payment', () => {
   test('is above zero and at most 10,000,000 cents, forced or not', async () => {
     const job = await pricedMove(owner, []);
-    const answers = await Promise.all([0, -5, 1.5, 10_000_001].map((cents) => job.pay(cents, { force: true })));
+    const answers = await Promise.all(
+      [0, -5, 1.5, 10_000_001].map((cents) => job.pay(cents, { force: true })),
+    );
     expect(statuses(answers)).toEqual([400, 400, 400, 400]);
-    expect((await job.pay(10_000_000, { force: true })).body).toMatchObject({ method: 'cash', recordedBy: owner.id });
+    expect((await job.pay(10_000_000, { force: true })).body).toMatchObject({
+      method: 'cash',
+      recordedBy: owner.id,
+    });
   });
 
   test('of one cent more than is due needs force', async () => {
@@ -108,11 +127,16 @@ describe('a payment', () => {
     const job = await pricedMove(owner, [[1, 50000]]);
     const params = { id: (await job.pay(20000)).body.id };
     expect((await owner.attempt('voidPayment', { params, body: { reason: ' ' } })).status).toBe(400);
-    for (const reason of ['Check bounced', 'Again']) await owner.call('voidPayment', { params, body: { reason } });
+    for (const reason of ['Check bounced', 'Again'])
+      await owner.call('voidPayment', { params, body: { reason } });
 
     expect(await job.payments()).toMatchObject([{ amountCents: 20000, voidReason: 'Check bounced' }]);
     expect((await job.estimate()).dueCents).toBe(50000);
-    const logged = await server.db.selectFrom('activity').select('details').where('kind', '=', 'payment_voided').execute();
+    const logged = await server.db
+      .selectFrom('activity')
+      .select('details')
+      .where('kind', '=', 'payment_voided')
+      .execute();
     expect(logged).toMatchObject([{ details: { jobNumber: job.number, reason: 'Check bounced' } }]);
   });
 });
@@ -126,7 +150,9 @@ describe('the summary', () => {
     await job.pay(20, { paidAt: '2027-02-01T04:30:00Z' });
     await job.pay(300, { paidAt: '2027-02-01T05:00:00Z' });
     expect((await owner.call('getSummary')).receivedCents).toBe(20);
-    expect((await owner.call('listReceived')).items).toMatchObject([{ amountCents: 20, jobNumber: job.number }]);
+    expect((await owner.call('listReceived')).items).toMatchObject([
+      { amountCents: 20, jobNumber: job.number },
+    ]);
     vi.setSystemTime('2027-02-01T05:00Z');
     expect((await owner.call('getSummary')).receivedCents).toBe(300);
   });
@@ -152,7 +178,10 @@ describe('the summary', () => {
     await owner.call('updateEstimate', { params, body: { taxRateBps: 1000 } });
     await expectTiles(0, 11000, 0);
 
-    const line = await owner.call('createEstimateLine', { params, body: { label: 'Boxes', unitCents: 1000 } });
+    const line = await owner.call('createEstimateLine', {
+      params,
+      body: { label: 'Boxes', unitCents: 1000 },
+    });
     await owner.call('updateEstimateLine', { params: line, body: { qty: 2 } });
     await expectTiles(0, 13200, 0);
     await owner.call('removeEstimateLine', { params: line });

@@ -5,7 +5,9 @@ import { serverForFile } from '../support/serverForFile';
 
 const server = await serverForFile();
 const { owner, hire } = await server.newCompany();
-const sofa = await owner.call('createCatalogItem', { body: { name: 'Sofa', room: 'Living room', volumeCuFt: 50 } });
+const sofa = await owner.call('createCatalogItem', {
+  body: { name: 'Sofa', room: 'Living room', volumeCuFt: 50 },
+});
 const box = await owner.call('createCatalogItem', { body: { name: 'Box', room: 'Boxes', volumeCuFt: 1.5 } });
 
 const count = (job, ...counts) =>
@@ -40,7 +42,9 @@ test('counts set only what they name, and can be sent again', async () => {
 
 test("another company's catalog item is refused, and nothing of that request is saved", async () => {
   const job = await bookMove(owner);
-  const foreign = await (await server.newCompany()).owner.call('createCatalogItem', { body: { name: 'Safe' } });
+  const foreign = await (
+    await server.newCompany()
+  ).owner.call('createCatalogItem', { body: { name: 'Safe' } });
   expect((await count(job, ['Den', sofa, 1], ['Den', foreign, 1])).status).toBe(404);
   expect(await listed(job)).toEqual([]);
 });

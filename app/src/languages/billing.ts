@@ -101,7 +101,8 @@ export const billing = texts({
     lineAmount: 'Importe de la línea',
     untaxed: 'Sin impuesto',
     late: 'Tardío',
-    lateExtras: 'Un extra marcado como tardío llegó después de cerrarse el trabajo. Está incluido en el total.',
+    lateExtras:
+      'Un extra marcado como tardío llegó después de cerrarse el trabajo. Está incluido en el total.',
     totals: 'Totales',
     subtotal: 'Subtotal',
     tax: 'Impuesto ({{rate}} %)',

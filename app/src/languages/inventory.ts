@@ -27,7 +27,8 @@ export const inventory = texts({
     catalog: 'Catalog',
     searchCatalog: 'Search the catalog',
     emptyCatalog: 'The catalog is empty',
-    emptyCatalogHint: 'Start with common household items and their volumes. You can edit them and add your own.',
+    emptyCatalogHint:
+      'Start with common household items and their volumes. You can edit them and add your own.',
     emptyCatalogAsk: 'Ask an owner or manager to fill it. Until then, type the volume on the job’s Overview.',
     useStarter: 'Use the starter catalog',
     addStarter: 'Add starter items',
@@ -69,7 +70,8 @@ export const inventory = texts({
     catalog: 'Catálogo',
     searchCatalog: 'Buscar en el catálogo',
     emptyCatalog: 'El catálogo está vacío',
-    emptyCatalogHint: 'Empieza con los artículos más comunes y sus volúmenes. Podrás editarlos y añadir otros.',
+    emptyCatalogHint:
+      'Empieza con los artículos más comunes y sus volúmenes. Podrás editarlos y añadir otros.',
     emptyCatalogAsk:
       'Pide al propietario o a un gerente que lo llene. Mientras tanto, escribe el volumen en el resumen del trabajo.',
     useStarter: 'Usar el catálogo inicial',

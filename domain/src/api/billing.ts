@@ -209,7 +209,13 @@ export const billingRoutes = defineRoutes({
     access: 'finance',
     query: z.object(pageable),
     reply: pageOf(
-      z.object({ id: out.id, ...ofJob, status: z.enum(JOB_STATUSES), totalCents: z.number(), dueCents: z.number() }),
+      z.object({
+        id: out.id,
+        ...ofJob,
+        status: z.enum(JOB_STATUSES),
+        totalCents: z.number(),
+        dueCents: z.number(),
+      }),
     ),
     reads: ['payments', 'estimate', 'jobs', 'customers'],
   },

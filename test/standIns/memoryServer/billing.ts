@@ -22,8 +22,11 @@ export const handlers: MemoryHandlers = {
     return estimateOf(data, params.id);
   },
   createEstimateLine: ({ data, params, body }) =>
-    priced(data.add('estimateLines', { kind: kindBySign(body.unitCents), ...body, jobId: params.id, late: false })),
-  updateEstimateLine: ({ data, params, body }) => priced(Object.assign(found(data.estimateLines, params.id), body)),
+    priced(
+      data.add('estimateLines', { kind: kindBySign(body.unitCents), ...body, jobId: params.id, late: false }),
+    ),
+  updateEstimateLine: ({ data, params, body }) =>
+    priced(Object.assign(found(data.estimateLines, params.id), body)),
   removeEstimateLine({ data, params }) {
     data.estimateLines = data.estimateLines.filter(({ id }) => id !== params.id);
     return { ok: true };
@@ -31,9 +34,16 @@ export const handlers: MemoryHandlers = {
 
   listPayments: ({ data, params }) => page(data.payments.filter(({ jobId }) => jobId === params.id)),
   createPayment({ data, actor, params, body }) {
-    if (!body.force && overpaidBy(body.amountCents, estimateOf(data, params.id).dueCents)) throw refusal(409, 'overpayment');
+    if (!body.force && overpaidBy(body.amountCents, estimateOf(data, params.id).dueCents))
+      throw refusal(409, 'overpayment');
     const usual = { paidAt: nowInstant(), note: null, voidedAt: null, voidReason: null };
-    return data.add('payments', { ...usual, ...body, jobId: params.id, recordedBy: actor.id, recordedByName: actor.name });
+    return data.add('payments', {
+      ...usual,
+      ...body,
+      jobId: params.id,
+      recordedBy: actor.id,
+      recordedByName: actor.name,
+    });
   },
   voidPayment: ({ data, params, body }) =>
     Object.assign(found(data.payments, params.id), { voidedAt: nowInstant(), voidReason: body.reason }),

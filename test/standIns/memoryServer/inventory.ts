@@ -14,12 +14,21 @@ export const handlers: MemoryHandlers = {
   loadStarterCatalog({ data, body: { language } }) {
     for (const { room, items } of STARTER_CATALOG)
       for (const item of items)
-        data.add('catalog', { room: room[language], name: item[language], volumeCuFt: item.cuFt, active: true });
+        data.add('catalog', {
+          room: room[language],
+          name: item[language],
+          volumeCuFt: item.cuFt,
+          active: true,
+        });
     return { ok: true };
   },
 
   listInventory: ({ data, params }) =>
-    page(data.inventory.filter(({ jobId, qty }) => jobId === params.id && qty > 0).map((item) => whole(data, item))),
+    page(
+      data.inventory
+        .filter(({ jobId, qty }) => jobId === params.id && qty > 0)
+        .map((item) => whole(data, item)),
+    ),
   countInventory({ data, params, body }) {
     for (const { qty, ...count } of body.counts) {
       const id = [params.id, count.room, count.catalogItemId].join();
@@ -27,7 +36,8 @@ export const handlers: MemoryHandlers = {
     }
     return { ok: true };
   },
-  updateInventoryItem: ({ data, params, body }) => whole(data, Object.assign(found(data.inventory, params.id), body)),
+  updateInventoryItem: ({ data, params, body }) =>
+    whole(data, Object.assign(found(data.inventory, params.id), body)),
   removeInventoryItem({ data, params }) {
     found(data.inventory, params.id).qty = 0;
     return { ok: true };

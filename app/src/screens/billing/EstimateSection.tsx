@@ -28,7 +28,9 @@ export function EstimateSection({ job }: { job: Job }) {
       {(estimate) => (
         <Page>
           <RecalculateWarning estimate={estimate} onPress={query.refetch} />
-          {estimate.lines.some((line) => line.late) && <Banner tone="warning" text={t('billing.lateExtras')} />}
+          {estimate.lines.some((line) => line.late) && (
+            <Banner tone="warning" text={t('billing.lateExtras')} />
+          )}
           <Card
             flush
             icon="receipt-outline"
@@ -39,18 +41,32 @@ export function EstimateSection({ job }: { job: Job }) {
               <LineRow key={line.id} line={line} onEdit={() => setEditing({ line })} />
             ))}
             {estimate.lines.length === 0 && (
-              <EmptyState icon="pricetags-outline" title={t('billing.noLines')} hint={t('billing.noLinesHint')} action={add} />
+              <EmptyState
+                icon="pricetags-outline"
+                title={t('billing.noLines')}
+                hint={t('billing.noLinesHint')}
+                action={add}
+              />
             )}
           </Card>
           <Card
             icon="calculator-outline"
             title={t('billing.totals')}
             action={
-              <Button kind="plain" size="small" icon="create-outline" label={t('billing.taxRate')} onPress={() => setEditing('taxRate')} />
+              <Button
+                kind="plain"
+                size="small"
+                icon="create-outline"
+                label={t('billing.taxRate')}
+                onPress={() => setEditing('taxRate')}
+              />
             }
           >
             <Figure label={t('billing.subtotal')} cents={estimate.subtotalCents} />
-            <Figure label={t('billing.tax', { rate: formats.number(estimate.taxRateBps / 100) })} cents={estimate.taxCents} />
+            <Figure
+              label={t('billing.tax', { rate: formats.number(estimate.taxRateBps / 100) })}
+              cents={estimate.taxCents}
+            />
             <Rule />
             <Balance estimate={estimate} />
           </Card>

@@ -42,5 +42,11 @@ export function Balance({ estimate: { totalCents, paidCents, dueCents } }: { est
 export function RecalculateWarning({ estimate, onPress }: { estimate: Estimate; onPress: () => unknown }) {
   const { t } = useTranslation();
   if (addsUp(estimate)) return null;
-  return <Banner tone="danger" text={t('billing.mismatch')} action={{ label: t('billing.recalculate'), onPress }} />;
+  return (
+    <Banner
+      tone="danger"
+      text={t('billing.mismatch')}
+      action={{ label: t('billing.recalculate'), onPress }}
+    />
+  );
 }

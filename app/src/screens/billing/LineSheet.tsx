@@ -28,7 +28,15 @@ const typedLine = lineFields
   .transform((line) => signed({ ...line, label: line.label || i18n.t(`billing.kind.${line.kind}`) }))
   .pipe(wholeLine);
 
-export function LineSheet({ jobId, line, onClose }: { jobId: string; line?: EstimateLine; onClose: () => void }) {
+export function LineSheet({
+  jobId,
+  line,
+  onClose,
+}: {
+  jobId: string;
+  line?: EstimateLine;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const id = useNewId();
   const editTime = useEditTime();
@@ -37,7 +45,9 @@ export function LineSheet({ jobId, line, onClose }: { jobId: string; line?: Esti
   const remove = useLineRemoval();
   const form = useAppForm(
     typedLine,
-    line ? { ...line, unitCents: Math.abs(line.unitCents) } : { kind: 'labor', label: '', qty: 1, unitCents: undefined, taxable: true },
+    line
+      ? { ...line, unitCents: Math.abs(line.unitCents) }
+      : { kind: 'labor', label: '', qty: 1, unitCents: undefined, taxable: true },
   );
   const { control } = form;
   const typed = useWatch({ control });
@@ -55,7 +65,12 @@ export function LineSheet({ jobId, line, onClose }: { jobId: string; line?: Esti
   }
 
   return (
-    <FormSheet title={t(line ? 'billing.editLine' : 'billing.addLine')} form={form} onSave={save} onClose={onClose}>
+    <FormSheet
+      title={t(line ? 'billing.editLine' : 'billing.addLine')}
+      form={form}
+      onSave={save}
+      onClose={onClose}
+    >
       <ChoiceField
         inline
         control={control}
@@ -63,10 +78,22 @@ export function LineSheet({ jobId, line, onClose }: { jobId: string; line?: Esti
         label={t('billing.lineKind')}
         options={LINE_KINDS.map((value) => ({ value, label: t(`billing.kind.${value}`) }))}
       />
-      <TextField optional control={control} name="label" label={t('billing.description')} input={{ placeholder: t(`billing.kind.${kind}`) }} />
+      <TextField
+        optional
+        control={control}
+        name="label"
+        label={t('billing.description')}
+        input={{ placeholder: t(`billing.kind.${kind}`) }}
+      />
       <Row gap={12} align="flex-start">
         <NumberField grow kind="decimal" control={control} name="qty" label={t('billing.quantity')} />
-        <NumberField grow kind="cents" control={control} name="unitCents" label={t(kind === 'discount' ? 'billing.amountOff' : 'billing.unitPrice')} />
+        <NumberField
+          grow
+          kind="cents"
+          control={control}
+          name="unitCents"
+          label={t(kind === 'discount' ? 'billing.amountOff' : 'billing.unitPrice')}
+        />
       </Row>
       <SwitchField
         control={control}
@@ -76,7 +103,13 @@ export function LineSheet({ jobId, line, onClose }: { jobId: string; line?: Esti
       />
       <Figure strong label={t('billing.lineAmount')} cents={price ? lineAmount(price) : 0} />
       {line && (
-        <Button danger kind="plain" icon="trash-outline" label={t('billing.removeLine')} onPress={async () => (await remove(line)) && onClose()} />
+        <Button
+          danger
+          kind="plain"
+          icon="trash-outline"
+          label={t('billing.removeLine')}
+          onPress={async () => (await remove(line)) && onClose()}
+        />
       )}
     </FormSheet>
   );

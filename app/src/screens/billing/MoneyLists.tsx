@@ -38,7 +38,12 @@ export function ReceivedScreen() {
     <Screen title={t('billing.received')} footer={useTotal('receivedCents')}>
       <List
         query={useReceived()}
-        empty={{ icon: 'wallet-outline', title: t('billing.nothingReceived'), hint: t('billing.nothingReceivedHint'), action: useOpenJobs() }}
+        empty={{
+          icon: 'wallet-outline',
+          title: t('billing.nothingReceived'),
+          hint: t('billing.nothingReceivedHint'),
+          action: useOpenJobs(),
+        }}
         renderItem={(payment) => (
           <ListRow
             icon={METHOD_ICONS[payment.method]}
@@ -47,7 +52,9 @@ export function ReceivedScreen() {
             trailing={
               <>
                 <Text variant="strong">{money(payment.amountCents)}</Text>
-                <Text variant="caption" align="right">{howAndWhen(payment)}</Text>
+                <Text variant="caption" align="right">
+                  {howAndWhen(payment)}
+                </Text>
               </>
             }
             onPress={() => openJob(payment.jobId, 'payments')}
@@ -66,7 +73,12 @@ export function OwedScreen() {
     <Screen title={t('billing.owed')} footer={useTotal('owedCents')}>
       <List
         query={useOwed()}
-        empty={{ icon: 'checkmark-circle-outline', title: t('billing.nothingOwed'), hint: t('billing.nothingOwedHint'), action: useOpenJobs() }}
+        empty={{
+          icon: 'checkmark-circle-outline',
+          title: t('billing.nothingOwed'),
+          hint: t('billing.nothingOwedHint'),
+          action: useOpenJobs(),
+        }}
         renderItem={(job) => (
           <ListRow
             icon="cube-outline"

@@ -32,8 +32,16 @@ export function MoneyTiles() {
   if (!enabled || isOutOfReach(error)) return null;
   return (
     <Row wrap align="stretch">
-      <Tile label={t('billing.receivedIn', { month })} value={summary && money(summary.receivedCents)} onPress={() => navigation.navigate('Received')} />
-      <Tile label={t('billing.owed')} value={summary && money(summary.owedCents)} onPress={() => navigation.navigate('Owed')} />
+      <Tile
+        label={t('billing.receivedIn', { month })}
+        value={summary && money(summary.receivedCents)}
+        onPress={() => navigation.navigate('Received')}
+      />
+      <Tile
+        label={t('billing.owed')}
+        value={summary && money(summary.owedCents)}
+        onPress={() => navigation.navigate('Owed')}
+      />
       <Tile
         label={t('billing.newLeads')}
         value={summary && number(summary.newLeads)}

@@ -30,7 +30,14 @@ export function PaymentRow({ payment, onVoid }: { payment: Payment; onVoid: () =
       trailing={voidReason && <Chip tone="danger" label={t('billing.voided')} />}
       actions={
         !voidReason && (
-          <Button kind="plain" size="small" label={t('billing.void')} name={t('billing.voidNamed', { amount })} disabled={!online} onPress={onVoid} />
+          <Button
+            kind="plain"
+            size="small"
+            label={t('billing.void')}
+            name={t('billing.voidNamed', { amount })}
+            disabled={!online}
+            onPress={onVoid}
+          />
         )
       }
     >

@@ -22,7 +22,15 @@ import { usePaymentText } from './usePaymentText';
 
 const typedPayment = paymentFields.extend({ date: field.date });
 
-export function PaymentSheet({ jobId, dueCents, onClose }: { jobId: string; dueCents: number; onClose: () => void }) {
+export function PaymentSheet({
+  jobId,
+  dueCents,
+  onClose,
+}: {
+  jobId: string;
+  dueCents: number;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const { timezone } = useMe().company;
   const { dateOf, money } = useFormats();
@@ -30,7 +38,12 @@ export function PaymentSheet({ jobId, dueCents, onClose }: { jobId: string; dueC
   const now = useNow();
   const id = useNewId();
   const create = useCreatePayment();
-  const form = useAppForm(typedPayment, { amountCents: undefined, method: 'cash', date: dateOf(now), note: '' });
+  const form = useAppForm(typedPayment, {
+    amountCents: undefined,
+    method: 'cash',
+    date: dateOf(now),
+    note: '',
+  });
   const { control } = form;
 
   async function record(body: Input<'createPayment'>['body']) {
@@ -49,7 +62,11 @@ export function PaymentSheet({ jobId, dueCents, onClose }: { jobId: string; dueC
   }
 
   async function save({ date, ...fields }: z.output<typeof typedPayment>) {
-    const typed = { ...fields, id, paidAt: date === dateOf(now) ? now : fromWallClock(date, '12:00', timezone) };
+    const typed = {
+      ...fields,
+      id,
+      paidAt: date === dateOf(now) ? now : fromWallClock(date, '12:00', timezone),
+    };
     const stored = await record(typed);
     if (!stored) return false;
     // They differ when an earlier try arrived, its reply was lost, and the form was changed since.
@@ -75,7 +92,9 @@ export function PaymentSheet({ jobId, dueCents, onClose }: { jobId: string; dueC
               kind="plain"
               size="small"
               label={t('billing.wholeBalance', { amount: money(dueCents) })}
-              onPress={() => form.setValue('amountCents', dueCents, { shouldDirty: true, shouldValidate: true })}
+              onPress={() =>
+                form.setValue('amountCents', dueCents, { shouldDirty: true, shouldValidate: true })
+              }
             />
           </Row>
         )}

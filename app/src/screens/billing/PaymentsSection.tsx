@@ -22,7 +22,12 @@ export function PaymentsSection({ job }: { job: Job }) {
   const query = usePayments(job.id);
   const [adding, setAdding] = useState(false);
   const [voiding, setVoiding] = useState<Payment>();
-  const add = { label: t('billing.addPayment'), icon: 'add', disabled: !online, onPress: () => setAdding(true) } as const;
+  const add = {
+    label: t('billing.addPayment'),
+    icon: 'add',
+    disabled: !online,
+    onPress: () => setAdding(true),
+  } as const;
   return (
     <Page>
       {estimate && (
@@ -35,7 +40,12 @@ export function PaymentsSection({ job }: { job: Job }) {
       <Loaded query={query} showAge={false}>
         {(payments) =>
           payments.length === 0 ? (
-            <EmptyState icon="wallet-outline" title={t('billing.noPayments')} hint={t('billing.noPaymentsHint')} action={add} />
+            <EmptyState
+              icon="wallet-outline"
+              title={t('billing.noPayments')}
+              hint={t('billing.noPaymentsHint')}
+              action={add}
+            />
           ) : (
             <>
               <Button {...add} />
@@ -48,7 +58,9 @@ export function PaymentsSection({ job }: { job: Job }) {
           )
         }
       </Loaded>
-      {adding && <PaymentSheet jobId={job.id} dueCents={estimate?.dueCents ?? 0} onClose={() => setAdding(false)} />}
+      {adding && (
+        <PaymentSheet jobId={job.id} dueCents={estimate?.dueCents ?? 0} onClose={() => setAdding(false)} />
+      )}
       {voiding && <VoidSheet payment={voiding} onClose={() => setVoiding(undefined)} />}
     </Page>
   );

@@ -7,7 +7,15 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { useUpdateEstimate } from '@/hooks/api/billing';
 import { useEditTime } from '@/hooks/api/core';
 
-export function TaxRateSheet({ job, taxRateBps, onClose }: { job: Job; taxRateBps: number; onClose: () => void }) {
+export function TaxRateSheet({
+  job,
+  taxRateBps,
+  onClose,
+}: {
+  job: Job;
+  taxRateBps: number;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const editTime = useEditTime();
   const update = useUpdateEstimate();
@@ -16,11 +24,19 @@ export function TaxRateSheet({ job, taxRateBps, onClose }: { job: Job; taxRateBp
     <FormSheet
       title={t('billing.taxRate')}
       form={form}
-      onSave={(rate) => update.mutateAsync({ params: { id: job.id }, body: { ...rate, updatedAt: editTime(job) } })}
+      onSave={(rate) =>
+        update.mutateAsync({ params: { id: job.id }, body: { ...rate, updatedAt: editTime(job) } })
+      }
       onClose={onClose}
     >
       {/* A basis point is to a percent what a cent is to a dollar. */}
-      <NumberField kind="cents" control={form.control} name="taxRateBps" label={t('billing.taxRatePercent')} hint={t('billing.taxRateHint')} />
+      <NumberField
+        kind="cents"
+        control={form.control}
+        name="taxRateBps"
+        label={t('billing.taxRatePercent')}
+        hint={t('billing.taxRateHint')}
+      />
     </FormSheet>
   );
 }

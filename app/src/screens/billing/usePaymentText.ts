@@ -7,7 +7,8 @@ type Described = Pick<Payment, 'amountCents' | 'method' | 'paidAt'>;
 export function usePaymentText() {
   const { t } = useTranslation();
   const { date, dateOf, money } = useFormats();
-  const howAndWhen = ({ method, paidAt }: Described) => `${t(`billing.method.${method}`)} · ${date(dateOf(paidAt))}`;
+  const howAndWhen = ({ method, paidAt }: Described) =>
+    `${t(`billing.method.${method}`)} · ${date(dateOf(paidAt))}`;
   return {
     /** "Card · Fri, Jan 8" */
     howAndWhen,

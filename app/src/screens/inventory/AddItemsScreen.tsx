@@ -60,7 +60,12 @@ export function AddItemsScreen({ jobId, room: firstRoom }: { jobId: string; room
     const change = (qty: number) =>
       setChanges((earlier) => withChanges(earlier, [{ room, catalogItemId, volumeCuFt, qty }]));
     return (
-      <ListRow title={name} subtitle={cubicFeet(volumeCuFt)} selected={value > 0} actions={<Stepper name={name} value={value} onChange={change} />} />
+      <ListRow
+        title={name}
+        subtitle={cubicFeet(volumeCuFt)}
+        selected={value > 0}
+        actions={<Stepper name={name} value={value} onChange={change} />}
+      />
     );
   }
 
@@ -84,8 +89,19 @@ export function AddItemsScreen({ jobId, room: firstRoom }: { jobId: string; room
       <Loaded query={inventory} showAge={false}>
         {(saved) => (
           <Stack gap={0} grow style={styles.body}>
-            {!!room && <RoomPicker rooms={roomsOf([...(catalog ?? []), ...counts, { room }])} value={room} onChange={chooseRoom} />}
-            <CatalogList key={room} room={room} items={catalog && offeredIn(room, catalog, saved)} renderItem={row} />
+            {!!room && (
+              <RoomPicker
+                rooms={roomsOf([...(catalog ?? []), ...counts, { room }])}
+                value={room}
+                onChange={chooseRoom}
+              />
+            )}
+            <CatalogList
+              key={room}
+              room={room}
+              items={catalog && offeredIn(room, catalog, saved)}
+              renderItem={row}
+            />
           </Stack>
         )}
       </Loaded>

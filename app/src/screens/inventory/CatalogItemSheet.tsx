@@ -30,16 +30,37 @@ export function CatalogItemSheet({ item, draft: { name = '', room = '' } = {}, o
   function save(typed: z.output<typeof catalogFields>) {
     const values = { ...typed, room: knownRoom(typed.room, rooms) };
     return item
-      ? update.mutateAsync({ params: { id: item.id }, body: { ...form.changesIn(values), updatedAt: editTime(item) } })
+      ? update.mutateAsync({
+          params: { id: item.id },
+          body: { ...form.changesIn(values), updatedAt: editTime(item) },
+        })
       : create.mutateAsync({ body: { ...values, id } });
   }
 
   return (
-    <FormSheet title={t(item ? 'inventory.editCatalogItem' : 'inventory.newCatalogItem')} form={form} onSave={save} onClose={onClose}>
+    <FormSheet
+      title={t(item ? 'inventory.editCatalogItem' : 'inventory.newCatalogItem')}
+      form={form}
+      onSave={save}
+      onClose={onClose}
+    >
       <TextField control={control} name="name" label={t('inventory.name')} />
       <TextField control={control} name="room" label={t('inventory.room')} />
-      <NumberField kind="decimal" control={control} name="volumeCuFt" label={t('inventory.volume')} hint={item && t('inventory.volumeHint')} />
-      {item && <SwitchField control={control} name="active" label={t('inventory.offered')} hint={t('inventory.offeredHint')} />}
+      <NumberField
+        kind="decimal"
+        control={control}
+        name="volumeCuFt"
+        label={t('inventory.volume')}
+        hint={item && t('inventory.volumeHint')}
+      />
+      {item && (
+        <SwitchField
+          control={control}
+          name="active"
+          label={t('inventory.offered')}
+          hint={t('inventory.offeredHint')}
+        />
+      )}
     </FormSheet>
   );
 }

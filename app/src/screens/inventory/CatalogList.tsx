@@ -47,7 +47,10 @@ export function CatalogList({ items, renderItem, room }: Props) {
         </FilterGrid>
       )}
       <List
-        query={{ ...catalog, data: items?.filter((item) => matchesSearch(`${item.name} ${item.room}`, typed)) }}
+        query={{
+          ...catalog,
+          data: items?.filter((item) => matchesSearch(`${item.name} ${item.room}`, typed)),
+        }}
         empty={catalog.data?.length === 0 ? emptyCatalog : noMatch}
         renderItem={renderItem}
       />

@@ -27,8 +27,13 @@ export function CatalogPane() {
 
   return (
     <Stack gap={0} grow>
-      <ListTitle title={t('inventory.catalog')} add={{ label: t('inventory.newCatalogItem'), onPress: () => setEditing({}) }}>
-        {!!items?.length && <IconButton icon="duplicate-outline" label={t('inventory.addStarter')} onPress={addStarter} />}
+      <ListTitle
+        title={t('inventory.catalog')}
+        add={{ label: t('inventory.newCatalogItem'), onPress: () => setEditing({}) }}
+      >
+        {!!items?.length && (
+          <IconButton icon="duplicate-outline" label={t('inventory.addStarter')} onPress={addStarter} />
+        )}
       </ListTitle>
       <CatalogList
         items={items}

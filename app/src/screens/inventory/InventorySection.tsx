@@ -38,7 +38,9 @@ export function InventorySection({ job }: { job: Job }) {
           <Text variant="small" style={!mayEdit && styles.last}>
             {cubicFeet(loadOf(items).volumeCuFt)}
           </Text>
-          {mayEdit && <IconButton icon="add" label={t('inventory.addItemsTo', { room })} onPress={() => addTo(room)} />}
+          {mayEdit && (
+            <IconButton icon="add" label={t('inventory.addItemsTo', { room })} onPress={() => addTo(room)} />
+          )}
         </>
       }
     >
@@ -65,10 +67,17 @@ export function InventorySection({ job }: { job: Job }) {
             <>
               <TotalLoad job={job} items={items} />
               {add && <Button {...add} />}
-              {roomsOf(items).map((room) => roomCard(room, items.filter((item) => item.room === room)))}
+              {roomsOf(items).map((room) =>
+                roomCard(
+                  room,
+                  items.filter((item) => item.room === room),
+                ),
+              )}
             </>
           )}
-          {editing && <ItemSheet item={editing} rooms={roomsOf(items)} onClose={() => setEditing(undefined)} />}
+          {editing && (
+            <ItemSheet item={editing} rooms={roomsOf(items)} onClose={() => setEditing(undefined)} />
+          )}
         </Page>
       )}
     </Loaded>

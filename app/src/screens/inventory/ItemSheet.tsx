@@ -10,7 +10,15 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { useEditTime } from '@/hooks/api/core';
 import { useRemoveInventoryItem, useUpdateInventoryItem } from '@/hooks/api/inventory';
 
-export function ItemSheet({ item, rooms, onClose }: { item: InventoryItem; rooms: string[]; onClose: () => void }) {
+export function ItemSheet({
+  item,
+  rooms,
+  onClose,
+}: {
+  item: InventoryItem;
+  rooms: string[];
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const editTime = useEditTime();
   const update = useUpdateInventoryItem();
@@ -39,7 +47,13 @@ export function ItemSheet({ item, rooms, onClose }: { item: InventoryItem; rooms
     <FormSheet title={item.name} form={form} onSave={save} onClose={onClose}>
       <NumberField control={form.control} name="qty" label={t('inventory.quantity')} />
       <TextField control={form.control} name="room" label={t('inventory.room')} />
-      <Button danger kind="plain" icon="trash-outline" label={t('inventory.removeItem')} onPress={askAndRemove} />
+      <Button
+        danger
+        kind="plain"
+        icon="trash-outline"
+        label={t('inventory.removeItem')}
+        onPress={askAndRemove}
+      />
     </FormSheet>
   );
 }

@@ -21,12 +21,25 @@ function NewRoomSheet({ onAdd, onClose }: { onAdd: (room: string) => void; onClo
       onSave={({ room }) => Promise.resolve(onAdd(room))}
       onClose={onClose}
     >
-      <TextField control={form.control} name="room" label={t('inventory.name')} hint={t('inventory.newRoomHint')} />
+      <TextField
+        control={form.control}
+        name="room"
+        label={t('inventory.name')}
+        hint={t('inventory.newRoomHint')}
+      />
     </FormSheet>
   );
 }
 
-export function RoomPicker({ rooms, value, onChange }: { rooms: string[]; value: string; onChange: (room: string) => void }) {
+export function RoomPicker({
+  rooms,
+  value,
+  onChange,
+}: {
+  rooms: string[];
+  value: string;
+  onChange: (room: string) => void;
+}) {
   const { t } = useTranslation();
   const [naming, setNaming] = useState(false);
   return (
@@ -39,9 +52,17 @@ export function RoomPicker({ rooms, value, onChange }: { rooms: string[]; value:
           value={value}
           onChange={onChange}
         />
-        <Button kind="plain" size="small" icon="add" label={t('inventory.newRoom')} onPress={() => setNaming(true)} />
+        <Button
+          kind="plain"
+          size="small"
+          icon="add"
+          label={t('inventory.newRoom')}
+          onPress={() => setNaming(true)}
+        />
       </FilterGrid>
-      {naming && <NewRoomSheet onAdd={(typed) => onChange(knownRoom(typed, rooms))} onClose={() => setNaming(false)} />}
+      {naming && (
+        <NewRoomSheet onAdd={(typed) => onChange(knownRoom(typed, rooms))} onClose={() => setNaming(false)} />
+      )}
     </>
   );
 }

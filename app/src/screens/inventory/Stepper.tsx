@@ -6,11 +6,24 @@ import { Input, Outline } from '@/components/form/Field';
 import { Row } from '@/components/Layout';
 
 /** A quantity to tap up and down, or to type when it is forty boxes. */
-export function Stepper({ name, value, onChange }: { name: string; value: number; onChange: (value: number) => void }) {
+export function Stepper({
+  name,
+  value,
+  onChange,
+}: {
+  name: string;
+  value: number;
+  onChange: (value: number) => void;
+}) {
   const { t } = useTranslation();
   return (
     <Row gap={0}>
-      <IconButton icon="remove" label={t('inventory.oneLess', { name })} disabled={value === 0} onPress={() => onChange(value - 1)} />
+      <IconButton
+        icon="remove"
+        label={t('inventory.oneLess', { name })}
+        disabled={value === 0}
+        onPress={() => onChange(value - 1)}
+      />
       <View style={styles.box}>
         <Outline color={value > 0 ? 'accent' : 'outline'}>
           <Input
@@ -25,7 +38,12 @@ export function Stepper({ name, value, onChange }: { name: string; value: number
           />
         </Outline>
       </View>
-      <IconButton icon="add" label={t('inventory.oneMore', { name })} disabled={value >= MOST_OF_ONE_ITEM} onPress={() => onChange(value + 1)} />
+      <IconButton
+        icon="add"
+        label={t('inventory.oneMore', { name })}
+        disabled={value >= MOST_OF_ONE_ITEM}
+        onPress={() => onChange(value + 1)}
+      />
     </Row>
   );
 }

@@ -25,13 +25,17 @@ function JobVolume({ job, volumeCuFt }: { job: Job; volumeCuFt: number }) {
   return (
     <>
       {job.volumeCuFt !== null && (
-        <IconLine icon="cube-outline">{t('inventory.jobVolumeIs', { volume: cubicFeet(job.volumeCuFt) })}</IconLine>
+        <IconLine icon="cube-outline">
+          {t('inventory.jobVolumeIs', { volume: cubicFeet(job.volumeCuFt) })}
+        </IconLine>
       )}
       <Button
         kind="outlined"
         size="small"
         label={t('inventory.useAsVolume', { volume: cubicFeet(volumeCuFt) })}
-        onPress={() => update.mutateAsync({ params: { id: job.id }, body: { volumeCuFt, updatedAt: editTime(job) } })}
+        onPress={() =>
+          update.mutateAsync({ params: { id: job.id }, body: { volumeCuFt, updatedAt: editTime(job) } })
+        }
       />
     </>
   );
