@@ -1,5 +1,6 @@
-import { bookMove } from '../support/moves';
-import { button, expect, input, test, text } from './fixtures';
+import { quarters } from '../support/mediaFiles';
+import { assign, bookMove } from '../support/moves';
+import { button, expect, input, tab, test, text } from './fixtures';
 
 const row = (page, name) => page.getByRole('button', { name });
 
@@ -39,14 +40,14 @@ test("from an empty catalog, a home is listed room by room and gives the job's v
 test('an item is counted anew, moved and removed', async ({ company, open }) => {
   const job = await moveWithSofa(company.owner);
   const page = await open(company.owner, `jobs/${job.id}?section=inventory`);
-  await row(page, /^Sofa/).click();
+  await row(page, /× Sofa/).click();
   await input(page, 'Quantity').fill('3');
   await input(page, 'Room').fill('Attic');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Attic' })).toBeVisible();
   await expect(text(page, '3 pieces · 150 cu ft')).toBeVisible();
 
-  await row(page, /^Sofa/).click();
+  await row(page, /× Sofa/).click();
   await button(page, 'Remove item').click();
   await button(page, 'Remove').click();
   await expect(text(page, 'No inventory yet')).toBeVisible();
@@ -89,4 +90,30 @@ test('the catalog is started and edited in the Company area', async ({ company, 
   await button(page, 'Save').click();
   await expect(row(page, /^Armoire.*42.5 cu ft.*Not offered/)).toBeVisible();
   await expect(text(dispatcher, 'Armoire')).toBeHidden();
+});
+
+test("the crew reads the inventory and an item's photo, offline too, and cannot change it", async ({
+  company,
+  open,
+}) => {
+  const { owner } = company;
+  const job = await moveWithSofa(owner);
+  const helper = await company.hire('helper');
+  await assign(owner, job, [helper]);
+
+  const office = await open(owner, `jobs/${job.id}?section=inventory`, { size: 'desktop' });
+  const chooser = office.waitForEvent('filechooser');
+  await button(office, 'Add photo: Sofa').click();
+  const buffer = await quarters().jpeg().toBuffer();
+  await (await chooser).setFiles({ name: 'sofa.jpg', mimeType: 'image/jpeg', buffer });
+  const photoIds = async () => (await helper.call('listInventory', { params: job })).items[0].photoIds;
+  await expect.poll(photoIds).toHaveLength(1);
+
+  const page = await open(helper, `my-jobs/${job.id}`);
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+  await tab(page, 'Inventory').click();
+  await expect(text(page, '2 pieces · 100 cu ft')).toBeVisible();
+  await expect(row(page, /^Photo by Olive Owner/)).toBeVisible();
+  await expect(row(page, /Sofa|Add items|volume/)).toHaveCount(0);
 });

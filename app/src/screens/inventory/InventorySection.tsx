@@ -13,6 +13,7 @@ import { Page } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useInventory } from '@/hooks/api/inventory';
 import { useCan } from '@/hooks/useAccount';
+import { useAddMedia } from '../media/useAddMedia';
 import { ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
 import { TotalLoad } from './TotalLoad';
@@ -23,6 +24,7 @@ export function InventorySection({ job }: { job: Job }) {
   const navigation = useNavigation();
   const { cubicFeet } = useLoadText();
   const mayEdit = useCan('jobs.edit');
+  const addMedia = useAddMedia(job);
   const [editing, setEditing] = useState<InventoryItem>();
   const addTo = (room?: string) => navigation.navigate('AddItems', { jobId: job.id, room });
   const add = mayEdit && ({ label: t('inventory.addItems'), icon: 'add', onPress: () => addTo() } as const);
@@ -47,7 +49,16 @@ export function InventorySection({ job }: { job: Job }) {
       {items
         .sort((a, b) => a.name.localeCompare(b.name))
         .map((item) => (
-          <ItemRow key={item.id} item={item} onEdit={mayEdit ? () => setEditing(item) : undefined} />
+          <ItemRow
+            key={item.id}
+            item={item}
+            actions={
+              mayEdit && {
+                edit: () => setEditing(item),
+                addPhoto: () => addMedia({ inventoryItemId: item.id }),
+              }
+            }
+          />
         ))}
     </Card>
   );
