@@ -12,7 +12,6 @@ import { addMinutes, nowInstant, overlaps, type Instant, type Span } from '@walk
 import { sql, type SqlBool } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Db } from '../db/connection';
-import { overlapsSpan } from '../db/expressions';
 import type { Scope } from '../scope';
 
 export interface HolderIds {
@@ -33,57 +32,87 @@ interface BusyRow extends HeldCrew, Omit<PlanJob, 'id'> {
 const kind = (name: BusyRow['kind']) => sql.lit(name).as('kind');
 const noReason = sql`null::text`.as('reason');
 const noSince = sql`null::timestamptz`.as('since');
+const CREW = ['crew.id', 'crew.truckId', 'crew.jobId', 'crew.jobDayId'] as const;
 
-const crews = (db: Db) =>
-  db
-    .selectFrom('assignments')
-    .innerJoin('jobs', 'jobs.id', 'assignments.jobId')
-    .select(['assignments.id', 'truckId', 'assignments.jobId', 'jobDayId', 'number', 'status', 'closedAt']);
+/*
+ * Planning this query costs several times more than running it. With each argument inside a subquery, PostgreSQL
+ * sees nothing to gain from planning again. Its joins are lateral, with an offset that keeps them so: the one
+ * plan then looks rows up by index, whatever it guesses of their number.
+ */
+const during = (from: string, to: string, { start, end }: Span) =>
+  sql<SqlBool>`tstzrange(${sql.ref(from)}, ${sql.ref(to)}) && (select tstzrange(${start}, ${end}))`;
 
 const holdsAnyOf = ({ everyone, userIds, truckIds }: Args) =>
-  sql<SqlBool>`(${everyone} or "userIds" && ${userIds} or "truckId" = any(${truckIds}))`;
+  sql<SqlBool>`((select ${everyone}::boolean) or "userIds" || "truckId" && (select ${userIds}::uuid[] || ${truckIds}::uuid[]))`;
+
+const crewsWhere = (db: Db, column: 'jobId' | 'jobDayId', equals: string) =>
+  db
+    .selectFrom('assignments')
+    .selectAll()
+    .where(column, '=', sql.ref<string>(equals))
+    .offset(sql.lit(0))
+    .as('crew');
 
 const assigned = (db: Db, args: Args) =>
-  crews(db)
-    .select([kind('assignment'), 'userIds', 'start', 'end', noReason, noSince])
-    .where(overlapsSpan('assignments', args))
+  db
+    .selectFrom('assignments as crew')
+    .select([kind('assignment'), ...CREW, 'userIds', 'start', 'end', noReason, noSince])
+    .where(during('start', 'end', args))
     .where(holdsAnyOf(args))
     .$castTo<BusyRow>();
 
-const loadedOvernight = (db: Db, { start, end }: Args) =>
-  crews(db)
-    .innerJoin('job_days', 'job_days.id', 'jobDayId')
-    .select([kind('overnight'), 'userIds', 'job_days.end as start', 'holdUntil as end', noReason, noSince])
-    .where('holdUntil', '>', start)
-    .where('job_days.end', '<', end)
+const loadedOvernight = (db: Db, args: Args) =>
+  db
+    .selectFrom('job_days')
+    .crossJoinLateral(crewsWhere(db, 'jobDayId', 'job_days.id'))
+    .select([
+      kind('overnight'),
+      ...CREW,
+      'userIds',
+      'job_days.end as start',
+      'holdUntil as end',
+      noReason,
+      noSince,
+    ])
+    .where('holdUntil', 'is not', null)
+    .where(during('job_days.end', 'holdUntil', args))
     .$castTo<BusyRow>();
 
 const clockedIn = (db: Db, { withClocks }: Args) =>
-  crews(db)
-    .innerJoin('time_entries', 'time_entries.jobId', 'assignments.jobId')
-    .select([kind('clock'), sql`array["userId"]`.as('userIds'), 'assignments.start', 'assignments.end'])
+  db
+    .selectFrom('time_entries')
+    .crossJoinLateral(crewsWhere(db, 'jobId', 'time_entries.jobId'))
+    .select([kind('clock'), ...CREW, sql`array["userId"]`.as('userIds'), 'crew.start', 'crew.end'])
     .select([noReason, 'time_entries.start as since'])
-    .where(sql<SqlBool>`${withClocks} and "userId" = any("userIds")`)
+    .where(sql<SqlBool>`(select ${withClocks}::boolean) and "userId" = any("userIds")`)
     .where('time_entries.end', 'is', null)
-    .where('closedAt', 'is', null)
     .$castTo<BusyRow>();
 
 const absent = (db: Db, args: Args) =>
   db
     .selectFrom('absences')
-    .select(['id', 'truckId'])
-    .select(['jobId', 'jobDayId', 'number', 'status', 'closedAt'].map((name) => sql`null`.as(name)))
-    .select([kind('absence'), sql`array_remove(array["userId"], null)`.as('userIds')])
-    .select(['start', 'end', 'reason', noSince])
-    .where(overlapsSpan('absences', args))
+    .select([kind('absence'), 'id', 'truckId', sql`null`.as('jobId'), sql`null`.as('jobDayId')])
+    .select([sql`array_remove(array["userId"], null)`.as('userIds'), 'start', 'end', 'reason', noSince])
+    .where(during('start', 'end', args))
     .$castTo<BusyRow>();
 
-const readRows = compiledOnce((db, args: Args) =>
-  assigned(db, args)
-    .unionAll(loadedOvernight(db, args))
-    .unionAll(clockedIn(db, args))
-    .unionAll(absent(db, args)),
-);
+const readRows = compiledOnce((db, args: Args) => {
+  const busy = assigned(db, args).unionAll([
+    loadedOvernight(db, args),
+    clockedIn(db, args),
+    absent(db, args),
+  ]);
+  const job = db
+    .selectFrom('jobs')
+    .select(['number', 'status', 'closedAt'])
+    .where('id', '=', sql.ref<string>('busy.jobId'))
+    .offset(sql.lit(0));
+  return db
+    .selectFrom(busy.as('busy'))
+    .leftJoinLateral(job.as('job'), (join) => join.onTrue())
+    .selectAll()
+    .$castTo<BusyRow>();
+});
 
 const jobOf = ({ jobId, number, status, closedAt }: BusyRow) => ({ id: jobId, number, status, closedAt });
 
@@ -91,7 +120,7 @@ function runningClocks(rows: BusyRow[]): RunningClock[] {
   const clocks = new Map<string, RunningClock>();
   for (const row of rows) {
     const [userId] = row.userIds;
-    if (row.kind !== 'clock' || !userId) continue;
+    if (row.kind !== 'clock' || row.closedAt || !userId) continue;
     const crews = [...(clocks.get(userId)?.crews ?? []), row];
     clocks.set(userId, { job: jobOf(row), userId, since: row.since, crews });
   }

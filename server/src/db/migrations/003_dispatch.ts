@@ -23,7 +23,7 @@ ${recordTable(
 create index on job_days ("jobId", start);
 create index on job_days ("companyId", date);
 create index on job_days ("addressId");
-create index on job_days ("companyId", "holdUntil") where "holdUntil" is not null;
+create index on job_days using gist (tstzrange("end", "holdUntil"), "companyId") where "holdUntil" is not null;
 
 ${recordTable(
   'assignments',
