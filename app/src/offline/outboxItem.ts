@@ -4,7 +4,8 @@ import type { Instant } from '@walkboard/domain/time';
 /** Stored with each item. Every later release must still send what this one queued. */
 export const OUTBOX_FORMAT = 1;
 
-export type OutboxKind = 'note' | 'noteEdit' | 'photo' | 'video' | 'clock' | 'signature' | 'extra';
+export type OutboxKind =
+  'note' | 'noteEdit' | 'photo' | 'video' | 'caption' | 'clock' | 'signature' | 'extra';
 
 /** A write to send when there is a connection. */
 export interface OutboxEntry<Name extends RouteName = RouteName> {

@@ -95,7 +95,7 @@ export function useLabelMedia(job: NumberedJob) {
   return (media: ShownMedia, labels: MediaLabels) =>
     outbox.add({
       id: randomUUID(),
-      kind: 'noteEdit',
+      kind: 'caption',
       jobId: job.id,
       jobNumber: job.number,
       summary: labels.caption ?? undefined,

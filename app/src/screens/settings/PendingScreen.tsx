@@ -22,6 +22,7 @@ const ICONS: Record<OutboxKind, IconName> = {
   noteEdit: 'create-outline',
   photo: 'image-outline',
   video: 'videocam-outline',
+  caption: 'pricetag-outline',
   clock: 'time-outline',
   signature: 'pencil-outline',
   extra: 'add-circle-outline',
