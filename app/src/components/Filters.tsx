@@ -1,3 +1,4 @@
+import { field } from '@walkboard/domain/api/fields';
 import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +36,13 @@ export function DateFilter(props: {
   const { t } = useTranslation();
   return (
     <Outline color="accent">
-      <DateTimeInput mode="date" {...props} />
+      <DateTimeInput
+        mode="date"
+        {...props}
+        onChange={(date) =>
+          (date ? field.date.safeParse(date).success : props.placeholder) && props.onChange(date)
+        }
+      />
       {!!props.placeholder && !!props.value && (
         <View style={styles.clear}>
           <IconButton

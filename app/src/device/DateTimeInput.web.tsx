@@ -7,18 +7,22 @@ import type { DateTimeInputProps } from './DateTimeInput';
 
 export function DateTimeInput({ mode, label, value, onChange, placeholder }: DateTimeInputProps) {
   const colors = useColors();
-  const [focused, setFocused] = useState(false);
-  const hint = !value && !focused ? placeholder : undefined;
+  // While it has the focus, the input keeps what is being typed, such as half a year, whatever its owner accepts.
+  const [typed, setTyped] = useState<string | null>(null);
+  const hint = !value && typed === null ? placeholder : undefined;
   return (
     <>
       <input
         type={mode}
         aria-label={label}
-        value={value}
+        value={typed ?? value}
         max={mode === 'date' ? '2099-12-31' : undefined}
-        onChange={(event) => onChange(event.target.value)}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onChange={({ target }) => {
+          setTyped((before) => (before === null ? null : target.value));
+          onChange(target.value);
+        }}
+        onFocus={() => setTyped(value)}
+        onBlur={() => setTyped(null)}
         style={{ ...INPUT, color: hint ? 'transparent' : colors[value ? 'text' : 'quiet'] }}
       />
       {hint && (
