@@ -13,6 +13,7 @@ import { createIfMissing, databaseUrl } from './database';
 import { loadDemoOnce } from './demo/load';
 import { TEST_LOGINS } from './demo/people';
 import { devInbox } from './inbox';
+import { devPhone } from './phone';
 
 /** The Expo dev server, which reloads the app as its source changes. */
 function startApp(port: string, apiUrl: string) {
@@ -26,7 +27,7 @@ function startApp(port: string, apiUrl: string) {
 
 async function main() {
   const { built } = parseArgs({ options: { built: { type: 'boolean' } } }).values;
-  const settings = readSettings({
+  const given = readSettings({
     JWT_SECRET: 'a secret for development and nothing else',
     SMTP_URL: 'smtp://127.0.0.1:2525',
     MEDIA_DIR: 'data/dev-media',
@@ -34,13 +35,15 @@ async function main() {
     ...environment(),
     DATABASE_URL: databaseUrl(),
   });
+  const settings = { ...given, SMS_CALLBACK_SECRET: 'development' };
   await createIfMissing(settings.DATABASE_URL);
   await buildPages();
 
   let ready = false;
   const inbox = devInbox(({ to, text }) => ready && console.log(`Mail to ${to}: ${text}`));
+  const phone = devPhone(settings, ({ to, text }) => ready && console.log(`Text to ${to}: ${text}`));
   const files = await diskFileStore(settings.MEDIA_DIR);
-  const { app, services } = await buildServer({ settings, files, mail: inbox.mailer, sms: null });
+  const { app, services } = await buildServer({ settings, files, mail: inbox.mailer, sms: phone.gateway });
 
   const appPort = process.env.APP_PORT ?? '8081';
   await app.register(cors, {
@@ -49,6 +52,7 @@ async function main() {
     exposedHeaders: '*',
   });
   app.get('/dev/inbox', (_request, reply) => reply.type('text/html').send(inbox.page()));
+  phone.mount(app);
   const ownUrl = await app.listen({ host: settings.HOST, port: settings.PORT });
 
   const expo = built ? undefined : startApp(appPort, settings.PUBLIC_URL);
@@ -62,6 +66,7 @@ Walkboard is running.
   App     ${built ? settings.PUBLIC_URL : `http://localhost:${appPort}`}/app/
   Server  ${settings.PUBLIC_URL}
   Inbox   ${settings.PUBLIC_URL}/dev/inbox
+  Phone   ${settings.PUBLIC_URL}/dev/phone
 
 Test logins. Each sign-in code is printed here and shown in the inbox.
 ${TEST_LOGINS.map(({ email, who }) => `  ${email.padEnd(28)}${who}`).join('\n')}

@@ -1,10 +1,10 @@
 import { EventEmitter } from 'node:events';
-import type { ServerFrame } from '@walkboard/domain/api/socket';
+import type { ClientFrame, ServerFrame } from '@walkboard/domain/api/socket';
 import type { Outside } from '../app/src/outside';
 
 /** Stands in for the WebSocket: the same frames in both directions, with no network. */
 export function socketEmitter() {
-  const frames = new EventEmitter<{ toApp: [ServerFrame]; toServer: [object] }>();
+  const frames = new EventEmitter<{ toApp: [ServerFrame]; toServer: [ClientFrame] }>();
   const openSocket: Outside['openSocket'] = ({ onOpen, onFrame }) => {
     frames.on('toApp', onFrame);
     queueMicrotask(onOpen);

@@ -1,6 +1,6 @@
 import type { AnyInput } from '@walkboard/domain/api/route';
 import type { RouteName } from '@walkboard/domain/api/routes';
-import type { ServerFrame } from '@walkboard/domain/api/socket';
+import type { ClientFrame, ServerFrame } from '@walkboard/domain/api/socket';
 
 export interface ApiRequest {
   name: RouteName;
@@ -33,7 +33,7 @@ export interface SocketHandlers {
 /** Reconnects by itself, with backoff, until it is closed. */
 export interface LiveSocket {
   /** False if the socket is down, and nothing was sent. */
-  send(frame: object): boolean;
+  send(frame: ClientFrame): boolean;
   /** Skips the wait before the next attempt. */
   hurry(): void;
   close(): void;

@@ -44,7 +44,8 @@ export function jobValues(
   return {
     customer: customer.name,
     date: arrivalStart && formats.date(formats.dateOf(arrivalStart)),
-    window: arrivalStart && formats.hours(arrivalStart, arrivalEnd),
+    // A dash is outside the GSM alphabet, and would double the cost of a text.
+    window: arrivalStart && formats.hours(arrivalStart, arrivalEnd).replace('–', '-'),
     total: totalCents === null ? null : formats.money(totalCents),
   };
 }

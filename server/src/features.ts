@@ -17,7 +17,11 @@ import { jobHandlers } from './jobs/jobHandlers';
 import { mapHandlers } from './maps/mapHandlers';
 import { mediaChores } from './media/chores';
 import { mediaHandlers } from './media/mediaHandlers';
+import { mailChatLink } from './messages/chatLinks';
+import { customerSideHandlers } from './messages/customerSideHandlers';
 import { messageHandlers } from './messages/messageHandlers';
+import { sendSms } from './messages/sendSms';
+import { templateHandlers } from './messages/templateHandlers';
 import { myJobHandlers } from './myJobs/myJobHandlers';
 import { noticeTasks } from './myJobs/tasks';
 import { noteHandlers } from './notes/noteHandlers';
@@ -30,6 +34,7 @@ export const handlers: Handlers<Routes> = {
   ...companyHandlers,
   ...crewHandlers,
   ...customerHandlers,
+  ...customerSideHandlers,
   ...dispatchHandlers,
   ...inventoryHandlers,
   ...jobHandlers,
@@ -41,10 +46,11 @@ export const handlers: Handlers<Routes> = {
   ...peopleHandlers,
   ...planHandlers,
   ...serviceHandlers,
+  ...templateHandlers,
   ...truckHandlers,
 };
 
 /** Every task that `enqueue` is given. */
-export const tasks: Task<never>[] = [...companyTasks, ...noticeTasks];
+export const tasks: Task<never>[] = [...companyTasks, ...noticeTasks, sendSms, mailChatLink];
 
 export const chores: Chore[] = [...mediaChores];

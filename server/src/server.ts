@@ -9,7 +9,7 @@ import { createHttpServer } from './http/createHttpServer';
 import { mountRoutes } from './http/mountRoutes';
 import { Hub } from './live/hub';
 import { listenForEvents } from './live/listener';
-import { mountSocket } from './live/mountSocket';
+import { mountSockets } from './live/mountSockets';
 import type { Outside, Services } from './services';
 
 /** The whole server on a migrated database, ready to listen. `close` lets running work finish, then stops it all. */
@@ -21,7 +21,7 @@ export async function buildServer(outside: Outside): Promise<{ app: FastifyInsta
   const services: Services = { ...outside, unscopedDb: db, log: app.log };
   const hub = new Hub(services);
   mountRoutes(app, services, routes, handlers);
-  mountSocket(app, services, hub);
+  mountSockets(app, services, hub);
   await serveBrowserApp(app);
 
   const stopListening = await listenForEvents(outside.settings.DATABASE_URL, hub, app.log);

@@ -27,11 +27,12 @@ export async function signInThroughScreens(page, email, readCode) {
 }
 
 export const test = base.extend({
+  serverSettings: [{}, { scope: 'worker', option: true }],
+
   /** The real server, serving the built browser app. */
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const server = await startTestServer();
+    async ({ serverSettings }, use) => {
+      const server = await startTestServer({ settings: serverSettings });
       await use(server);
       await server.discard();
     },

@@ -3,7 +3,7 @@ import { formatsFor, type Formats } from '@walkboard/domain/formats';
 import { languageOf, type Language } from '@walkboard/domain/language';
 import type { Instant, PlainDate } from '@walkboard/domain/time';
 import { getCalendars } from 'expo-localization';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useAccount, useMe } from './useAccount';
@@ -20,6 +20,13 @@ function sharedFormats(company: Company, language: Language): Formats {
 /** Times, dates, money, numbers and phones, in the company's zone and currency and the person's language. */
 export function useFormats(): Formats {
   return sharedFormats(useMe().company, languageOf(useTranslation().i18n.language));
+}
+
+/** As `useFormats`, for text that a customer reads: where this device happens to be makes no difference. */
+export function useCompanyFormats(): Formats {
+  const { company } = useMe();
+  const language = languageOf(useTranslation().i18n.language);
+  return useMemo(() => formatsFor(company, language), [company, language]);
 }
 
 /** The server's time, renewed at this interval and on return to the app. */

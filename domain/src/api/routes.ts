@@ -4,6 +4,7 @@ import { calendarRoutes } from './calendar';
 import { companyRoutes } from './company';
 import { crewRoutes } from './crew';
 import { customerRoutes } from './customers';
+import { customerSideRoutes } from './customerSide';
 import { dispatchRoutes } from './dispatch';
 import { inventoryRoutes } from './inventory';
 import { jobRoutes } from './jobs';
@@ -15,6 +16,7 @@ import { noteRoutes } from './notes';
 import { peopleRoutes } from './people';
 import { planRoutes } from './plan';
 import { serviceRoutes } from './service';
+import { templateRoutes } from './templates';
 import { truckRoutes } from './trucks';
 import type { InputOf, ReplyOf } from './route';
 
@@ -26,6 +28,7 @@ export const routes = {
   ...companyRoutes,
   ...crewRoutes,
   ...customerRoutes,
+  ...customerSideRoutes,
   ...dispatchRoutes,
   ...inventoryRoutes,
   ...jobRoutes,
@@ -37,6 +40,7 @@ export const routes = {
   ...peopleRoutes,
   ...planRoutes,
   ...serviceRoutes,
+  ...templateRoutes,
   ...truckRoutes,
 };
 

@@ -1,3 +1,4 @@
+import type { Message } from '@walkboard/domain/api/messages';
 import type { Topic } from '@walkboard/domain/api/topics';
 import type { Requirement } from '@walkboard/domain/permissions';
 import { sql } from 'kysely';
@@ -22,20 +23,26 @@ export interface ChangeEvent extends Reach {
 }
 
 /** Sent by database triggers. Without a person, it concerns the whole company. */
-export interface RightsEvent {
+interface RightsEvent {
   kind: 'rights';
   companyId: string;
   userId?: string;
 }
 
-export type LiveEvent = ChangeEvent | RightsEvent;
+/** A new message goes by its id, since an event holds at most 8,000 bytes. */
+export type MessageEvent = { companyId: string } & (
+  | { kind: 'message.new'; id: string }
+  | { kind: 'message.status'; news: Pick<Message, 'id' | 'status' | 'failure'> }
+);
 
-/** Tells open apps, on every server process, to ask again. It goes out when the transaction commits. */
-export async function announce(
-  { db, company }: Scope,
-  topics: Topic | Topic[],
-  reach: Reach = {},
-): Promise<void> {
-  const event: LiveEvent = { kind: 'change', companyId: company.id, topics: [topics].flat(), ...reach };
+export type LiveEvent = ChangeEvent | RightsEvent | MessageEvent;
+
+/** It reaches every server process, when the transaction commits. */
+export async function publish({ db }: Scope, event: LiveEvent): Promise<void> {
   await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(db);
+}
+
+/** Tells open apps to ask again. */
+export function announce(scope: Scope, topics: Topic | Topic[], reach: Reach = {}): Promise<void> {
+  return publish(scope, { kind: 'change', companyId: scope.company.id, topics: [topics].flat(), ...reach });
 }

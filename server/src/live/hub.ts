@@ -1,32 +1,28 @@
 import type { WebSocket } from '@fastify/websocket';
-import { CLOSED_ACCESS_ENDED, type ServerFrame } from '@walkboard/domain/api/socket';
-import { TOPIC_AUDIENCES } from '@walkboard/domain/api/topics';
-import { can } from '@walkboard/domain/permissions';
+import { CLOSED_ACCESS_ENDED } from '@walkboard/domain/api/socket';
 import { actingAs } from '../auth/acting';
+import type { Row } from '../db/tables';
 import { Refusal } from '../http/refusal';
-import { crewOfJob } from '../jobs/access';
-import type { Acting } from '../scope';
+import { chatOf } from '../messages/chatLinks';
 import type { Services } from '../services';
-import type { ChangeEvent, LiveEvent, RightsEvent } from './events';
+import { sendFrame, tellChange, tellMessage, type Listener } from './delivery';
+import type { LiveEvent } from './events';
 
 const CLOSED_TRY_AGAIN = 1013;
 
-interface Listener {
+/** A customer on their chat page. */
+interface Guest {
   socket: WebSocket;
-  acting: Acting;
+  link: Row<'chat_links'>;
 }
 
 /** One company's sockets. Its events are handled in commit order, so none is judged by outdated rights. */
 interface Room {
-  listeners: Set<Listener>;
+  members: Set<Listener | Guest>;
   queue: Promise<void>;
 }
 
-export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
-  socket.send(JSON.stringify(frame));
-}
-
-/** The sockets that this process holds, and who among them hears each event. */
+/** The sockets that this process holds, with the present rights of each. */
 export class Hub {
   private readonly rooms = new Map<string, Room>();
   private listening = false;
@@ -39,23 +35,19 @@ export class Hub {
     if (!listening) this.rooms.forEach(closeAll);
   }
 
-  join(socket: WebSocket, acting: Acting): void {
-    if (!this.listening) return socket.close(CLOSED_TRY_AGAIN);
-    const room = this.rooms.get(acting.company.id) ?? { listeners: new Set(), queue: Promise.resolve() };
-    this.rooms.set(acting.company.id, room);
-    const listener = { socket, acting };
-    room.listeners.add(listener);
-    socket.on('close', () => room.listeners.delete(listener));
+  join(companyId: string, member: Listener | Guest): void {
+    if (!this.listening) return member.socket.close(CLOSED_TRY_AGAIN);
+    const room = this.rooms.get(companyId) ?? { members: new Set(), queue: Promise.resolve() };
+    this.rooms.set(companyId, room);
+    room.members.add(member);
+    member.socket.on('close', () => room.members.delete(member));
     // Rights may have changed between the handshake and now.
-    this.inTurn(room, () => this.readRights(listener));
+    this.inTurn(room, () => this.readRights(member));
   }
 
   take(event: LiveEvent): void {
     const room = this.rooms.get(event.companyId);
-    if (!room) return;
-    this.inTurn(room, () =>
-      event.kind === 'rights' ? this.renewRights(room, event) : tellChange(room, event),
-    );
+    if (room) this.inTurn(room, () => this.deliver([...room.members], event));
   }
 
   private inTurn(room: Room, work: () => Promise<void>): void {
@@ -65,39 +57,34 @@ export class Hub {
     });
   }
 
-  private async renewRights(room: Room, { userId }: RightsEvent): Promise<void> {
-    const concerned = [...room.listeners].filter(({ acting }) => !userId || acting.actor.id === userId);
-    await Promise.all(concerned.map((listener) => this.readRights(listener)));
-    for (const { socket } of concerned) sendFrame(socket, { type: 'change', topic: 'me' });
+  private async deliver(members: (Listener | Guest)[], event: LiveEvent): Promise<void> {
+    const listeners = members.filter((member) => 'acting' in member);
+    if (event.kind === 'rights') {
+      const concerned = listeners.filter(({ acting }) => !event.userId || acting.actor.id === event.userId);
+      await Promise.all(concerned.map((listener) => this.readRights(listener)));
+      return concerned.forEach(({ socket }) => sendFrame(socket, { type: 'change', topic: 'me' }));
+    }
+    if (event.kind !== 'change') return tellMessage(listeners, event);
+
+    await tellChange(listeners, event);
+    if (!event.topics.includes('messages')) return;
+    for (const guest of members.filter((member) => 'link' in member && member.link.jobId === event.jobId)) {
+      await this.readRights(guest);
+      sendFrame(guest.socket, { type: 'change', topic: 'messages' });
+    }
   }
 
-  private async readRights(listener: Listener): Promise<void> {
+  private async readRights(member: Listener | Guest): Promise<void> {
     try {
-      listener.acting = await actingAs(this.services.unscopedDb, listener.acting.actor.signInId);
+      if ('link' in member) await chatOf(this.services, member.link.token);
+      else member.acting = await actingAs(this.services.unscopedDb, member.acting.actor.signInId);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      listener.socket.close(CLOSED_ACCESS_ENDED, error.code);
+      member.socket.close(CLOSED_ACCESS_ENDED, error.code);
     }
   }
 }
 
 function closeAll(room: Room): void {
-  for (const { socket } of room.listeners) socket.close(CLOSED_TRY_AGAIN);
-}
-
-async function tellChange(room: Room, { topics, jobId, needs, onlyUserIds, alsoUserIds = [] }: ChangeEvent) {
-  const hearers = [...room.listeners].filter(
-    ({ acting: { actor } }) => can(actor, needs ?? 'signedIn') && (onlyUserIds?.includes(actor.id) ?? true),
-  );
-  const anyCrew = hearers.find(({ acting }) => !can(acting.actor, 'jobs.viewAll'));
-  const onJob = new Set([
-    ...alsoUserIds,
-    ...(jobId && anyCrew ? await crewOfJob(anyCrew.acting, jobId) : []),
-  ]);
-  for (const { socket, acting } of hearers) {
-    if (jobId && !can(acting.actor, 'jobs.viewAll') && !onJob.has(acting.actor.id)) continue;
-    for (const topic of topics) {
-      if (can(acting.actor, TOPIC_AUDIENCES[topic])) sendFrame(socket, { type: 'change', topic, jobId });
-    }
-  }
+  for (const { socket } of room.members) socket.close(CLOSED_TRY_AGAIN);
 }

@@ -3,6 +3,7 @@ import { routes } from '@walkboard/domain/api/routes';
 import { can } from '@walkboard/domain/permissions';
 import { socketEmitter } from '../../../dev/socketEmitter';
 import { tokenOf } from './auth';
+import { receiveFrame } from './messages';
 import { memoryData, refusal } from './records';
 
 /** Each feature's file beside this one exports its `handlers`. */
@@ -16,6 +17,8 @@ export function memoryServer() {
   const { frames, openSocket } = socketEmitter();
   const emit = (frame) => frames.emit('toApp', frame);
   const server = { data: memoryData(), requests: [], reachable: true, frames, emit, openSocket, transport };
+
+  frames.on('toServer', (frame) => receiveFrame(server, frame));
 
   function answer({ name, input, headers, file }) {
     const route = routes[name];

@@ -1,6 +1,33 @@
 import type { Job } from '@walkboard/domain/api/records/job';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { AddressList } from '../jobs/AddressList';
+import { BesideMap } from './BesideMap';
+import { MapView, useMap } from './MapView';
 
-// TO BUILD
-export function RouteSection(_props: { job: Job }) {
-  return null;
+export function RouteSection({ job: { addresses } }: { job: Job }) {
+  const { t } = useTranslation();
+  const map = useMap(
+    addresses.flatMap(({ id, lat, lng, line }, index) =>
+      lat === null || lng === null ? [] : { id, lat, lng, label: String(index + 1), title: line },
+    ),
+  );
+  const unplaced = addresses.filter(({ lat }) => lat === null).map(({ line }) => line);
+  if (addresses.length === 0)
+    return <EmptyState icon="map-outline" title={t('maps.noAddresses')} hint={t('maps.noAddressesHint')} />;
+  return (
+    <>
+      <MapView isRoute map={map} />
+      <BesideMap>
+        {unplaced.length > 0 && (
+          <Banner tone="neutral" text={t('maps.unplaced', { lines: unplaced.join('; ') })} />
+        )}
+        <Card flush>
+          <AddressList addresses={addresses} />
+        </Card>
+      </BesideMap>
+    </>
+  );
 }

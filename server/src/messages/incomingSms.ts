@@ -1,0 +1,96 @@
+import { createHash } from 'node:crypto';
+import { consentIn } from '@walkboard/domain/messages';
+import { formatPhone, normalPhone } from '@walkboard/domain/phone';
+import { nowInstant, toWallClock } from '@walkboard/domain/time';
+import { sql } from 'kysely';
+import { newRecord } from '../db/records';
+import { nextJobNumber } from '../jobs/numbers';
+import { announce } from '../live/events';
+import type { Scope } from '../scope';
+import { addMessage } from './store';
+
+/** The running job of whoever has this number, else their next, else their latest. */
+function findJob({ db, company }: Scope, phone: string) {
+  const today = toWallClock(nowInstant(), company.timezone).date;
+  return db
+    .selectFrom('jobs')
+    .innerJoin('customers', 'customers.id', 'jobs.customerId')
+    .select(['jobs.id', 'jobs.customerId'])
+    .where('phone', '=', phone)
+    .orderBy((eb) => eb('status', '=', 'in_progress'), 'desc')
+    .orderBy((eb) =>
+      eb
+        .selectFrom('job_days')
+        .select(({ fn }) => fn.min('start').as('next'))
+        .whereRef('jobId', '=', 'jobs.id')
+        .where('date', '>=', today)
+        .where('jobs.closedAt', 'is', null),
+    )
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** None for one of the company's own people, who may well answer a sign-in code or a notice. */
+async function makeLead(scope: Scope, phone: string) {
+  const { db, company } = scope;
+  if (await db.selectFrom('users').select('id').where('phone', '=', phone).executeTakeFirst())
+    return undefined;
+  const name = formatPhone(phone, company.country);
+  const customer =
+    (await db.selectFrom('customers').select('id').where('phone', '=', phone).executeTakeFirst()) ??
+    (await db
+      .insertInto('customers')
+      .values({ ...newRecord(scope), name, phone })
+      .returning('id')
+      .executeTakeFirstOrThrow());
+  const lead = { ...newRecord(scope), customerId: customer.id, number: await nextJobNumber(scope) };
+  await db
+    .insertInto('jobs')
+    .values({ ...lead, status: 'lead', taxRateBps: company.taxRateBps })
+    .execute();
+  await announce(scope, ['jobs', 'customers'], { jobId: lead.id });
+  return lead;
+}
+
+async function recordConsent(scope: Scope, phone: string, consent: 'stop' | 'start') {
+  await scope.db.deleteFrom('sms_opt_outs').where('phone', '=', phone).execute();
+  if (consent === 'stop') {
+    await scope.db
+      .insertInto('sms_opt_outs')
+      .values({ companyId: scope.company.id, phone, createdAt: nowInstant() })
+      .execute();
+  }
+  await announce(scope, 'messages');
+}
+
+/** Files a text in its sender's thread. The gateway may hand one over twice; its id tells. */
+export async function takeSms(
+  scope: Scope,
+  { from, text, id }: { from: string; text: string; id?: string },
+): Promise<void> {
+  const { db, company } = scope;
+  const phone = normalPhone(from, company.country) ?? normalPhone(`+${from}`, company.country) ?? from;
+  // One sender at a time, so that two quick texts make one lead.
+  await sql`select pg_advisory_xact_lock(hashtext(${company.id + phone}))`.execute(db);
+  // PostgreSQL reads any 32 hex digits as a UUID.
+  const record = newRecord(
+    scope,
+    id && createHash('sha256').update(`${company.id} ${phone} ${id}`).digest('hex').slice(0, 32),
+  );
+  if (await db.selectFrom('messages').select('id').where('id', '=', record.id).executeTakeFirst()) return;
+
+  const consent = consentIn(text);
+  if (consent) await recordConsent(scope, phone, consent);
+  const job = (await findJob(scope, phone)) ?? (await makeLead(scope, phone));
+  if (!job) return;
+  await addMessage(scope, {
+    ...record,
+    jobId: job.id,
+    customerId: job.customerId,
+    body: text,
+    direction: 'in',
+    channel: 'sms',
+    status: 'delivered',
+  });
+}

@@ -1,0 +1,97 @@
+import { at, bookMove } from '../support/moves';
+import { giveSmsNumber } from '../support/texting';
+import { button, expect, input, test, text } from './fixtures';
+
+async function say(page, words) {
+  await input(page, 'Message').fill(words);
+  await button(page, 'Send').click();
+}
+
+test('acceptance check 9: a template in chat-only mode goes by chat alone, filled in', async ({
+  open,
+  server,
+  company,
+}) => {
+  const { owner } = company;
+  const from = await giveSmsNumber(server, company);
+  const job = await bookMove(owner, {
+    date: '2031-07-10',
+    arrivalEnd: at('2031-07-10', '10:00'),
+    customer: { phone: '212 555 0142' },
+  });
+  await owner.call('createTemplate', {
+    body: { name: 'Reminder', body: 'Hi {customer}: {date}, {window}, {total}' },
+  });
+  const page = await open(owner, `jobs/${job.id}?section=messages`, { timezoneId: 'America/Los_Angeles' });
+
+  await page.getByRole('radio', { name: 'Chat only' }).click();
+  await expect(text(page, 'never opened the chat page')).toBeVisible();
+  await button(page, 'Use a template').click();
+  await text(page, 'Reminder').click();
+  await expect(text(page, 'This job has no value for {total}')).toBeVisible();
+  await expect(button(page, 'Send')).toBeDisabled();
+
+  await owner.send('POST', `/jobs/${job.id}/estimate-lines`, { label: 'Labor', qty: 1, unitCents: 125000 });
+  await button(page, 'Send').click();
+  const body = 'Hi Carla Customer: Thu, Jul 10, 2031, 9:00 AM-10:00 AM, $1,250.00';
+  await expect(page.getByRole('article')).toContainText(body);
+  expect((await owner.call('listMessages', { params: { id: job.id } })).items).toMatchObject([
+    { body, channel: 'chat', status: 'sent' },
+  ]);
+  expect(server.sms.sent.filter((sms) => sms.from === from)).toEqual([]);
+});
+
+test('a failed text shows its reason, and Retry sends it', async ({ open, server, company }) => {
+  const job = await bookMove(company.owner, { customer: { phone: '212 555 0142' } });
+  const page = await open(company.owner, `jobs/${job.id}?section=messages`);
+  await say(page, 'On our way');
+  await expect(page.getByRole('article')).toContainText('your company has no SMS number');
+  await giveSmsNumber(server, company);
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('article')).toContainText(/SMS · .* · Sent/);
+});
+
+test('office and customer end with the same thread, through a restart of the server', async ({
+  open,
+  server,
+  company: { owner },
+}) => {
+  const job = await bookMove(owner, { messageMode: 'chat_only' });
+  const { url } = await owner.call('createChatLink', { params: { id: job.id }, body: {} });
+  const said = ['<b>Is 9 fine?</b>', '<img src=x> Yes', 'During the gap', 'Thanks'];
+  const [office, customer] = [await open(owner, 'today'), await open(null, url)];
+  await expect(customer.getByRole('heading')).toHaveText('Atlas Movers');
+
+  await say(customer, said[0]);
+  await text(office, '1 new reply').first().click();
+  await say(office, said[1]);
+  await expect(customer.getByRole('listitem')).toContainText(said.slice(0, 2));
+  await expect(input(office, 'Message')).toHaveValue('');
+
+  await server.stop();
+  await say(office, said[2]);
+  await say(customer, said[3]);
+  await expect(text(customer, 'Not sent')).toBeVisible();
+  await server.start();
+  await expect(office.getByRole('article')).toHaveCount(3);
+  await button(customer, 'Send').click();
+
+  for (const bubbles of [office.getByRole('article'), customer.getByRole('listitem')]) {
+    await expect(bubbles).toContainText(said);
+    await expect(bubbles).toHaveCount(said.length);
+  }
+  await expect.poll(async () => (await owner.call('listUnreadReplies')).items).toEqual([]);
+});
+
+test('templates start from a few on offer, and an unknown variable is refused', async ({ open, company }) => {
+  const page = await open(company.owner, 'company');
+  await text(page, /^Message templates$|^Templates$/).click();
+  await button(page, 'Add starter templates').click();
+  await text(page, 'On our way').click();
+  await input(page, 'Text').fill('Hi {name}');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Unknown variable {name}')).toBeVisible();
+  await input(page, 'Text').fill('Ten minutes, {customer}');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: 'Ten minutes, {customer}' })).toBeVisible();
+});
