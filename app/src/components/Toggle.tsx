@@ -1,7 +1,8 @@
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 import { TAP } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
-import { Row, Stack } from './Layout';
+import { Icon } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
 
 interface Props {
@@ -17,11 +18,17 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props) {
   // The browser's switch has a property of its own for the knob while it is on.
   const knob = { thumbColor: colors.white, activeThumbColor: colors.white };
   return (
-    <Row gap={12} style={{ minHeight: TAP }}>
-      <Stack gap={0} grow>
+    <Row gap={12}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => !disabled && onChange(!value)}
+        style={{ flex: 1, minHeight: TAP, justifyContent: 'center' }}
+      >
         <Text>{label}</Text>
         {!!hint && <Text variant="small">{hint}</Text>}
-      </Stack>
+      </Pressable>
+      {disabled && <Icon name="lock-closed-outline" size={16} color="quiet" />}
       <Switch
         aria-label={label}
         value={value}

@@ -18,12 +18,15 @@ export function TabsScreen() {
   const { t } = useTranslation();
   const { hasRail } = useLayout();
   const isOffice = useCan('jobs.viewAll');
-  // Crews have no Today at all, so its link leads them to their own start.
-  const names = (Object.keys(TABS) as TabName[]).filter((name) => isOffice || name !== 'Today');
+  // A link to a missing tab opens the first. Crews have no Today at all, so its link leads them to My Jobs.
+  const first: TabName = isOffice ? 'Today' : 'MyJobs';
+  const names = [
+    first,
+    ...(Object.keys(TABS) as TabName[]).filter((name) => name !== first && name !== 'Today'),
+  ];
   const isAboveBar = isOffice && !hasRail;
   return (
     <Tabs.Navigator
-      initialRouteName={isOffice ? 'Today' : 'MyJobs'}
       backBehavior="fullHistory"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
