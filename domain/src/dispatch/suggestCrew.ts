@@ -1,0 +1,152 @@
+import type { PersonOnHand, TruckOnHand } from '../api/dispatch';
+import { MOST_CREWS_A_DAY } from '../api/plan';
+import { isOfficeRole } from '../permissions';
+import { crewsOfDayBefore, emptyCrew } from '../plan/crews';
+import { dayBefore } from '../plan/plan';
+import { isOn, staffingOn, volumeLeft, withRoles, type Board, type Crew } from './board';
+import { isBlank, seat, withCrew } from './draft';
+import { rankBy, rankFor, type Candidate } from './ranking';
+import { smallestFleet } from './smallestFleet';
+import { needsTruck, type Shortfall } from './staffing';
+
+/** For a job that does not say how many movers it needs. */
+const MOVERS_TO_A_CREW = 2;
+
+export interface Suggestion {
+  crews: Crew[];
+  /** What nobody free could fill. `loadedTruck`: the truck that holds the goods overnight is busy. */
+  unfilled: (Shortfall | 'loadedTruck')[];
+}
+
+const isPicked = (crews: readonly Crew[], id: string) => crews.some((crew) => isOn(crew, id));
+
+/** The trucks on which the goods spent the night before this day. */
+function loadedTruckIds({ job, day }: Board): string[] {
+  if (!dayBefore(job.days, day)?.overnightOnTruck || !needsTruck(day)) return [];
+  return crewsOfDayBefore(job, day).flatMap(({ truckId }) => truckId ?? []);
+}
+
+function chooseTrucks(board: Board, crews: readonly Crew[], free: Candidate<TruckOnHand>[]): TruckOnHand[] {
+  const trucks = free.map(({ holder }) => holder);
+  const largestFirst = rankBy(trucks, ({ capacityCuFt }) => [-(capacityCuFt ?? 0)]);
+  // With no volume to go by, too large a truck costs less than a second trip.
+  if (!board.job.volumeCuFt) {
+    const veterans = free.filter(({ isVeteran }) => isVeteran).map(({ holder }) => holder);
+    return veterans.length > 0 ? veterans : largestFirst.slice(0, 1);
+  }
+  const volume = volumeLeft(board, crews);
+  const unmeasured = trucks.find(({ capacityCuFt }) => capacityCuFt === null);
+  return (
+    smallestFleet(
+      free.filter(({ isVeteran }) => isVeteran).map(({ holder }) => holder),
+      volume,
+    ) ??
+    smallestFleet(trucks, volume) ??
+    (unmeasured ? [unmeasured] : largestFirst)
+  );
+}
+
+function addTrucks(board: Board, picked: Crew[], newCrew: () => Crew): Crew[] {
+  let crews = picked;
+  // A truck may go to a crew that has none or to a new one, so it must be free for the hours of each.
+  const places = [newCrew(), ...picked.filter(({ truckId }) => !truckId)];
+  const ranked = places.flatMap((crew) => rankFor(board, crew, board.trucks));
+  const busyIds = new Set(ranked.filter(({ obstacles }) => obstacles.length > 0).map(({ id }) => id));
+  const free = () =>
+    ranked.slice(0, board.trucks.length).filter(({ id }) => !busyIds.has(id) && !isPicked(crews, id));
+
+  function add(trucks: { id: string }[]) {
+    for (const { id } of trucks.slice(0, MOST_CREWS_A_DAY - crews.length))
+      crews = withCrew(crews, { ...(crews.find(({ truckId }) => !truckId) ?? newCrew()), truckId: id });
+  }
+
+  const loaded = loadedTruckIds(board);
+  add(free().filter(({ id }) => loaded.includes(id)));
+  // Once loading is over, the goods are on those trucks, whatever the volume says.
+  if (loaded.length > 0 && board.day.stage !== 'loading') return crews;
+  const { shortfalls } = staffingOn(board, crews);
+  if (shortfalls.includes('noTruck') || shortfalls.includes('overCapacity'))
+    add(chooseTrucks(board, crews, free()));
+  return crews;
+}
+
+function addPeople(board: Board, picked: Crew[]): Crew[] {
+  let crews = picked;
+  const before = crewsOfDayBefore(board.job, board.day);
+  const veterans = new Set(before.flatMap(({ userIds = [] }) => userIds));
+  const wanted = board.job.moversCount || veterans.size || MOVERS_TO_A_CREW * crews.length;
+  const seatsLeft = () => wanted - staffingOn(board, crews).movers;
+  const rodeWith = ({ truckId }: Crew, userId: string) =>
+    before.some((crew) => crew.truckId === truckId && isOn(crew, userId));
+  const goesOut = ({ id, role, weekMinutes }: PersonOnHand) =>
+    !isOfficeRole(role) || veterans.has(id) || weekMinutes > 0;
+  const ranked = new Map(crews.map((crew) => [crew.id, rankFor(board, crew, board.people.filter(goesOut))]));
+
+  /** Seats the best free person who `fits` on one of these crews. `spares` are those better kept for other places. */
+  function fill(
+    places: Crew[],
+    fits: (each: Candidate<PersonOnHand>) => boolean,
+    spares: (person: PersonOnHand) => boolean,
+  ) {
+    const options = places.flatMap((crew) =>
+      (ranked.get(crew.id) ?? [])
+        .filter((each) => each.obstacles.length === 0 && !isPicked(crews, each.id) && fits(each))
+        .map((each) => ({ crew, ...each })),
+    );
+    const [best] = rankBy(options, ({ crew, id, holder, isVeteran }) => [
+      !rodeWith(crew, id),
+      !isVeteran,
+      isOfficeRole(holder.role),
+      spares(holder),
+      crew.userIds.length,
+    ]);
+    if (best) crews = seat(crews, best.crew, best.id);
+    return best !== undefined;
+  }
+
+  const driverless = picked.filter((crew) => crew.truckId && !withRoles(board, crew).driverId);
+  if (!picked.some((crew) => withRoles(board, crew).leadId)) {
+    const mustDrive = driverless.length > 0 && seatsLeft() <= driverless.length;
+    fill(
+      crews,
+      ({ holder }) => holder.canLead,
+      ({ canDrive }) => mustDrive && !canDrive,
+    );
+  }
+
+  for (const [index, { id }] of driverless.entries()) {
+    const places = crews.filter((crew) => crew.id === id);
+    const driverId = places.map((crew) => withRoles(board, crew).driverId)[0];
+    // A lead who can drive does so if there is no seat to spare, or if a newcomer would push out the day before's crew.
+    if (driverId && seatsLeft() < driverless.length - index) continue;
+    const onlyVeterans = Boolean(driverId && veterans.has(driverId));
+    fill(
+      places,
+      (each) => each.holder.canDrive && (each.isVeteran || !onlyVeterans),
+      ({ canLead }) => canLead,
+    );
+  }
+
+  const isSkilled = ({ canLead, canDrive }: PersonOnHand) => canLead || canDrive;
+  while (seatsLeft() > 0) if (!fill(crews, () => true, isSkilled)) break;
+  return crews;
+}
+
+/**
+ * Completes a day's crews: the smallest free trucks that hold the volume, a lead, a driver for each truck, and
+ * helpers up to the job's number of movers. What is `picked` already stays, and nobody busy is added. Office staff
+ * are the last resort, and only those who are on some crew that week.
+ */
+export function suggestCrew(board: Board, picked: readonly Crew[], newId: () => string): Suggestion {
+  const newCrew = () => ({ id: newId(), ...emptyCrew(board.day) });
+  const withTrucks = addTrucks(board, picked.length > 0 ? [...picked] : [newCrew()], newCrew);
+  const crews = addPeople(board, withTrucks)
+    .filter((crew) => !isBlank(crew))
+    .map((crew) => withRoles(board, crew));
+
+  const { movers, shortfalls } = staffingOn(board, crews);
+  const unfilled = new Set<Suggestion['unfilled'][number]>(shortfalls);
+  if (movers === 0) unfilled.add('fewMovers');
+  if (loadedTruckIds(board).some((id) => !isPicked(crews, id))) unfilled.add('loadedTruck').delete('noTruck');
+  return { crews, unfilled: [...unfilled] };
+}

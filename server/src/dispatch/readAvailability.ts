@@ -1,0 +1,66 @@
+import type { Availability } from '@walkboard/domain/api/dispatch';
+import { groupBy } from '@walkboard/domain/groupBy';
+import { holderOf } from '@walkboard/domain/plan/clashes';
+import { datesSpan, startOfWeek, toWallClock, type Span } from '@walkboard/domain/time';
+import { sql } from 'kysely';
+import { compiledOnce } from '../db/compiledOnce';
+import { overlapsSpan } from '../db/expressions';
+import { readBusySpans } from '../plan/busySpans';
+import type { Scope } from '../scope';
+
+const readPeople = compiledOnce((db) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'name', 'role', 'canDrive', sql<boolean>`'jobs.run' = any(permissions)`.as('canLead')])
+    .where('active', 'is', true)
+    .orderBy('name')
+    .orderBy('id'),
+);
+
+const readTrucks = compiledOnce((db) =>
+  db
+    .selectFrom('trucks')
+    .select(['id', 'name', 'capacityCuFt'])
+    .where('active', 'is', true)
+    .orderBy('name')
+    .orderBy('id'),
+);
+
+/** Summed by the database, which sends a row for each person and not one for each of the week's assignments. */
+const readMinutes = compiledOnce((db, week: Span) => {
+  const worked = sql`least("end", "closedAt", ${week.end}) - greatest(start, ${week.start})`;
+  const shifts = db
+    .selectFrom('assignments')
+    .innerJoin('jobs', 'jobs.id', 'assignments.jobId')
+    .select([sql<string>`unnest("userIds")`.as('userId'), sql`date_part('epoch', ${worked})`.as('seconds')])
+    .where(overlapsSpan('assignments', week))
+    .where('status', '<>', sql.lit('cancelled'));
+  return db
+    .selectFrom(shifts.as('shifts'))
+    .select(['userId', sql<number>`(sum(greatest(seconds, 0)) / 60)::int`.as('minutes')])
+    .groupBy('userId');
+});
+
+export async function readAvailability(scope: Scope, span: Span): Promise<Availability> {
+  const { timezone } = scope.company;
+  const week = datesSpan(startOfWeek(toWallClock(span.start, timezone).date), 7, timezone);
+  const [worked, spans, people, trucks] = await Promise.all([
+    readMinutes(scope, week),
+    readBusySpans(scope, span),
+    readPeople(scope, {}),
+    readTrucks(scope, {}),
+  ]);
+  const minutes = new Map(worked.map((row) => [row.userId, row.minutes]));
+  const busy = groupBy(
+    spans.sort((a, b) => (a.start < b.start ? -1 : 1)),
+    holderOf,
+  );
+  return {
+    people: people.map((person) => ({
+      ...person,
+      weekMinutes: minutes.get(person.id) ?? 0,
+      busy: busy.get(person.id) ?? [],
+    })),
+    trucks: trucks.map((truck) => ({ ...truck, busy: busy.get(truck.id) ?? [] })),
+  };
+}
