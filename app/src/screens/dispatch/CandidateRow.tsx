@@ -1,0 +1,70 @@
+import { busyElsewhere, isPerson, type Board, type Crew } from '@walkboard/domain/dispatch/board';
+import type { Candidate } from '@walkboard/domain/dispatch/ranking';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/Avatar';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { useFormats } from '@/hooks/useFormats';
+import { BusyChips } from './BusyChips';
+import { DayBar } from './DayBar';
+
+interface Props {
+  board: Board;
+  crew: Crew;
+  candidate: Candidate;
+  checked: boolean;
+  single?: boolean;
+  /** Their part in the form so far. */
+  place?: string;
+  onPress: () => void;
+}
+
+export function CandidateRow({ board, crew, candidate, place, ...choice }: Props) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { holder, obstacles, misfits, isVeteran } = candidate;
+  const status = place || (obstacles.length === 0 && t('dispatch.row.free'));
+
+  function facts() {
+    if (!isPerson(holder)) {
+      const { capacityCuFt } = holder;
+      return [
+        capacityCuFt === null
+          ? t('dispatch.unknownCapacity')
+          : t('common.cubicFeet', { volume: formats.number(capacityCuFt) }),
+      ];
+    }
+    const role = t(`common.role.${holder.role}`);
+    return [
+      holder.canDrive && holder.role !== 'driver' && !place ? t('dispatch.row.canDrive', { role }) : role,
+      t('dispatch.row.weekHours', { hours: Math.round(holder.weekMinutes / 60) }),
+    ];
+  }
+
+  return (
+    <ListRow
+      {...choice}
+      title={holder.name}
+      leading={isPerson(holder) ? <Avatar name={holder.name} /> : <Avatar icon="bus-outline" />}
+    >
+      <Text variant="small">
+        {!!status && (
+          <>
+            <Text variant="label" color={place ? 'info' : 'good'}>
+              {status}
+            </Text>
+            {' · '}
+          </>
+        )}
+        {[...facts(), ...(isVeteran ? [t('dispatch.row.dayBefore')] : [])].join(' · ')}
+        {misfits.map((misfit) => (
+          <Text key={misfit} variant="label" color="warning">
+            {` · ${t(`dispatch.row.${misfit}`)}`}
+          </Text>
+        ))}
+      </Text>
+      <BusyChips spans={obstacles} />
+      <DayBar board={board} wanted={crew} busy={busyElsewhere(board, holder)} obstacles={obstacles} />
+    </ListRow>
+  );
+}
