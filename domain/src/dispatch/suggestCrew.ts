@@ -114,14 +114,15 @@ function addPeople(board: Board, picked: Crew[]): Crew[] {
     );
   }
 
-  for (const [index, { id }] of driverless.entries()) {
-    const places = crews.filter((crew) => crew.id === id);
-    const driverId = places.map((crew) => withRoles(board, crew).driverId)[0];
-    // A lead who can drive does so if there is no seat to spare, or if a newcomer would push out the day before's crew.
-    if (driverId && seatsLeft() < driverless.length - index) continue;
-    const onlyVeterans = Boolean(driverId && veterans.has(driverId));
+  // Trucks with nobody to drive come first. A lead who can drive is then relieved if there is a seat to spare,
+  // though not by a newcomer who would push out one of the day before's crew.
+  const needy = crews.filter((crew) => driverless.some(({ id }) => id === crew.id));
+  for (const crew of rankBy(needy, (each) => [withRoles(board, each).driverId !== null])) {
+    const { driverId } = withRoles(board, crew);
+    if (driverId && seatsLeft() <= 0) continue;
+    const onlyVeterans = driverId !== null && veterans.has(driverId);
     fill(
-      places,
+      [crew],
       (each) => each.holder.canDrive && (each.isVeteran || !onlyVeterans),
       ({ canLead }) => canLead,
     );
