@@ -1,0 +1,77 @@
+import { readFile } from 'node:fs/promises';
+import { jobWithNotes } from '../support/jobWithNotes';
+import { heic, unzip } from '../support/mediaFiles';
+import { button, expect, input, tab, test, text } from './fixtures';
+import { actOnNote, addCrewNote, choose, countKept, expectPicture, fileOf, note, storedText, tiles } from './notesPage';
+
+test('the office writes for itself or the crew, and pins, removes and restores what the crew sees', async ({ company, open }) => {
+  const { owner, helper, job } = await jobWithNotes(company);
+  const office = await open(owner, `jobs/${job.id}?section=notes`);
+  const crew = await open(helper, `my-jobs/${job.id}`);
+
+  await input(office, 'Office note').fill('Slow payer');
+  await office.reload();
+  await button(office, 'Add office note').click();
+  await expect(note(office, 'Slow payer')).toContainText('Office only');
+  await office.getByRole('radio', { name: 'Crew' }).click();
+  await addCrewNote(office, 'Gate <b>4821</b>');
+  await expect(note(office, 'Gate')).not.toContainText('Pending');
+  await actOnNote(office, 'Gate', 'Pin for the crew');
+  await expect(crew.getByRole('note')).toContainText('Gate <b>4821</b>');
+
+  await tab(crew, 'Notes & Media').click();
+  await expect(crew.getByRole('article')).toHaveText([/Gate/]);
+  await actOnNote(office, 'Gate', 'Remove note');
+  await expect(text(crew, 'No notes yet')).toBeVisible();
+  await expect(note(office, 'Gate')).toContainText('Removed');
+  await actOnNote(office, 'Gate', 'Restore');
+  await expect(note(crew, 'Gate')).toBeVisible();
+  expect(await storedText(crew)).not.toContain('Slow payer');
+});
+
+test("the office sees a note as new, finds it by search, and downloads the job's record", async ({ company, open }) => {
+  const { owner, helper, job, write, upload } = await jobWithNotes(company);
+  await write(helper, 'Lunch at noon');
+  await upload(helper, { noteId: (await write(helper, 'José saw a scratch')).id });
+  const page = await open(owner, 'jobs', { size: 'desktop' });
+  await expect(text(page, '2 new notes')).toBeVisible();
+
+  await tab(page, 'Notes').click();
+  await input(page, 'Search notes').fill('scratch jose');
+  const results = page.getByRole('button', { name: `Job #${job.number} ·` });
+  await expect(results).toHaveText([/José saw a scratch/]);
+  await results.click();
+  await button(page, 'Download job record').click();
+  const download = page.waitForEvent('download');
+  await button(page, 'Download').click();
+  expect(Object.keys(unzip(await readFile(await (await download).path())))).toEqual(['record.html', expect.stringMatching(/\.jpg$/)]);
+
+  await tab(page, 'Jobs').click();
+  await expect(text(page, 'Carla Customer')).toBeVisible();
+  await expect(text(page, '2 new notes')).toBeHidden();
+});
+
+const ENDINGS = {
+  'the right to office notes': (owner, { id }) =>
+    owner.call('updateUser', { params: { id }, body: { permissions: ['jobs.viewAll', 'dispatch'] } }),
+  'the sign-in': (_owner, person) => person.call('signOut'),
+};
+
+for (const [what, end] of Object.entries(ENDINGS)) {
+  test(`office drafts and thumbnails leave the device with ${what}`, async ({ company, open }) => {
+    const { owner, job, write, upload } = await jobWithNotes(company);
+    await upload(owner, { noteId: (await write(owner, 'Claim form', { audience: 'office' })).id });
+    const dispatcher = await company.hire('dispatcher');
+    const page = await open(dispatcher, `jobs/${job.id}?section=notes`, { size: 'desktop' });
+    const kept = async () => [await countKept(page), await countKept(page, ['keyval-store', 'keyval'])];
+    await expectPicture(tiles(page));
+    await input(page, 'Office note').fill('Offer them 200');
+    await choose(page, ['Attach photos or videos'], fileOf('form.heic', heic()));
+    await expect(button(page, 'Attachment 1: Photo')).toBeVisible();
+    expect(await kept()).toEqual([1, 1]);
+
+    await end(owner, dispatcher);
+    await expect.poll(kept).toEqual([0, 0]);
+    await expect.poll(() => storedText(page)).not.toMatch(/Offer them|Claim form/);
+  });
+}
