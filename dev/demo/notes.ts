@@ -24,7 +24,8 @@ const STORIES: Entry[][] = [
     {
       by: 'crew',
       text: 'Scratch on the dresser, there before we touched it.',
-      editedTo: 'Scratch on the middle drawer of the dresser, there before we touched it. Showed the customer.',
+      editedTo:
+        'Scratch on the middle drawer of the dresser, there before we touched it. Showed the customer.',
       photos: [
         ['dresser', 'damage', 'Middle drawer, right side'],
         ['sofa', 'before', 'Sofa, no marks'],
@@ -41,8 +42,15 @@ const STORIES: Entry[][] = [
     { by: 'owner', audience: 'office', text: 'The building has our certificate of insurance on file.' },
   ],
   [
-    { by: 'dispatcher', text: 'The freight elevator is ours until noon. Ask for the super at the side door.' },
-    { by: 'crew', text: 'Kitchen is packed and labelled, 14 boxes.', photos: [['boxes', 'after', 'Kitchen boxes']] },
+    {
+      by: 'dispatcher',
+      text: 'The freight elevator is ours until noon. Ask for the super at the side door.',
+    },
+    {
+      by: 'crew',
+      text: 'Kitchen is packed and labelled, 14 boxes.',
+      photos: [['boxes', 'after', 'Kitchen boxes']],
+    },
   ],
 ];
 
@@ -61,9 +69,17 @@ async function tell(demo: Demo, job: Job, story: Entry[]) {
     const createdAt = by === 'crew' ? lastAt : addMinutes(lastAt, -20 * 60 + 47 * index);
     const { id } = await author.call('createNote', { params, body: { audience, text, createdAt } });
     if (pinned) await author.call('pinNote', { params: { id }, body: { pinned } });
-    if (editedTo) await author.call('updateNote', { params: { id }, body: { text: editedTo, updatedAt: addMinutes(createdAt, 4) } });
+    if (editedTo)
+      await author.call('updateNote', {
+        params: { id },
+        body: { text: editedTo, updatedAt: addMinutes(createdAt, 4) },
+      });
     for (const [scene, tag, caption] of photos)
-      await author.call('uploadMedia', { params, body: { noteId: id, tag, caption, capturedAt: createdAt } }, await picture(scene));
+      await author.call(
+        'uploadMedia',
+        { params, body: { noteId: id, tag, caption, capturedAt: createdAt } },
+        await picture(scene),
+      );
   }
 }
 

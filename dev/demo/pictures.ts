@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
-const repeat = (count: number, draw: (index: number) => string) => Array.from({ length: count }, (_, index) => draw(index)).join('');
+const repeat = (count: number, draw: (index: number) => string) =>
+  Array.from({ length: count }, (_, index) => draw(index)).join('');
 const rect = (x: number, y: number, width: number, height: number, fill: string, radius = 0) =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 
@@ -25,7 +26,11 @@ const SCENES = {
     rect(283, 236, 12, 18, '#4a2c17') +
     rect(98, 84, 204, 156, '#6b4226', 3) +
     rect(90, 76, 220, 11, '#7d5030', 3) +
-    repeat(3, (row) => rect(109, 96 + row * 47, 182, 40, '#845634', 2) + rect(184, 113 + row * 47, 32, 6, '#d9b75f', 3)) +
+    repeat(
+      3,
+      (row) =>
+        rect(109, 96 + row * 47, 182, 40, '#845634', 2) + rect(184, 113 + row * 47, 32, 6, '#d9b75f', 3),
+    ) +
     '<path d="M226 150l24 11l27 16M238 149l26 14" fill="none" stroke="#ecd9b8" stroke-width="2" stroke-linecap="round"/>',
   sofa:
     room('#ece3d2') +
@@ -34,9 +39,20 @@ const SCENES = {
     '<path d="M160 85l26-32l18 20l12-11l24 23z" fill="#5f8468"/>' +
     repeat(2, (side) => rect(84 + side * 222, 236, 10, 18, '#4a2c17')) +
     rect(84, 122, 232, 116, '#35605c', 16) +
-    repeat(2, (seat) => rect(100 + seat * 101, 132, 99, 58, '#42736e', 10) + rect(100 + seat * 101, 188, 99, 28, '#4d827c', 8)) +
+    repeat(
+      2,
+      (seat) =>
+        rect(100 + seat * 101, 132, 99, 58, '#42736e', 10) +
+        rect(100 + seat * 101, 188, 99, 28, '#4d827c', 8),
+    ) +
     repeat(2, (side) => rect(68 + side * 232, 166, 32, 74, '#2e5551', 12)),
-  boxes: room('#e4dfe9') + box(72, 178, 92, 76) + box(168, 164, 78, 90) + box(250, 190, 82, 64) + box(86, 120, 70, 58) + box(172, 110, 70, 54),
+  boxes:
+    room('#e4dfe9') +
+    box(72, 178, 92, 76) +
+    box(168, 164, 78, 90) +
+    box(250, 190, 82, 64) +
+    box(86, 120, 70, 58) +
+    box(172, 110, 70, 54),
   piano:
     room('#e7d8cf') +
     rect(96, 78, 208, 170, '#23201f', 4) +

@@ -5,7 +5,10 @@ import { clip, heic, quarters, seenAt, UPRIGHT, video } from '../support/mediaFi
 import { button, expect, test, text } from './fixtures';
 import { choose, expectPicture, fileOf, tiles } from './notesPage';
 
-test('from the Crew Job a photo is queued in two taps, and arrives upright after resizing', async ({ company, open }) => {
+test('from the Crew Job a photo is queued in two taps, and arrives upright after resizing', async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job, mediaFor } = await jobWithNotes(company);
   const page = await open(helper, `my-jobs/${job.id}`);
   const onItsSide = await quarters(2000).rotate(270).withMetadata({ orientation: 6 }).jpeg().toBuffer();
@@ -15,24 +18,37 @@ test('from the Crew Job a photo is queued in two taps, and arrives upright after
   expect(await seenAt((await mediaFor(owner))[0].url)).toEqual(UPRIGHT);
 });
 
-test('a desktop browser takes a HEIC that is chosen, renamed, dropped or pasted', async ({ company, open }) => {
+test('a desktop browser takes a HEIC that is chosen, renamed, dropped or pasted', async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job, mediaFor } = await jobWithNotes(company);
   const page = await open(owner, `jobs/${job.id}?section=notes&gallery=true`, { size: 'desktop' });
   await page.getByRole('radio', { name: 'Crew' }).click();
-  await choose(page, ['Add photos or videos'], [fileOf('a.heic', heic()), fileOf('b.jpg', heic(), 'image/jpeg')]);
-  await page.evaluate((bytes) => {
-    const data = new DataTransfer();
-    data.items.add(new File([new Uint8Array(bytes)], 'c.heic'));
-    document.body.dispatchEvent(new DragEvent('drop', { dataTransfer: data, bubbles: true }));
-    document.body.dispatchEvent(new ClipboardEvent('paste', { clipboardData: data, bubbles: true }));
-  }, [...heic()]);
+  await choose(
+    page,
+    ['Add photos or videos'],
+    [fileOf('a.heic', heic()), fileOf('b.jpg', heic(), 'image/jpeg')],
+  );
+  await page.evaluate(
+    (bytes) => {
+      const data = new DataTransfer();
+      data.items.add(new File([new Uint8Array(bytes)], 'c.heic'));
+      document.body.dispatchEvent(new DragEvent('drop', { dataTransfer: data, bubbles: true }));
+      document.body.dispatchEvent(new ClipboardEvent('paste', { clipboardData: data, bubbles: true }));
+    },
+    [...heic()],
+  );
 
   await expect.poll(() => mediaFor(helper)).toHaveLength(4);
   await expect(tiles(page)).toHaveCount(4);
   for (const tile of await tiles(page).all()) await expectPicture(tile);
 });
 
-test('a video one byte over the limit is refused in the app, with its size', async ({ company, open }, info) => {
+test('a video one byte over the limit is refused in the app, with its size', async ({
+  company,
+  open,
+}, info) => {
   const { helper, job } = await jobWithNotes(company);
   const path = info.outputPath('long.webm');
   await writeFile(path, clip());
@@ -44,10 +60,17 @@ test('a video one byte over the limit is refused in the app, with its size', asy
   await expect(text(page, 'No photos or videos yet')).toBeVisible();
 });
 
-test('a large file that the server refuses by its first bytes stays, with the reason', async ({ company, open }) => {
+test('a large file that the server refuses by its first bytes stays, with the reason', async ({
+  company,
+  open,
+}) => {
   const { helper, job } = await jobWithNotes(company);
   const page = await open(helper, `my-jobs/${job.id}?section=notes&gallery=true`);
-  await choose(page, ['Add photos or videos', 'Choose from library'], fileOf('a.mp4', Buffer.alloc(12_000_000, 'text'), 'video/mp4'));
+  await choose(
+    page,
+    ['Add photos or videos', 'Choose from library'],
+    fileOf('a.mp4', Buffer.alloc(12_000_000, 'text'), 'video/mp4'),
+  );
   await tiles(page, /Not sent/).click();
   await expect(text(page, /This is not a photo .* or a video/)).toBeVisible();
   await button(page, 'Remove').click();
@@ -55,7 +78,10 @@ test('a large file that the server refuses by its first bytes stays, with the re
   await expect(text(page, 'No photos or videos yet')).toBeVisible();
 });
 
-test('the viewer steps by key, arrow and swipe, zooms, seeks, and offers what it cannot play', async ({ company, open }) => {
+test('the viewer steps by key, arrow and swipe, zooms, seeks, and offers what it cannot play', async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job, upload } = await jobWithNotes(company);
   await upload(helper, { capturedAt: '2025-07-10T13:05:00Z', caption: 'Left leg' });
   await upload(helper, { capturedAt: '2025-07-10T13:04:00Z' }, new Blob([clip()]));
@@ -72,7 +98,9 @@ test('the viewer steps by key, arrow and swipe, zooms, seeks, and offers what it
   await page.mouse.move(20, 250, { steps: 8 });
   await page.mouse.up();
   await button(page, 'Play video').click();
-  await expect.poll(() => page.locator('video').evaluate(({ seekable }) => seekable.length && seekable.end(0))).toBe(2);
+  await expect
+    .poll(() => page.locator('video').evaluate(({ seekable }) => seekable.length && seekable.end(0)))
+    .toBe(2);
 
   await button(page, 'Next').click();
   await button(page, 'Play video').click();

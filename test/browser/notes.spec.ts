@@ -2,9 +2,22 @@ import { readFile } from 'node:fs/promises';
 import { jobWithNotes } from '../support/jobWithNotes';
 import { heic, unzip } from '../support/mediaFiles';
 import { button, expect, input, tab, test, text } from './fixtures';
-import { actOnNote, addCrewNote, choose, countKept, expectPicture, fileOf, note, storedText, tiles } from './notesPage';
+import {
+  actOnNote,
+  addCrewNote,
+  choose,
+  countKept,
+  expectPicture,
+  fileOf,
+  note,
+  storedText,
+  tiles,
+} from './notesPage';
 
-test('the office writes for itself or the crew, and pins, removes and restores what the crew sees', async ({ company, open }) => {
+test('the office writes for itself or the crew, and pins, removes and restores what the crew sees', async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job } = await jobWithNotes(company);
   const office = await open(owner, `jobs/${job.id}?section=notes`);
   const crew = await open(helper, `my-jobs/${job.id}`);
@@ -29,7 +42,10 @@ test('the office writes for itself or the crew, and pins, removes and restores w
   expect(await storedText(crew)).not.toContain('Slow payer');
 });
 
-test("the office sees a note as new, finds it by search, and downloads the job's record", async ({ company, open }) => {
+test("the office sees a note as new, finds it by search, and downloads the job's record", async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job, write, upload } = await jobWithNotes(company);
   await write(helper, 'Lunch at noon');
   await upload(helper, { noteId: (await write(helper, 'José saw a scratch')).id });
@@ -44,7 +60,10 @@ test("the office sees a note as new, finds it by search, and downloads the job's
   await button(page, 'Download job record').click();
   const download = page.waitForEvent('download');
   await button(page, 'Download').click();
-  expect(Object.keys(unzip(await readFile(await (await download).path())))).toEqual(['record.html', expect.stringMatching(/\.jpg$/)]);
+  expect(Object.keys(unzip(await readFile(await (await download).path())))).toEqual([
+    'record.html',
+    expect.stringMatching(/\.jpg$/),
+  ]);
 
   await tab(page, 'Jobs').click();
   await expect(text(page, 'Carla Customer')).toBeVisible();

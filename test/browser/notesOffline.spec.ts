@@ -2,11 +2,26 @@ import { jobWithNotes } from '../support/jobWithNotes';
 import { clip, quarters } from '../support/mediaFiles';
 import { day } from '../support/moves';
 import { button, expect, input, tab, test, text } from './fixtures';
-import { actOnNote, addCrewNote, choose, countKept, expectPicture, fileOf, loseSignal, note, reopen, storedText, tiles } from './notesPage';
+import {
+  actOnNote,
+  addCrewNote,
+  choose,
+  countKept,
+  expectPicture,
+  fileOf,
+  loseSignal,
+  note,
+  reopen,
+  storedText,
+  tiles,
+} from './notesPage';
 
 const jpeg = async () => fileOf('scratch.jpg', await quarters().jpeg().toBuffer(), 'image/jpeg');
 
-test('acceptance check 10: a crew note added offline shows as pending, and syncs after reconnecting', async ({ company, open }) => {
+test('acceptance check 10: a crew note added offline shows as pending, and syncs after reconnecting', async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job, notesFor } = await jobWithNotes(company);
   const page = await open(helper, `my-jobs/${job.id}?section=notes`);
   await expect(text(page, 'No notes yet')).toBeVisible();
@@ -20,7 +35,10 @@ test('acceptance check 10: a crew note added offline shows as pending, and syncs
   expect(await notesFor(owner)).toMatchObject([{ text: 'Scratch on the dresser', audience: 'crew' }]);
 });
 
-test('a note, its edit, a photo and a video outlast a closed tab offline, and each arrives once', async ({ company, open }) => {
+test('a note, its edit, a photo and a video outlast a closed tab offline, and each arrives once', async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job, notesFor, mediaFor } = await jobWithNotes(company);
   const link = `my-jobs/${job.id}?section=notes`;
   const first = await open(helper, link);
@@ -52,7 +70,9 @@ test('a note, its edit, a photo and a video outlast a closed tab offline, and ea
   await page.context().setOffline(false);
   await expect.poll(() => storedText(page)).not.toContain('outbox/');
   await expect(tiles(page)).toHaveCount(2);
-  expect(await notesFor(owner)).toMatchObject([{ text: 'Scratch on the left leg', attachments: [{ tag: 'damage' }] }]);
+  expect(await notesFor(owner)).toMatchObject([
+    { text: 'Scratch on the left leg', attachments: [{ tag: 'damage' }] },
+  ]);
   expect(await mediaFor(owner)).toMatchObject([{ type: 'video' }, { type: 'photo' }]);
 
   const office = await open(owner, `jobs/${job.id}?section=notes`);
@@ -60,7 +80,10 @@ test('a note, its edit, a photo and a video outlast a closed tab offline, and ea
   await expect(office.getByRole('dialog').getByText('Scratch', { exact: true })).toHaveCount(1);
 });
 
-test("tomorrow's job is on the device without being opened, stays fresh, and leaves with the assignment", async ({ company, open }) => {
+test("tomorrow's job is on the device without being opened, stays fresh, and leaves with the assignment", async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job, write, upload, takeHelperOff } = await jobWithNotes(company, { date: day(1) });
   const first = await open(helper);
   await expect.poll(() => storedText(first)).toContain('listInventory');

@@ -17,22 +17,34 @@ export async function addCrewNote(page, words) {
 }
 
 export async function actOnNote(page, words, action) {
-  await note(page, words).getByRole('button', { name: /^Actions/ }).click();
+  await note(page, words)
+    .getByRole('button', { name: /^Actions/ })
+    .click();
   await button(page, action).click();
 }
 
 /** Waits until the picture inside has loaded. */
 export async function expectPicture(locator) {
-  await expect.poll(() => locator.locator('img').last().evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  await expect
+    .poll(() =>
+      locator
+        .locator('img')
+        .last()
+        .evaluate((image) => image.naturalWidth),
+    )
+    .toBeGreaterThan(0);
 }
 
 /** How many thumbnails, or queued files, the browser's storage holds. */
 export const countKept = (page, [database, store] = ['thumbnails', 'thumbnails']) =>
   page.evaluate(
     async ([database, store]) => {
-      const resultOf = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const resultOf = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
       if (!(await indexedDB.databases()).some(({ name }) => name === database)) return 0;
-      return resultOf((await resultOf(indexedDB.open(database))).transaction(store).objectStore(store).count());
+      return resultOf(
+        (await resultOf(indexedDB.open(database))).transaction(store).objectStore(store).count(),
+      );
     },
     [database, store],
   );

@@ -9,7 +9,9 @@ const mockResize = jest.fn();
 
 jest.mock('@expo/react-native-action-sheet', () => ({
   ActionSheetProvider: ({ children }) => children,
-  useActionSheet: () => ({ showActionSheetWithOptions: ({ options }, answer) => answer(options.indexOf(mockChoice)) }),
+  useActionSheet: () => ({
+    showActionSheetWithOptions: ({ options }, answer) => answer(options.indexOf(mockChoice)),
+  }),
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -20,7 +22,12 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => {
-  const upright = { width: 3000, height: 4000, release() {}, saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }) };
+  const upright = {
+    width: 3000,
+    height: 4000,
+    release() {},
+    saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }),
+  };
   const context = { resize: (size) => mockResize(size), renderAsync: async () => upright, release() {} };
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
 });
@@ -62,7 +69,9 @@ test('of two files from the library, the long video is refused with its size and
   await press('Photos', 'Choose from library');
 
   expect(await screen.findByText(/This video is 250 MB, and the limit is 200 MB/)).toBeOnTheScreen();
-  await waitFor(() => expect(server.data.media).toMatchObject([{ type: 'photo', capturedAt: '2025-03-01T14:30:00.000Z' }]));
+  await waitFor(() =>
+    expect(server.data.media).toMatchObject([{ type: 'photo', capturedAt: '2025-03-01T14:30:00.000Z' }]),
+  );
   expect(mockResize).toHaveBeenCalledWith({ height: 2048 });
 });
 

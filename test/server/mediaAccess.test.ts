@@ -8,7 +8,11 @@ const server = await serverForFile();
 const setUp = async () => jobWithNotes(await server.newCompany());
 const statusAt = async (url) => (await fetch(url)).status;
 const loseOfficeNotes = ({ id }) =>
-  server.db.updateTable('users').set({ permissions: ['jobs.viewAll', 'dispatch'] }).where('id', '=', id).execute();
+  server.db
+    .updateTable('users')
+    .set({ permissions: ['jobs.viewAll', 'dispatch'] })
+    .where('id', '=', id)
+    .execute();
 
 test("a file takes its note's audience, else the sender's narrowest; an inventory photo is the crew's", async () => {
   const { owner, helper, params, write, upload, mediaFor } = await setUp();
@@ -81,7 +85,11 @@ test('people caption and remove their own files, and owners anyone’s', async (
   expect((await dispatcher.attempt('removeMedia', { params })).status).toBe(403);
 
   await helper.call('removeMedia', { params });
-  expect([await mediaFor(helper), await mediaFor(dispatcher), await statusAt(params.url)]).toEqual([[], [], 404]);
+  expect([await mediaFor(helper), await mediaFor(dispatcher), await statusAt(params.url)]).toEqual([
+    [],
+    [],
+    404,
+  ]);
   expect(await statusAt((await mediaFor(owner))[0].url)).toBe(200);
   await owner.call('restoreMedia', { params });
   expect(await statusAt(params.url)).toBe(200);
@@ -91,7 +99,12 @@ test("the job's record holds its files and a page of notes, and the office's onl
   const { owner, helper, hire, params, write, upload } = await setUp();
   const dispatcher = await hire('dispatcher');
   const note = await write(helper, 'Scratch <b>2 in</b> & deep');
-  const scratch = await upload(helper, { noteId: note.id, tag: 'damage', caption: '"Oak" top', capturedAt: '2026-07-10T13:05:00Z' });
+  const scratch = await upload(helper, {
+    noteId: note.id,
+    tag: 'damage',
+    caption: '"Oak" top',
+    capturedAt: '2026-07-10T13:05:00Z',
+  });
   await write(owner, 'Offer 200', { audience: 'office' });
   await upload(owner);
   await owner.call('removeNote', { params: await write(helper, 'Rude remark') });
@@ -100,7 +113,12 @@ test("the job's record holds its files and a page of notes, and the office's onl
   const crewLink = await linkFor({});
   const { 'record.html': page, ...files } = unzip(await fetchFile(crewLink));
   expect(files).toEqual({ 'files/001_2026-07-10_0905_damage.jpg': await fetchFile(scratch.url) });
-  for (const part of ['Scratch &lt;b&gt;2 in&lt;/b&gt; &amp; deep', 'Damage: &quot;Oak&quot; top', 'Hugo Helper', 'Taken: Jul 10, 2026, 9:05'])
+  for (const part of [
+    'Scratch &lt;b&gt;2 in&lt;/b&gt; &amp; deep',
+    'Damage: &quot;Oak&quot; top',
+    'Hugo Helper',
+    'Taken: Jul 10, 2026, 9:05',
+  ])
     expect(String(page)).toContain(part);
   expect(String(page)).not.toMatch(/Offer 200|Rude remark/);
   expect(await statusAt(crewLink.replace('/crew?', '/all?'))).toBe(403);

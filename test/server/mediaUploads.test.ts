@@ -16,7 +16,12 @@ async function setUp() {
   const { helper, params, job } = scene;
   return {
     ...scene,
-    send: (content, body = {}) => helper.attempt('uploadMedia', { params, body }, content instanceof Blob ? content : new Blob([content])),
+    send: (content, body = {}) =>
+      helper.attempt(
+        'uploadMedia',
+        { params, body },
+        content instanceof Blob ? content : new Blob([content]),
+      ),
     onDisk: () => filesOnDisk(server, job),
   };
 }
@@ -24,11 +29,24 @@ async function setUp() {
 /** The steps by which a camera stores an upright picture under each EXIF orientation. */
 const turn = (angle) => (picture) => picture.rotate(angle);
 const mirror = (picture) => picture.flop();
-const STORED_AS = [[], [mirror], [turn(180)], [mirror, turn(180)], [mirror, turn(270)], [turn(270)], [mirror, turn(90)], [turn(90)]];
+const STORED_AS = [
+  [],
+  [mirror],
+  [turn(180)],
+  [mirror, turn(180)],
+  [mirror, turn(270)],
+  [turn(270)],
+  [mirror, turn(90)],
+  [turn(90)],
+];
 
 test('photos of every EXIF orientation, CMYK and progressive ones are upright and in their colours', async () => {
   const { send } = await setUp();
-  const pictures = [quarters().toColourspace('cmyk').jpeg(), quarters().jpeg({ progressive: true }), quarters().png()];
+  const pictures = [
+    quarters().toColourspace('cmyk').jpeg(),
+    quarters().jpeg({ progressive: true }),
+    quarters().png(),
+  ];
   for (const [index, steps] of STORED_AS.entries()) {
     let picture = quarters();
     for (const step of steps) picture = sharp(await step(picture).png().toBuffer());
@@ -61,7 +79,10 @@ test('a large photo with GPS tags is served at 2,048 px with none', async () => 
 
 test('a video of exactly the limit is stored; one byte more gets 413 and leaves no file', async () => {
   const { send, onDisk } = await setUp();
-  expect(await send(video(LARGEST_BYTES.video + 1))).toMatchObject({ status: 413, body: { message: expect.stringContaining('200 MB') } });
+  expect(await send(video(LARGEST_BYTES.video + 1))).toMatchObject({
+    status: 413,
+    body: { message: expect.stringContaining('200 MB') },
+  });
   expect(await onDisk()).toEqual([]);
   expect((await send(video(LARGEST_BYTES.video))).body).toMatchObject({ type: 'video', bytes: 209_715_200 });
 });
@@ -73,7 +94,8 @@ test('what is too large, damaged or no picture at all is refused, and leaves no 
   const frame = giant.indexOf(Buffer.from([0xff, 0xc0]));
   for (const offset of [5, 7]) giant.writeUInt16BE(15_000, frame + offset);
 
-  for (const content of [Buffer.concat([jpeg], LARGEST_BYTES.photo + 1), giant]) expect((await send(content)).status).toBe(413);
+  for (const content of [Buffer.concat([jpeg], LARGEST_BYTES.photo + 1), giant])
+    expect((await send(content)).status).toBe(413);
   for (const content of ['', '<svg width="9" height="9"/>', jpeg.subarray(0, 1000), heic().subarray(0, 200)])
     expect((await send(content)).status).toBe(415);
   expect(await onDisk()).toEqual([]);
@@ -90,14 +112,21 @@ test('one id uploaded many times at once stores one whole file, which nobody els
   const [stored, ...more] = await mediaFor(owner);
   expect(more).toEqual([]);
   expect(replies.map(({ body }) => body.bytes)).toEqual(Array(5).fill(stored.bytes));
-  expect((await fetchFile(stored.url)).equals(Buffer.from(await video(stored.bytes).arrayBuffer()))).toBe(true);
+  expect((await fetchFile(stored.url)).equals(Buffer.from(await video(stored.bytes).arrayBuffer()))).toBe(
+    true,
+  );
   expect([(await onDisk()).length, await other.onDisk()]).toEqual([1, []]);
 });
 
 async function startUpload({ helper, job }) {
-  const headers = { authorization: `Bearer ${helper.token}`, 'content-type': 'multipart/form-data; boundary=edge' };
+  const headers = {
+    authorization: `Bearer ${helper.token}`,
+    'content-type': 'multipart/form-data; boundary=edge',
+  };
   const sending = request(`${server.url}/jobs/${job.id}/media`, { method: 'POST', headers });
-  const status = new Promise((resolve) => sending.on('response', (answer) => resolve(answer.resume().statusCode)).on('error', resolve));
+  const status = new Promise((resolve) =>
+    sending.on('response', (answer) => resolve(answer.resume().statusCode)).on('error', resolve),
+  );
   sending.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n');
   sending.write(Buffer.from(await video(300_000).arrayBuffer()));
   return { sending, status };

@@ -20,17 +20,23 @@ test('a crew reads and writes crew notes only, and hears nothing of office ones'
 
   await write(helper, 'Piano upstairs');
   await socket.heard({ topic: 'notes', jobId: job.id });
-  expect(await notesFor(helper)).toMatchObject([{ text: 'Piano upstairs', authorName: 'Hugo Helper', authorRole: 'helper' }]);
+  expect(await notesFor(helper)).toMatchObject([
+    { text: 'Piano upstairs', authorName: 'Hugo Helper', authorRole: 'helper' },
+  ]);
   expect(await notesFor(helper, { audience: 'office' })).toEqual([]);
   expect(textsOf(await notesFor(owner, { audience: 'office' }))).toEqual(['Slow payer']);
-  expect((await helper.attempt('createNote', { params, body: { audience: 'office', text: 'x' } })).status).toBe(403);
+  expect(
+    (await helper.attempt('createNote', { params, body: { audience: 'office', text: 'x' } })).status,
+  ).toBe(403);
   expect((await helper.send('GET', `/notes/${secret.id}/versions`)).status).toBe(403);
 });
 
 test('a note holds up to 10,000 characters, and is never empty', async () => {
   const { helper, params } = await setUp();
   const statusOf = async (text) => (await helper.attempt('createNote', { params, body: { text } })).status;
-  expect(await Promise.all(['é'.repeat(10_000), 'é'.repeat(10_001), ' \n'].map(statusOf))).toEqual([201, 400, 400]);
+  expect(await Promise.all(['é'.repeat(10_000), 'é'.repeat(10_001), ' \n'].map(statusOf))).toEqual([
+    201, 400, 400,
+  ]);
 });
 
 test('only the author edits, the earlier text is kept once, and an older edit loses', async () => {
@@ -43,7 +49,9 @@ test('only the author edits, the earlier text is kept once, and an older edit lo
   expect((await edit(helper, queued)).body).toMatchObject({ text: queued.text, editedAt: queued.updatedAt });
   expect((await edit(helper, queued)).status).toBe(200);
   expect((await edit(helper, { text: 'Older', updatedAt: ago(55) })).body.code).toBe('stale_write');
-  expect((await owner.call('listNoteVersions', { params: note })).items).toEqual([{ text: 'Scratch', writtenAt: note.createdAt }]);
+  expect((await owner.call('listNoteVersions', { params: note })).items).toEqual([
+    { text: 'Scratch', writtenAt: note.createdAt },
+  ]);
 });
 
 test('a pin puts a crew note on top, and does not make a queued edit stale', async () => {
@@ -65,10 +73,14 @@ test('owners and managers remove and restore crew notes, whose files follow', as
   const { url } = await upload(helper, { noteId: note.id });
   const remove = async (person, params) => (await person.attempt('removeNote', { params })).status;
 
-  expect([await remove(helper, note), await remove(dispatcher, note), await remove(manager, note)]).toEqual([403, 403, 200]);
+  expect([await remove(helper, note), await remove(dispatcher, note), await remove(manager, note)]).toEqual([
+    403, 403, 200,
+  ]);
   expect([await notesFor(helper), await notesFor(dispatcher), await mediaFor(helper)]).toEqual([[], [], []]);
   expect((await fetch(url)).status).toBe(404);
-  expect(await notesFor(owner)).toMatchObject([{ removedAt: expect.any(String), attachments: [{ removedAt: expect.any(String) }] }]);
+  expect(await notesFor(owner)).toMatchObject([
+    { removedAt: expect.any(String), attachments: [{ removedAt: expect.any(String) }] },
+  ]);
 
   await owner.call('restoreNote', { params: note });
   expect(await notesFor(helper)).toMatchObject([{ text: 'Rude remark', attachments: [{ noteId: note.id }] }]);
@@ -89,8 +101,13 @@ test('someone taken off a job delivers what they recorded on it, and reads nothi
   const note = await write(helper, 'Dent', { createdAt: ago(10) });
   await helper.call('updateNote', { params: note, body: { text: 'Dent in the fridge', updatedAt: ago(9) } });
   expect(note.text).toBeNull();
-  expect(await upload(helper, { noteId: note.id, capturedAt: ago(10) })).toMatchObject({ url: null, thumbnailUrl: null });
-  expect(await notesFor(owner)).toMatchObject([{ text: 'Dent in the fridge', attachments: [{ type: 'photo' }] }]);
+  expect(await upload(helper, { noteId: note.id, capturedAt: ago(10) })).toMatchObject({
+    url: null,
+    thumbnailUrl: null,
+  });
+  expect(await notesFor(owner)).toMatchObject([
+    { text: 'Dent in the fridge', attachments: [{ type: 'photo' }] },
+  ]);
   expect((await helper.attempt('createNote', { params, body: { text: 'Later' } })).status).toBe(404);
   expect((await helper.attempt('listNotes', { params })).status).toBe(404);
 });
@@ -118,7 +135,8 @@ test('search takes words in any order, without accents, and within what the pers
   const [scratch, deposit] = ['José scratched the (TV) stand', '50% deposit for the stand'];
   await write(helper, scratch);
   await write(owner, deposit, { audience: 'office' });
-  const found = async (q, person = owner) => textsOf((await person.call('searchNotes', { query: { q } })).items);
+  const found = async (q, person = owner) =>
+    textsOf((await person.call('searchNotes', { query: { q } })).items);
 
   expect(await found('STAND')).toEqual([deposit, scratch]);
   for (const q of ['scratch jose', 'tv', '(TV)']) expect(await found(q)).toEqual([scratch]);

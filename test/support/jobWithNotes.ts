@@ -13,8 +13,10 @@ export async function jobWithNotes({ owner, hire }, fields) {
     helper,
     job,
     params,
-    write: (person, text, body) => person.call('createNote', { params, body: { audience: 'crew', text, ...body } }),
-    upload: async (person, body = {}, file) => person.call('uploadMedia', { params, body }, file ?? (await photo())),
+    write: (person, text, body) =>
+      person.call('createNote', { params, body: { audience: 'crew', text, ...body } }),
+    upload: async (person, body = {}, file) =>
+      person.call('uploadMedia', { params, body }, file ?? (await photo())),
     notesFor: async (person, query) => (await person.call('listNotes', { params, query })).items,
     mediaFor: async (person, query) => (await person.call('listMedia', { params, query })).items,
     takeHelperOff: () => owner.call('deleteAssignment', { params: { id: assignment.id } }),

@@ -16,8 +16,12 @@ export const UPRIGHT = { portrait: true, quarters: Object.keys(COLOURS) };
 /** A portrait picture with a different colour in each quarter, which shows any turn or mirroring. */
 export function quarters(width = 64) {
   const fills = Object.values(COLOURS).map((levels) => `rgb(${levels})`);
-  const rects = fills.map((fill, at) => `<rect x="${(at % 2) * 2}" y="${at < 2 ? 0 : 3}" width="2" height="3" fill="${fill}"/>`);
-  return sharp(Buffer.from(`<svg width="${width}" height="${width * 1.5}" viewBox="0 0 4 6">${rects.join('')}</svg>`));
+  const rects = fills.map(
+    (fill, at) => `<rect x="${(at % 2) * 2}" y="${at < 2 ? 0 : 3}" width="2" height="3" fill="${fill}"/>`,
+  );
+  return sharp(
+    Buffer.from(`<svg width="${width}" height="${width * 1.5}" viewBox="0 0 4 6">${rects.join('')}</svg>`),
+  );
 }
 
 export const photo = async (width) => new Blob([await quarters(width).jpeg().toBuffer()]);
@@ -33,10 +37,13 @@ export const fetchFile = async (url) => Buffer.from(await (await fetch(url)).arr
 
 /** What a person would see in the picture at `url`, in the form of `UPRIGHT`. */
 export async function seenAt(url) {
-  const { data, info } = await sharp(await fetchFile(url)).raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(await fetchFile(url))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   function colourAt(x, y) {
     const at = (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;
-    const distanceTo = (name) => Math.hypot(...COLOURS[name].map((level, channel) => level - data[at + channel]));
+    const distanceTo = (name) =>
+      Math.hypot(...COLOURS[name].map((level, channel) => level - data[at + channel]));
     return Object.keys(COLOURS).find((name) => distanceTo(name) < 70);
   }
   return {
@@ -54,12 +61,16 @@ export async function filesOnDisk(server, job) {
 /** A ZIP's contents by name, read through its central directory. */
 export function unzip(zip) {
   const entries = {};
-  for (let at = zip.readUInt32LE(zip.length - 6); zip.readUInt32LE(at) === 0x02014b50; ) {
-    const [nameLength, extraLength, commentLength] = [28, 30, 32].map((offset) => zip.readUInt16LE(at + offset));
+  for (let at = zip.readUInt32LE(zip.length - 6); zip.readUInt32LE(at) === 0x02014b50;) {
+    const [nameLength, extraLength, commentLength] = [28, 30, 32].map((offset) =>
+      zip.readUInt16LE(at + offset),
+    );
     const header = zip.readUInt32LE(at + 42);
     const start = header + 30 + zip.readUInt16LE(header + 26) + zip.readUInt16LE(header + 28);
     const stored = zip.subarray(start, start + zip.readUInt32LE(at + 20));
-    entries[zip.toString('utf8', at + 46, at + 46 + nameLength)] = zip.readUInt16LE(at + 10) ? inflateRawSync(stored) : stored;
+    entries[zip.toString('utf8', at + 46, at + 46 + nameLength)] = zip.readUInt16LE(at + 10)
+      ? inflateRawSync(stored)
+      : stored;
     at += 46 + nameLength + extraLength + commentLength;
   }
   return entries;

@@ -10,12 +10,17 @@ const readable = (records, actor, values) =>
     .filter((record) => Object.entries(values).every(([name, value]) => !value || record[name] === value))
     .reverse();
 
-const withAttachments = ({ data, actor }, note) => ({ ...note, attachments: readable(data.media, actor, { noteId: note.id }) });
+const withAttachments = ({ data, actor }, note) => ({
+  ...note,
+  attachments: readable(data.media, actor, { noteId: note.id }),
+});
 
-const changing = (list, changesOf) => ({ data, params, body }) => {
-  Object.assign(found(data[list], params.id), changesOf(body));
-  return { ok: true };
-};
+const changing =
+  (list, changesOf) =>
+  ({ data, params, body }) => {
+    Object.assign(found(data[list], params.id), changesOf(body));
+    return { ok: true };
+  };
 
 export const handlers: MemoryHandlers = {
   listNotes: (call) =>
@@ -61,7 +66,11 @@ export const handlers: MemoryHandlers = {
   },
 
   listMedia: ({ data, actor, params, query: { inventory, ...filter } }) =>
-    page(readable(data.media, actor, { jobId: params.id, ...filter }).filter((file) => !inventory || file.inventoryItemId)),
+    page(
+      readable(data.media, actor, { jobId: params.id, ...filter }).filter(
+        (file) => !inventory || file.inventoryItemId,
+      ),
+    ),
 
   uploadMedia({ data, actor, params, body, file }) {
     const kind = file.endsWith('.mp4')
