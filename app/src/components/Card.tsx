@@ -114,6 +114,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent },
-  fact: { gap: 2, flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  fact: { gap: 2, minWidth: '47%', maxWidth: '100%' },
   lineIcon: { marginTop: 2 },
 }));

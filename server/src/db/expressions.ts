@@ -18,5 +18,6 @@ export function overlapsSpan(table: 'assignments' | 'absences', span: Span) {
 
 /** Whether text that went through `fold` holds what a person typed. Their % and _ stay plain characters. */
 export function holdsTyped(folded: Expression<string>, typed: string) {
-  return sql<SqlBool>`${folded} like '%' || fold(${typed.replace(/[\\%_]/g, '\\$&')}) || '%'`;
+  // As a subquery, the pattern is made once, and not for each row.
+  return sql<SqlBool>`${folded} like (select '%' || fold(${typed.replace(/[\\%_]/g, '\\$&')}) || '%')`;
 }
