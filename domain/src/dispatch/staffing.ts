@@ -2,7 +2,8 @@ import type { Assignment, Job, JobDay } from '../api/records/job';
 
 type Crew = Pick<Assignment, 'truckId' | 'userIds' | 'leadId' | 'driverId'>;
 
-export type Shortfall = 'noTruck' | 'noDriver' | 'fewMovers' | 'overCapacity' | 'noLead';
+export const SHORTFALLS = ['noTruck', 'noDriver', 'fewMovers', 'overCapacity', 'noLead'] as const;
+export type Shortfall = (typeof SHORTFALLS)[number];
 
 export function needsTruck(day: Pick<JobDay, 'stage'>): boolean {
   return day.stage !== 'packing';

@@ -1,0 +1,65 @@
+import type { Outlook } from '@walkboard/domain/attention/outlook';
+import { addDays, datesSpan, type PlainDate, type Span } from '@walkboard/domain/time';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { compiledOnce } from '../db/compiledOnce';
+import { iso, overlapsSpan } from '../db/expressions';
+import { readBusySpans } from '../plan/busySpans';
+import type { Scope } from '../scope';
+
+const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', PlainDate>) => {
+  // A day lasts at most 24 hours, but its crews and its night on the truck can reach much further.
+  const dated = db
+    .selectFrom('job_days')
+    .select('id')
+    .where('date', '>=', args.eve)
+    .where('date', '<=', args.lastDate)
+    .where('end', '>', args.start);
+  const worked = db.selectFrom('assignments').select('jobDayId').where(overlapsSpan('assignments', args));
+  const loaded = db.selectFrom('job_days').select('id').where('holdUntil', '>', args.start).where('end', '<', args.end);
+
+  return db
+    .selectFrom('job_days as day')
+    .innerJoin('jobs', 'jobs.id', 'day.jobId')
+    .select(['day.id', 'day.jobId', 'date', 'stage', 'number as jobNumber', 'status', 'moversCount', 'volumeCuFt'])
+    .select((eb) => [
+      iso(eb.ref('day.start')).as('start'),
+      iso(eb.ref('day.end')).as('end'),
+      iso(eb.ref('arrivalStart')).as('arrivalStart'),
+      iso(eb.ref('arrivalEnd')).as('arrivalEnd'),
+      eb.selectFrom('customers').select('name').whereRef('id', '=', 'customerId').$asScalar().$notNull().as('customerName'),
+      eb(eb.selectFrom('job_days').select(eb.fn.countAll<number>().as('days')).whereRef('jobId', '=', 'jobs.id'), '=', 1)
+        .$castTo<boolean>()
+        .as('isOnlyDay'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('assignments as crew')
+          .select(['crew.id', 'truckId', 'userIds', 'leadId', 'driverId'])
+          .select((of) => [iso(of.ref('crew.start')).as('start'), iso(of.ref('crew.end')).as('end')])
+          .whereRef('jobDayId', '=', 'day.id'),
+      ).as('assignments'),
+    ])
+    .where(sql<boolean>`day.id = any(array${dated} || array${worked} || array${loaded})`)
+    .where('status', '<>', 'cancelled')
+    .orderBy('day.start')
+    .orderBy('number');
+});
+
+const readTrucks = compiledOnce((db) => db.selectFrom('trucks').select(['id', 'name', 'capacityCuFt', 'active']));
+const readPeople = compiledOnce((db) => db.selectFrom('users').select(['id', 'name', 'role', 'active']));
+
+/** Puts "Truck 2" before "Truck 10". */
+const collator = new Intl.Collator('en', { numeric: true });
+const byName = (a: { name: string }, b: { name: string }) => collator.compare(a.name, b.name);
+
+/** The company's plan over `dates` dates. */
+export async function readOutlook(scope: Scope, from: PlainDate, dates: number): Promise<Outlook> {
+  const span = datesSpan(from, dates, scope.company.timezone);
+  const [days, busy, trucks, people] = await Promise.all([
+    readDays(scope, { ...span, eve: addDays(from, -1), lastDate: addDays(from, dates - 1) }),
+    readBusySpans(scope, span),
+    readTrucks(scope, {}),
+    readPeople(scope, {}),
+  ]);
+  return { days, busy, trucks: trucks.sort(byName), people: people.sort(byName) };
+}
