@@ -43,7 +43,8 @@ export const attention = texts({
       advisory_one: '{{count}} aviso',
       advisory_other: '{{count}} avisos',
     },
-    notALog: 'Los avisos no impiden guardar. Las horas son las previstas: esto no es una bitácora del conductor.',
+    notALog:
+      'Los avisos no impiden guardar. Las horas son las previstas: esto no es una bitácora del conductor.',
     notStarted: 'Nadie ha iniciado el reloj; hora límite: {{time}}',
     unassigned: 'Aún sin camión ni cuadrilla',
     noTruck: 'Sin camión',

@@ -7,13 +7,15 @@ import { assignment, job, jobDay } from './records/job';
 import { defineRoutes } from './route';
 
 /** A day with its crews, and as much of its job as a plan needs. */
-const calendarDay = jobDay.pick({ id: true, jobId: true, date: true, stage: true, start: true, end: true }).extend({
-  ...job.pick({ status: true, moversCount: true, volumeCuFt: true }).shape,
-  jobNumber: z.number(),
-  customerName: z.string(),
-  isOnlyDay: z.boolean(),
-  assignments: z.array(assignment.pick({ id: true, truckId: true, userIds: true, start: true, end: true })),
-});
+const calendarDay = jobDay
+  .pick({ id: true, jobId: true, date: true, stage: true, start: true, end: true })
+  .extend({
+    ...job.pick({ status: true, moversCount: true, volumeCuFt: true }).shape,
+    jobNumber: z.number(),
+    customerName: z.string(),
+    isOnlyDay: z.boolean(),
+    assignments: z.array(assignment.pick({ id: true, truckId: true, userIds: true, start: true, end: true })),
+  });
 export type CalendarDay = z.output<typeof calendarDay>;
 
 const week = z.object({
@@ -23,8 +25,10 @@ const week = z.object({
   days: z.array(calendarDay),
   /** Absences, nights on the truck and overruns. */
   spans: z.array(busySpan),
-  /** Each side of each clash. */
-  clashing: z.array(busySpan.pick({ key: true, kind: true, userId: true, assignmentId: true })),
+  /** Each side of each clash, with the time that the two share. */
+  clashing: z.array(
+    busySpan.pick({ key: true, kind: true, userId: true, assignmentId: true, start: true, end: true }),
+  ),
 });
 export type Week = z.output<typeof week>;
 

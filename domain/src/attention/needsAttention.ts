@@ -44,7 +44,14 @@ function clashItems({ busy, now, dayOf, nameOf }: Context): AttentionItem[] {
     const day = dayOf(own);
     if (!day || earlierOf(own.end, other.end) <= now) return [];
     const what = `${other.kind}/${other.absenceId ?? other.jobDayId}`;
-    return { ...onDay(day, what), start: own.start, end: own.end, kind: 'clash', names: [nameOf(own)], other };
+    return {
+      ...onDay(day, what),
+      start: own.start,
+      end: own.end,
+      kind: 'clash',
+      names: [nameOf(own)],
+      other,
+    };
   });
 }
 
@@ -66,7 +73,9 @@ function hoursItems({ busy, now, zone, dayOf, nameOf }: Context): AttentionItem[
     !!dayOf(span)?.assignments.some(
       ({ id, truckId, driverId }) => id === span.assignmentId && truckId && driverId === span.userId,
     );
-  const assigned = busy.filter(({ kind }) => kind === 'assignment').sort((a, b) => a.start.localeCompare(b.start));
+  const assigned = busy
+    .filter(({ kind }) => kind === 'assignment')
+    .sort((a, b) => a.start.localeCompare(b.start));
   return [...groupBy(assigned, holderOf).values()]
     .flatMap((work) => [...driverHours(work, drives, zone), ...tightGaps(work)])
     .flatMap(({ kind, span, minutes }) => {

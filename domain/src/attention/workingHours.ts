@@ -39,7 +39,8 @@ export function driverHours(
     const length = minutesBetween(first.start, last.end);
     restingSince = laterOf(last.end, restingSince ?? last.end);
     if (!spans.some(drives)) continue;
-    if (rest >= 0 && rest < LEAST_REST_MINUTES) advisories.push({ kind: 'shortRest', span: first, minutes: rest });
+    if (rest >= 0 && rest < LEAST_REST_MINUTES)
+      advisories.push({ kind: 'shortRest', span: first, minutes: rest });
     if (length > LONGEST_DAY_MINUTES) advisories.push({ kind: 'longDay', span: last, minutes: length });
   }
   return advisories;

@@ -21,7 +21,12 @@ export function awaitsWork({ status }: Pick<CalendarDay, 'status'>): boolean {
 const covers = ({ start, end }: Span, moment: Instant) => start <= moment && moment < end;
 
 /** Counted at the date's tightest moment, so a truck that does two moves in turn is needed once. */
-function tightestLoad(column: Column, needs: Need[], onHandAt: (moment: Instant) => number, away: Away[]): Load {
+function tightestLoad(
+  column: Column,
+  needs: Need[],
+  onHandAt: (moment: Instant) => number,
+  away: Away[],
+): Load {
   const dayNeeds = needs.filter((need) => overlaps(need, column));
   const [tightest] = [...dayNeeds, ...away.filter((span) => overlaps(span, column))]
     .map(({ start }) => laterOf(start, column.start))
@@ -46,7 +51,9 @@ function truckNeeds(day: CalendarDay, largestCuFt: number): Need[] {
 function moverNeeds(day: CalendarDay): Need[] {
   const assigned = day.assignments.map(({ userIds, start, end }) => ({ start, end, count: userIds.length }));
   const missing = (day.moversCount ?? 0) - new Set(day.assignments.flatMap(({ userIds }) => userIds)).size;
-  return missing > 0 && awaitsWork(day) ? [...assigned, { start: day.start, end: day.end, count: missing }] : assigned;
+  return missing > 0 && awaitsWork(day)
+    ? [...assigned, { start: day.start, end: day.end, count: missing }]
+    : assigned;
 }
 
 const holdersAt = (spans: (Need | Away)[], moment: Instant) =>
@@ -70,9 +77,13 @@ export function weekLoads(week: Week, columns: readonly Column[]) {
   }
 
   return columns.map((column) => {
-    const crews = week.days.flatMap(({ assignments }) => assignments).filter((crew) => overlaps(crew, column));
+    const crews = week.days
+      .flatMap(({ assignments }) => assignments)
+      .filter((crew) => overlaps(crew, column));
     const working = new Set(crews.flatMap(({ userIds }) => userIds));
-    const movers = week.people.filter(({ id, role, active }) => active && (!isOfficeRole(role) || working.has(id)));
+    const movers = week.people.filter(
+      ({ id, role, active }) => active && (!isOfficeRole(role) || working.has(id)),
+    );
     function moversAt(moment: Instant) {
       const absent = holdersAt(absences, moment);
       return movers.filter(({ id }) => !absent.has(id)).length;

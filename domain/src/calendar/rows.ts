@@ -41,26 +41,30 @@ export interface CalendarRow {
 
 const fixedRow = (kind: 'unassigned' | 'noTruck') => ({ id: kind, kind, active: true });
 
-function blocksOfDay(day: CalendarDay, mode: RowMode, clashing: Week['clashing']): Omit<JobBlock, 'date'>[] {
+function blocksOfDay(
+  day: CalendarDay,
+  mode: RowMode,
+  clashing: Week['clashing'],
+): (Omit<JobBlock, 'date' | 'clashes'> & { clashTimes: Span[] })[] {
   const blocks = day.assignments.flatMap((crew) => {
     const { id, truckId, userIds, start, end } = crew;
     if (!truckId && userIds.length === 0) return [];
     const sides = clashing.filter(({ kind, assignmentId }) => kind === 'assignment' && assignmentId === id);
     return (mode === 'people' ? userIds : [truckId ?? 'noTruck']).map((rowId) => {
-      const clashes = sides.some(({ userId }) => mode === 'trucks' || userId === rowId);
-      return { id, rowId, start, end, day, crew, clashes };
+      const clashTimes = sides.filter(({ userId }) => mode === 'trucks' || userId === rowId);
+      return { id, rowId, start, end, day, crew, clashTimes };
     });
   });
   if (blocks.length > 0 || !awaitsWork(day)) return blocks;
   const { id, start, end, assignments } = day;
-  return [{ id, rowId: 'unassigned', start, end, day, crew: assignments[0], clashes: false }];
+  return [{ id, rowId: 'unassigned', start, end, day, crew: assignments[0], clashTimes: [] }];
 }
 
 /** The rows of a week. Inactive trucks and people, and office staff, have one only if something is in it. */
 export function weekRows(week: Week, mode: RowMode, columns: readonly Column[]): CalendarRow[] {
   const spanBlocks = week.spans.map((span) => {
-    const clashes = week.clashing.some(({ key }) => key === span.key);
-    return { id: span.key, rowId: holderOf(span), start: span.start, end: span.end, span, clashes };
+    const clashTimes = week.clashing.filter(({ key }) => key === span.key);
+    return { id: span.key, rowId: holderOf(span), start: span.start, end: span.end, span, clashTimes };
   });
   const blocks = [...week.days.flatMap((day) => blocksOfDay(day, mode, week.clashing)), ...spanBlocks];
   const byRow = groupBy(
@@ -76,7 +80,13 @@ export function weekRows(week: Week, mode: RowMode, columns: readonly Column[]):
   return [fixedRow('unassigned'), ...heads].flatMap((head: Omit<CalendarRow, 'cells'>) => {
     const cells = columns.map(({ date, ...span }) => ({
       date,
-      blocks: (byRow.get(head.id) ?? []).filter((block) => overlaps(block, span)).map((block) => ({ ...block, date })),
+      blocks: (byRow.get(head.id) ?? [])
+        .filter((block) => overlaps(block, span))
+        .map(({ clashTimes, ...block }) => ({
+          ...block,
+          date,
+          clashes: clashTimes.some((time) => overlaps(time, span)),
+        })),
     }));
     const isAlwaysShown = head.active && !(head.role && isOfficeRole(head.role));
     return isAlwaysShown || cells.some((cell) => cell.blocks.length > 0) ? [{ ...head, cells }] : [];

@@ -36,7 +36,9 @@ function withCrew(acting: Acting, plan: StoredPlan, dayId: string, move: BlockMo
   const { assignmentId, truckId, userId, inPlaceOfUserId } = move;
   const joining = userId ? [userId] : [];
   if (!assignmentId)
-    return truckId || userId ? addCrew(acting, plan, partOf(plan.days, dayId), { truckId, userIds: joining }) : plan;
+    return truckId || userId
+      ? addCrew(acting, plan, partOf(plan.days, dayId), { truckId, userIds: joining })
+      : plan;
 
   const stored = partOf(crewsOf(plan, dayId), assignmentId);
   if (inPlaceOfUserId && !stored.userIds.includes(inPlaceOfUserId)) throw crewChanged();

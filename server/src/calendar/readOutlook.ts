@@ -16,19 +16,45 @@ const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', Plain
     .where('date', '<=', args.lastDate)
     .where('end', '>', args.start);
   const worked = db.selectFrom('assignments').select('jobDayId').where(overlapsSpan('assignments', args));
-  const loaded = db.selectFrom('job_days').select('id').where('holdUntil', '>', args.start).where('end', '<', args.end);
+  const loaded = db
+    .selectFrom('job_days')
+    .select('id')
+    .where('holdUntil', '>', args.start)
+    .where('end', '<', args.end);
 
   return db
     .selectFrom('job_days as day')
     .innerJoin('jobs', 'jobs.id', 'day.jobId')
-    .select(['day.id', 'day.jobId', 'date', 'stage', 'number as jobNumber', 'status', 'moversCount', 'volumeCuFt'])
+    .select([
+      'day.id',
+      'day.jobId',
+      'date',
+      'stage',
+      'number as jobNumber',
+      'status',
+      'moversCount',
+      'volumeCuFt',
+    ])
     .select((eb) => [
       iso(eb.ref('day.start')).as('start'),
       iso(eb.ref('day.end')).as('end'),
       iso(eb.ref('arrivalStart')).as('arrivalStart'),
       iso(eb.ref('arrivalEnd')).as('arrivalEnd'),
-      eb.selectFrom('customers').select('name').whereRef('id', '=', 'customerId').$asScalar().$notNull().as('customerName'),
-      eb(eb.selectFrom('job_days').select(eb.fn.countAll<number>().as('days')).whereRef('jobId', '=', 'jobs.id'), '=', 1)
+      eb
+        .selectFrom('customers')
+        .select('name')
+        .whereRef('id', '=', 'customerId')
+        .$asScalar()
+        .$notNull()
+        .as('customerName'),
+      eb(
+        eb
+          .selectFrom('job_days')
+          .select(eb.fn.countAll<number>().as('days'))
+          .whereRef('jobId', '=', 'jobs.id'),
+        '=',
+        1,
+      )
         .$castTo<boolean>()
         .as('isOnlyDay'),
       jsonArrayFrom(
@@ -45,7 +71,9 @@ const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', Plain
     .orderBy('number');
 });
 
-const readTrucks = compiledOnce((db) => db.selectFrom('trucks').select(['id', 'name', 'capacityCuFt', 'active']));
+const readTrucks = compiledOnce((db) =>
+  db.selectFrom('trucks').select(['id', 'name', 'capacityCuFt', 'active']),
+);
 const readPeople = compiledOnce((db) => db.selectFrom('users').select(['id', 'name', 'role', 'active']));
 
 /** Puts "Truck 2" before "Truck 10". */

@@ -14,11 +14,14 @@ export function useWeek(from: PlainDate) {
   useEffect(() => {
     if (!query.isSuccess) return;
     for (const days of [7, -7])
-      void queryClient.prefetchQuery(replyQuery(call, 'getCalendar', { query: { from: addDays(from, days) } }));
+      void queryClient.prefetchQuery(
+        replyQuery(call, 'getCalendar', { query: { from: addDays(from, days) } }),
+      );
   }, [call, queryClient, from, query.isSuccess]);
   return query;
 }
 
 export const useMoveBlock = () => useWrite('moveBlock');
 
-export const useAttention = () => useReply('getAttention', {}, { ...AS_TIME_PASSES, enabled: useCan('dispatch') });
+export const useAttention = () =>
+  useReply('getAttention', {}, { ...AS_TIME_PASSES, enabled: useCan('dispatch') });

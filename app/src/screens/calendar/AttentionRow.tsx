@@ -11,7 +11,11 @@ import { useFormats } from '@/hooks/useFormats';
 import { useOpenJob } from '@/navigation/useOpenJob';
 import { useBusyText } from '../plan/useBusyText';
 
-export const SEVERITY_TONES: Record<Severity, Tone> = { urgent: 'danger', unassigned: 'warning', advisory: 'warning' };
+export const SEVERITY_TONES: Record<Severity, Tone> = {
+  urgent: 'danger',
+  unassigned: 'warning',
+  advisory: 'warning',
+};
 
 const ICONS: Record<AttentionItem['kind'], IconName> = {
   notStarted: 'alarm-outline',
@@ -45,7 +49,12 @@ function useTroubles(item: AttentionItem): string[] {
         }),
       );
     default:
-      return [t(`attention.${item.kind}`, { names: item.names.join(', '), duration: formats.duration(item.minutes) })];
+      return [
+        t(`attention.${item.kind}`, {
+          names: item.names.join(', '),
+          duration: formats.duration(item.minutes),
+        }),
+      ];
   }
 }
 

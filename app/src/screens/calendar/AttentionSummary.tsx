@@ -47,5 +47,12 @@ export function AttentionSummary() {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TAP, padding: 12, borderRadius: RADIUS.medium },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: TAP,
+    padding: 12,
+    borderRadius: RADIUS.medium,
+  },
 });

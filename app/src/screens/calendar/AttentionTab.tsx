@@ -16,7 +16,10 @@ export function AttentionTab() {
   const query = useAttention();
   const data =
     query.data &&
-    [...groupBy(query.data.items, severityOf)].flatMap(([id, items]) => [{ id, count: items.length }, ...items]);
+    [...groupBy(query.data.items, severityOf)].flatMap(([id, items]) => [
+      { id, count: items.length },
+      ...items,
+    ]);
 
   return (
     <JobSplit>
@@ -25,7 +28,11 @@ export function AttentionTab() {
       </ListTitle>
       <List
         query={{ ...query, data }}
-        empty={{ icon: 'checkmark-circle-outline', title: t('attention.none'), hint: t('attention.noneHint') }}
+        empty={{
+          icon: 'checkmark-circle-outline',
+          title: t('attention.none'),
+          hint: t('attention.noneHint'),
+        }}
         renderItem={(item) =>
           'kind' in item ? (
             <AttentionRow item={item} />

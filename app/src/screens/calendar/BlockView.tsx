@@ -24,11 +24,17 @@ function lookOf(block: Block): { tone: Tone; icon?: IconName } {
     const { kind, truckId } = block.span;
     const away = truckId ? 'construct-outline' : 'person-remove-outline';
     if (kind === 'absence') return { tone: block.clashes ? 'danger' : 'neutral', icon: away };
-    return { tone: block.clashes ? 'danger' : 'warning', icon: kind === 'overrun' ? 'time-outline' : 'moon-outline' };
+    return {
+      tone: block.clashes ? 'danger' : 'warning',
+      icon: kind === 'overrun' ? 'time-outline' : 'moon-outline',
+    };
   }
   if (block.clashes) return { tone: 'danger', icon: 'warning' };
   const { status } = block.day;
-  return { tone: block.rowId === 'unassigned' ? 'warning' : STATUS_TONES[status], icon: STATUS_ICONS[status] };
+  return {
+    tone: block.rowId === 'unassigned' ? 'warning' : STATUS_TONES[status],
+    icon: STATUS_ICONS[status],
+  };
 }
 
 export function BlockFace({ block, isRoomy, isOpen }: { block: Block; isRoomy: boolean; isOpen: boolean }) {
@@ -63,7 +69,9 @@ export function BlockFace({ block, isRoomy, isOpen }: { block: Block; isRoomy: b
       <View style={styles.line}>
         {mark}
         <Text {...CELL_TEXT} variant="tag" color={tone} grow>
-          {day ? `#${day.jobNumber} ${day.isOnlyDay ? '' : t(`common.stage.${day.stage}`)}` : blockName(block)}
+          {day
+            ? `#${day.jobNumber} ${day.isOnlyDay ? '' : t(`common.stage.${day.stage}`)}`
+            : blockName(block)}
         </Text>
       </View>
       {day && (

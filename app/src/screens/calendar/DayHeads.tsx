@@ -18,7 +18,12 @@ function LoadMark({ of, load }: { of: 'trucks' | 'movers'; load: Load }) {
   const isShort = load.needed > load.onHand;
   const color = isShort ? 'onAccent' : 'quiet';
   return (
-    <View accessible role="img" aria-label={t(`calendar.load.${of}`, { ...load })} style={[styles.load, isShort && styles.short]}>
+    <View
+      accessible
+      role="img"
+      aria-label={t(`calendar.load.${of}`, { ...load })}
+      style={[styles.load, isShort && styles.short]}
+    >
       <Icon name={of === 'trucks' ? 'bus-outline' : 'people-outline'} size={12} color={color} />
       <Text {...CELL_TEXT} variant={isShort ? 'tag' : 'caption'} color={color}>
         {load.needed}/{load.onHand}
@@ -37,7 +42,9 @@ export function DayHeads({ week, columns, grid }: { week: Week | undefined; colu
   const zoneLabel = formats.time(start).replace(formats.bareTime(start), '').trim();
   const legend = (
     <Text variant="caption" align={grid.isRoomy ? undefined : 'center'}>
-      {[t('calendar.legend'), zoneLabel && t('calendar.zone', { zone: zoneLabel })].filter(Boolean).join(' · ')}
+      {[t('calendar.legend'), zoneLabel && t('calendar.zone', { zone: zoneLabel })]
+        .filter(Boolean)
+        .join(' · ')}
     </Text>
   );
 

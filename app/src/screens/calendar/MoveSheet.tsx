@@ -40,7 +40,10 @@ export function MoveSheet({ block, rows, mode, onMoved, onClose }: Props) {
   function plansOf({ name, cells }: CalendarRow) {
     if (!name) return undefined;
     const others = cells.find((cell) => cell.date === date)?.blocks.filter(({ id }) => id !== block.id);
-    return others?.map((other) => `${blockName(other)}, ${cellHours(other).whole}`).join('; ') || t('calendar.free');
+    return (
+      others?.map((other) => `${blockName(other)}, ${cellHours(other).whole}`).join('; ') ||
+      t('calendar.free')
+    );
   }
 
   async function save() {
@@ -57,7 +60,13 @@ export function MoveSheet({ block, rows, mode, onMoved, onClose }: Props) {
     <Sheet
       title={t('calendar.moveJob', { number: block.day.jobNumber })}
       onClose={onClose}
-      footer={<Button label={t('calendar.move')} disabled={!online || !row || !blockMove(block, row, date)} onPress={save} />}
+      footer={
+        <Button
+          label={t('calendar.move')}
+          disabled={!online || !row || !blockMove(block, row, date)}
+          onPress={save}
+        />
+      }
     >
       <Text>
         {block.day.customerName} · {formats.hours(block.start, block.end)}
@@ -90,7 +99,9 @@ export function MoveSheet({ block, rows, mode, onMoved, onClose }: Props) {
         </Outline>
         {row && <Text variant="small">{plansOf(row)}</Text>}
       </Stack>
-      {date !== block.date && <Banner text={t(block.day.isOnlyDay ? 'calendar.movesJob' : 'calendar.movesDay')} />}
+      {date !== block.date && (
+        <Banner text={t(block.day.isOnlyDay ? 'calendar.movesJob' : 'calendar.movesDay')} />
+      )}
       <NeedsConnection />
       {!!failure && <Banner tone="danger" text={failure} />}
     </Sheet>

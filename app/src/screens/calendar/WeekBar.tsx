@@ -38,11 +38,22 @@ export function WeekBar({ from, mode, isPicking, hasNoTrucks, onTurn, onToday, o
   const addTruck = { label: t('calendar.addTruck'), onPress: () => navigation.navigate('TruckForm', {}) };
 
   return (
-    <Stack gap={8} pad={8} onLayout={({ nativeEvent }) => setHasIcons(nativeEvent.layout.width >= ICONS_FROM)}>
+    <Stack
+      gap={8}
+      pad={8}
+      onLayout={({ nativeEvent }) => setHasIcons(nativeEvent.layout.width >= ICONS_FROM)}
+    >
       <Row wrap gap={4}>
         <Row gap={0} style={styles.week}>
           <IconButton icon="chevron-back" label={t('calendar.previous')} onPress={() => onTurn(-1)} />
-          <Text role="heading" aria-live="polite" variant="heading" align="center" grow={!hasIcons} style={styles.dates}>
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant="heading"
+            align="center"
+            grow={!hasIcons}
+            style={styles.dates}
+          >
             {formats.datePart(from, dayAndMonth)} – {formats.datePart(last, { ...dayAndMonth, year })}
           </Text>
           <IconButton icon="chevron-forward" label={t('calendar.next')} onPress={() => onTurn(1)} />
@@ -87,7 +98,11 @@ export function WeekBar({ from, mode, isPicking, hasNoTrucks, onTurn, onToday, o
         />
       )}
       {hasNoTrucks && mode === 'trucks' && (
-        <Banner icon="bus-outline" text={t('calendar.noTrucks')} action={mayAddTrucks ? addTruck : undefined} />
+        <Banner
+          icon="bus-outline"
+          text={t('calendar.noTrucks')}
+          action={mayAddTrucks ? addTruck : undefined}
+        />
       )}
     </Stack>
   );

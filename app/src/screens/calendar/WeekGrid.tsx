@@ -67,14 +67,21 @@ export function WeekGrid({ query, rows, columns, movable, onTurn, onAskMove, ...
               ref={list}
               query={{ ...query, data: rows }}
               renderItem={(row) => (
-                <WeekRow row={row} grid={grid} targetDate={drag.target?.row.id === row.id ? drag.target.date : undefined} />
+                <WeekRow
+                  row={row}
+                  grid={grid}
+                  targetDate={drag.target?.row.id === row.id ? drag.target.date : undefined}
+                />
               )}
               empty={{ icon: 'calendar-outline', title: '' }}
             />
           </Animated.View>
         </View>
         {drag.block && (
-          <Animated.View aria-hidden style={[styles.ghost, { width: metrics.cellWidth }, gestures.ghostStyle]}>
+          <Animated.View
+            aria-hidden
+            style={[styles.ghost, { width: metrics.cellWidth }, gestures.ghostStyle]}
+          >
             <BlockFace block={drag.block} isRoomy={metrics.isRoomy} isOpen />
           </Animated.View>
         )}

@@ -72,7 +72,11 @@ function RowName({ row, grid }: { row: CalendarRow; grid: Grid }) {
 export function WeekRow({ row, grid, targetDate }: { row: CalendarRow; grid: Grid; targetDate?: PlainDate }) {
   const styles = useStyles();
   return (
-    <View role="group" aria-label={useGridWords().rowName(row)} style={[styles.row, grid.isRoomy && styles.cells]}>
+    <View
+      role="group"
+      aria-label={useGridWords().rowName(row)}
+      style={[styles.row, grid.isRoomy && styles.cells]}
+    >
       <RowName row={row} grid={grid} />
       <View style={[styles.cells, grid.isRoomy && styles.fill]}>
         {row.cells.map(({ date, blocks }, column) => (

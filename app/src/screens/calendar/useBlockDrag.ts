@@ -36,7 +36,10 @@ export function useBlockDrag(
       return layout && depth < layout.y + layout.height;
     });
     // Dropped on a row's name, it keeps its date.
-    const date = x >= 0 && x < nameWidth ? touched.current.date : row?.cells[Math.floor((x - nameWidth) / cellWidth)]?.date;
+    const date =
+      x >= 0 && x < nameWidth
+        ? touched.current.date
+        : row?.cells[Math.floor((x - nameWidth) / cellWidth)]?.date;
     return row && date && blockMove(touched.current, row, date) ? { row, date } : undefined;
   }
 
@@ -51,7 +54,8 @@ export function useBlockDrag(
     const { x, y } = pointer.current;
     const direction = Number(y > gridHeight - EDGE) - Number(y < listTop() + EDGE);
     if (direction === 0) return;
-    const furthest = list.current.getChildContainerDimensions().height - list.current.getWindowSize().height + EDGE;
+    const furthest =
+      list.current.getChildContainerDimensions().height - list.current.getWindowSize().height + EDGE;
     const wanted = list.current.getAbsoluteLastScrollOffset() + direction * SCROLL_STEP;
     list.current.scrollToOffset({ offset: Math.max(0, Math.min(wanted, furthest)), animated: false });
     onAim(x, y);

@@ -41,8 +41,10 @@ export function useGridGestures({ width, onTurn, onLift, onAim, onDrop }: Handle
     })
     .onTouchesMove(({ allTouches: [touch], pointerType }, state) => {
       const { x, y, at } = down.get();
-      if (!touch || isActive.get() || Math.hypot(touch.absoluteX - x, touch.absoluteY - y) < DRAG_SLOP) return;
-      if (isOnBlock.get() && (pointerType === PointerType.MOUSE || Date.now() - at >= HOLD_MS)) state.activate();
+      if (!touch || isActive.get() || Math.hypot(touch.absoluteX - x, touch.absoluteY - y) < DRAG_SLOP)
+        return;
+      if (isOnBlock.get() && (pointerType === PointerType.MOUSE || Date.now() - at >= HOLD_MS))
+        state.activate();
       else state.fail();
     })
     .onStart(({ x, y }) => {

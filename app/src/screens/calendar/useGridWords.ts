@@ -12,7 +12,10 @@ export function useGridWords() {
 
   /** "9a" and "1:30p" fit a phone's cell. A 24-hour time is short already. */
   const shortTime = (at: Instant) =>
-    formats.bareTime(at).toLowerCase().replace(/(?::00)? ?([ap])\.? ?m\.?/, '$1');
+    formats
+      .bareTime(at)
+      .toLowerCase()
+      .replace(/(?::00)? ?([ap])\.? ?m\.?/, '$1');
 
   return {
     rowName: ({ kind, name = '' }: CalendarRow) =>

@@ -23,7 +23,11 @@ export function useSaveMove() {
       (forcing) => write.mutateAsync({ params: { id: block.day.id }, body: { ...move, ...forcing } }),
       { confirmLabel: t('calendar.moveAnyway') },
     );
-    if (saved) showSuccess(t('calendar.moved', { number: block.day.jobNumber }), `${rowName(row)} · ${formats.date(date)}`);
+    if (saved)
+      showSuccess(
+        t('calendar.moved', { number: block.day.jobNumber }),
+        `${rowName(row)} · ${formats.date(date)}`,
+      );
     return Boolean(saved);
   };
 }
