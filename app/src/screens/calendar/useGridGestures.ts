@@ -8,6 +8,7 @@ const DRAG_SLOP = 5;
 const HOLD_MS = 250;
 const SWIPE_SLOP = 20;
 const SWIPE_DISTANCE = 64;
+const FLICK_SPEED = 500;
 /** A browser sends a click this soon after the gesture that the same press made. */
 const CLICK_MS = 100;
 
@@ -69,10 +70,9 @@ export function useGridGestures({ width, onTurn, onLift, onAim, onDrop }: Handle
     .onUpdate(({ translationX }) => slide.set(translationX))
     .onEnd(({ translationX, velocityX }, wasReleased) => {
       end();
-      // A flick counts for as far as it would carry in a tenth of a second.
-      const reach = translationX + velocityX / 10;
-      if (wasReleased && Math.abs(reach) > SWIPE_DISTANCE) {
-        const weeks = -Math.sign(reach);
+      const weeks = -Math.sign(translationX);
+      const isFlick = -weeks * velocityX > FLICK_SPEED;
+      if (wasReleased && (isFlick || Math.abs(translationX) > SWIPE_DISTANCE)) {
         slide.set(weeks * width);
         scheduleOnRN(onTurn, weeks);
       }
