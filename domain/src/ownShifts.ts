@@ -1,17 +1,19 @@
-import type { MyJobs } from './api/myJobs';
 import type { Assignment, Job } from './api/records/job';
 import { datesSpan, toWallClock, addDays, type PlainDate } from './time';
 
-export interface OwnShift {
+interface OwnShift {
   job: Job;
   assignment: Assignment;
   /** The date that it is listed under. Null for work that is still running from an earlier one. */
   date: PlainDate | null;
 }
 
-/** What My Jobs lists on `today`, in order. The reply may be from an earlier day, on a device with no signal. */
+/**
+ * What My Jobs lists on `today`, in order. The jobs may have been fetched on an earlier day, on a device with
+ * no signal. `clockJobId` is the job on which the person's clock is running.
+ */
 export function ownShifts(
-  { jobs, clockJobId }: Pick<MyJobs, 'jobs' | 'clockJobId'>,
+  { jobs, clockJobId }: { jobs: Job[]; clockJobId?: string | null },
   userId: string,
   today: PlainDate,
   zone: string,

@@ -53,7 +53,7 @@ test('a move stays in My Jobs for as long as the clock runs on it', async () => 
   await assign(owner, job, [helper]);
   const tap = (action) => helper.send('POST', `/jobs/${job.id}/clock`, { action });
   await tap('start');
-  expect(await helper.call('getMyJobs')).toMatchObject({ jobs: [{ id: job.id }], clockJobId: job.id });
+  expect(await helper.call('getMyJobs')).toMatchObject({ jobs: [{ id: job.id }] });
   await tap('stop');
   expect((await helper.call('getMyJobs')).jobs).toEqual([]);
 });

@@ -49,7 +49,7 @@ export const attention = texts({
     unassigned: 'Aún sin camión ni cuadrilla',
     noTruck: 'Sin camión',
     noDriver: 'Sin conductor',
-    noLead: 'Sin encargado',
+    noLead: 'Sin responsable',
     fewMovers: '{{movers}} de {{needed}} personas',
     overCapacity: 'Hay {{volume}} pies³ y caben {{capacity}}',
     shortRest: '{{names}} conduce tras solo {{duration}} de descanso',

@@ -33,7 +33,7 @@ export const myJobs = texts({
     arrive: 'Llegada: {{hours}}',
     noTruck: 'Sin camión',
     alone: 'Por ahora, solo tú',
-    lead: 'Encargado',
+    lead: 'Responsable',
     driver: 'Conductor',
     youLead: 'Estás a cargo',
     youDrive: 'Tú conduces',

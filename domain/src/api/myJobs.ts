@@ -20,11 +20,8 @@ export type Notice = z.output<typeof notice>;
 
 const myJobs = z.object({
   jobs: z.array(job),
-  /** The job on which the caller's clock is running. */
-  clockJobId: out.id.nullable(),
   notices: z.array(notice),
 });
-export type MyJobs = z.output<typeof myJobs>;
 
 export const myJobRoutes = defineRoutes({
   getMyJobs: {

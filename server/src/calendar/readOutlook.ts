@@ -72,13 +72,11 @@ const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', Plain
 });
 
 const readTrucks = compiledOnce((db) =>
-  db.selectFrom('trucks').select(['id', 'name', 'capacityCuFt', 'active']),
+  db.selectFrom('trucks').select(['id', 'name', 'capacityCuFt', 'active']).orderBy('name'),
 );
-const readPeople = compiledOnce((db) => db.selectFrom('users').select(['id', 'name', 'role', 'active']));
-
-/** Puts "Truck 2" before "Truck 10". */
-const collator = new Intl.Collator('en', { numeric: true });
-const byName = (a: { name: string }, b: { name: string }) => collator.compare(a.name, b.name);
+const readPeople = compiledOnce((db) =>
+  db.selectFrom('users').select(['id', 'name', 'role', 'active']).orderBy('name'),
+);
 
 /** The company's plan over `dates` dates. */
 export async function readOutlook(scope: Scope, from: PlainDate, dates: number): Promise<Outlook> {
@@ -89,5 +87,5 @@ export async function readOutlook(scope: Scope, from: PlainDate, dates: number):
     readTrucks(scope, {}),
     readPeople(scope, {}),
   ]);
-  return { days, busy, trucks: trucks.sort(byName), people: people.sort(byName) };
+  return { days, busy, trucks, people };
 }

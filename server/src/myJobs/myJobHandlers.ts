@@ -45,7 +45,7 @@ export const myJobHandlers: Handlers<typeof myJobRoutes> = {
     const clockJobId = around[0]?.clockJobId ?? null;
     const shifts = ownShifts({ jobs: around, clockJobId }, actor.id, today, company.timezone);
     const jobs = [...new Set(shifts.map(({ job }) => job))].map((job) => jobAsSeenBy(actor, job));
-    return { jobs, clockJobId, notices };
+    return { jobs, notices };
   },
 
   async answerNotice(call) {

@@ -9,7 +9,6 @@ export const handlers: MemoryHandlers = {
     jobs: data.jobs
       .filter((job) => job.assignments.some(({ userIds }) => userIds.includes(actor.id)))
       .map((job) => jobAsSeenBy(actor, job)),
-    clockJobId: null,
     notices: unanswered(data).filter(({ userId }) => userId === actor.id),
   }),
   answerNotice({ data, params }) {

@@ -1,3 +1,4 @@
+/* eslint-disable react-hooks/purity -- The rule takes a gesture's callbacks for part of rendering. */
 import { Gesture, PointerType } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';

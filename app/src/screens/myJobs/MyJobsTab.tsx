@@ -5,12 +5,14 @@ import { Banner } from '@/components/Banner';
 import { Stack } from '@/components/Layout';
 import { List, ListTitle } from '@/components/List';
 import { Text } from '@/components/Text';
+import { useMyClock } from '@/hooks/api/clock';
 import { useMyJobs } from '@/hooks/api/myJobs';
 import { useMe } from '@/hooks/useAccount';
 import { useDayName } from '@/hooks/useDayName';
 import { useFormats, useToday } from '@/hooks/useFormats';
 import { JobSplit } from '@/navigation/JobSplit';
 import { useOpenJob } from '@/navigation/useOpenJob';
+import { RunningClockBanner } from '../crew/RunningClockBanner';
 import { Notices } from './Notices';
 import { ShiftCard } from './ShiftCard';
 
@@ -22,8 +24,10 @@ export function MyJobsTab() {
   const dayName = useDayName();
   const { openJob, openJobId } = useOpenJob('crew');
   const query = useMyJobs();
+  const clockJobId = useMyClock().running?.jobId ?? null;
 
-  const shifts = query.data && ownShifts(query.data, user.id, today, company.timezone);
+  const shifts =
+    query.data && ownShifts({ jobs: query.data.jobs, clockJobId }, user.id, today, company.timezone);
   const data = shifts?.map((shift, index) => ({
     ...shift,
     id: shift.assignment.id,
@@ -42,8 +46,13 @@ export function MyJobsTab() {
         header={
           <>
             <Notices notices={query.data?.notices ?? []} onOpen={openJob} />
+            {!!clockJobId && (
+              <Stack style={styles.banner}>
+                <RunningClockBanner />
+              </Stack>
+            )}
             {isDayOff && (
-              <Stack style={styles.dayOff}>
+              <Stack style={styles.banner}>
                 <Banner tone="neutral" icon="cafe-outline" text={t('myJobs.noneToday')} />
               </Stack>
             )}
@@ -71,4 +80,4 @@ export function MyJobsTab() {
   );
 }
 
-const styles = StyleSheet.create({ dayOff: { paddingHorizontal: 16, paddingBottom: 12 } });
+const styles = StyleSheet.create({ banner: { paddingHorizontal: 16, paddingBottom: 12 } });
