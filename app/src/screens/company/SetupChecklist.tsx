@@ -10,7 +10,7 @@ import { useCan } from '@/hooks/useAccount';
 const STEPS = [
   { name: 'hasTruck', icon: 'bus-outline', screen: 'TruckForm' },
   { name: 'hasPeople', icon: 'people-outline', screen: 'PersonForm' },
-  { name: 'hasJob', icon: 'cube-outline', screen: 'Tabs' },
+  { name: 'hasJob', icon: 'cube-outline', screen: 'JobForm' },
 ] as const;
 
 function Steps() {
@@ -35,11 +35,7 @@ function Steps() {
           title={t(`company.setup.${name}`)}
           subtitle={setup[name] ? t('company.setup.addMore') : t(`company.setupHint.${name}`)}
           trailing={setup[name] && <Chip tone="good" icon="checkmark" label={t('common.done')} />}
-          onPress={() =>
-            screen === 'Tabs'
-              ? navigation.navigate(screen, { screen: 'Jobs' })
-              : navigation.navigate(screen, {})
-          }
+          onPress={() => navigation.navigate(screen, {})}
         />
       ))}
     </Card>
