@@ -78,3 +78,37 @@ test('whoever signs in next starts on their own first screen', async ({ open, se
   await page.goto('customers');
   await expect(text(page, 'This is not available to you')).toBeVisible();
 });
+
+test('a texted code can be asked for by email, also after the mail server failed once', async ({
+  open,
+  server,
+  company,
+}) => {
+  const { email } = (await company.hire('helper', { phone: '+12125550142' })).user;
+  const texting = { smsEnabled: true, smsNumber: '+17185550177' };
+  await server.db.updateTable('companies').set(texting).where('id', '=', company.id).execute();
+  const page = await open(null);
+  await askForCode(page, email);
+  await expect(text(page, 'We texted a code to your phone.')).toBeVisible();
+
+  server.mail.down = true;
+  await button(page, 'Send it by email instead').click();
+  await expect(text(page, 'the mail server did not take it')).toBeVisible();
+  server.mail.down = false;
+  await button(page, 'Retry').click();
+  await expect(text(page, `We sent a code to ${email}.`)).toBeVisible();
+  await input(page, 'Sign-in code').fill(server.mail.codeFor(email));
+  await expect(page).toHaveURL(/\/app\/my-jobs$/);
+});
+
+test('an expired code offers a new one at once', async ({ open, server, company }) => {
+  const { id, email } = company.owner.user;
+  const page = await open(null);
+  await askForCode(page, email);
+  await expect(input(page, 'Sign-in code')).toBeVisible();
+  const createdAt = new Date(Date.now() - 11 * 60_000);
+  await server.db.updateTable('sign_in_codes').set({ createdAt }).where('userId', '=', id).execute();
+  await input(page, 'Sign-in code').fill(server.mail.codeFor(email));
+  await expect(text(page, 'This code has expired.')).toBeVisible();
+  await expect(button(page, 'Request a new code')).toBeEnabled();
+});

@@ -56,7 +56,7 @@ export const company = texts({
       fixed: 'The time zone ({{timezone}}) and currency ({{currency}}) are fixed, because you have jobs.',
       texting: 'Text messages',
       smsHint:
-        'Sign-in codes and crew notices go by SMS to people who have a phone number, and else by email.',
+        'Sign-in codes and crew notices go by SMS to people who have a phone number, and to the rest by email.',
       smsNumber: 'Texts come from',
       noSmsNumber:
         'You have no number to text from yet, so codes and notices go by email. Whoever runs your Walkboard server can set one.',
@@ -88,8 +88,8 @@ export const company = texts({
       addMore: 'Tap to add another',
     },
     setupHint: {
-      hasTruck: 'Each truck gets a row in the calendar',
-      hasPeople: 'They get an email, and sign in with a code',
+      hasTruck: 'Each gets a row in the calendar',
+      hasPeople: 'They sign in with a mailed code',
       hasJob: 'A customer is enough to start',
     },
   },

@@ -69,7 +69,7 @@ export const companyPeople = texts({
       edit: 'Editar persona',
       search: 'Nombre, correo o teléfono',
       role: 'Rol',
-      allRoles: 'Todo rol',
+      allRoles: 'Todos',
       show: 'Mostrar',
       view: {
         active: 'Activos',

@@ -7,15 +7,13 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
-import { useAccount } from '@/hooks/useAccount';
 import { useColors, useScheme } from '@/hooks/useColors';
 import { useFetchAhead } from '@/offline/useFetchAhead';
 import { Guarded } from './Guarded';
 import { SCREENS, type ScreenParams } from './screens';
 import { TABS } from './tabs';
 import { TabsScreen, type TabParams } from './TabsScreen';
-import { HOME } from './useGoHome';
+import { useHomeOnLostRights } from './useHomeOnLostRights';
 
 type RootParams = Pick<ScreenParams, keyof ScreenParams> & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -43,18 +41,9 @@ const linking: LinkingOptions<RootParams> = {
 export function Navigation() {
   const colors = useColors();
   const dark = useScheme() === 'dark';
-  const account = useAccount();
   const root = useNavigationContainerRef<RootParams>();
   useFetchAhead();
-
-  // What is open may be just what the person has lost the right to.
-  useEffect(
-    () =>
-      account.state.subscribe(({ me: { user } }, before) => {
-        if (before.me.user.permissions.some((held) => !user.permissions.includes(held))) root.resetRoot(HOME);
-      }),
-    [account, root],
-  );
+  useHomeOnLostRights(root);
 
   return (
     <NavigationContainer

@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { User } from '@walkboard/domain/api/records/company';
 import { isSwitchable, PERMISSIONS, settlePermissions, type Permission } from '@walkboard/domain/permissions';
+import { governs } from '@walkboard/domain/staffing';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Card, IconLine } from '@/components/Card';
 import { Rule, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -9,11 +12,13 @@ import { showFailure } from '@/components/Toast';
 import { Toggle } from '@/components/Toggle';
 import { useEditTime } from '@/hooks/api/core';
 import { useUpdatePerson } from '@/hooks/api/people';
-import { useCan } from '@/hooks/useAccount';
+import { useCan, useMe } from '@/hooks/useAccount';
 import { useSightText } from './useWording';
 
 export function PermissionsCard({ person }: { person: User }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe().user;
   const isOwner = useCan('owner');
   const sightText = useSightText();
   const editTime = useEditTime();
@@ -49,7 +54,7 @@ export function PermissionsCard({ person }: { person: User }) {
   }
 
   return (
-    <Card icon="key-outline" title={t('company.rights.title')}>
+    <Card icon="key-outline" title={t('company.rights.title')} action={governs(me, role) && <Button kind="plain" size="small" label={t('company.ask.changeRole')} onPress={() => navigation.navigate('PersonForm', { userId: id })} />}>
       <Stack aria-live="polite">
         <Banner icon="eye-outline" text={sightText({ role, permissions })} />
       </Stack>

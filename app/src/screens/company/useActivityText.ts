@@ -28,11 +28,11 @@ export function useActivityText() {
         return t(entry.kind, { ...names, role: roleText(entry.role) });
       case 'role_changed':
         return t(entry.kind, { ...names, from: roleText(entry.from), to: roleText(entry.to) });
-      case 'permissions_changed':
-        return (['gained', 'lost'] as const)
-          .filter((way) => entry[way].length > 0)
-          .map((way) => t(way, { ...names, rights: rightsText(entry[way]) }))
-          .join(' ');
+      case 'permissions_changed': {
+        const rights = { ...names, gained: rightsText(entry.gained), lost: rightsText(entry.lost) };
+        if (rights.gained && rights.lost) return t('gainedAndLost', rights);
+        return rights.gained ? t('gained', rights) : t('lost', rights);
+      }
       case 'email_changed':
         return entry.to ? t(entry.kind, { ...names, to: entry.to }) : t('email_removed', names);
       case 'phone_changed':
