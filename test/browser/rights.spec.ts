@@ -19,7 +19,10 @@ test('a manager who is made a helper while reading an office note is left with n
   const manager = await hire('manager');
   const job = await paidMove(owner);
   await assign(owner, job, [manager]);
-  await owner.call('createNote', { params: { id: job.id }, body: { audience: 'office', text: 'Bounced a check' } });
+  await owner.call('createNote', {
+    params: { id: job.id },
+    body: { audience: 'office', text: 'Bounced a check' },
+  });
   const theirs = await open(manager, `today?jobId=${job.id}&section=notes`, { size: 'tablet' });
   await expect(text(theirs, 'Bounced a check')).toBeVisible();
   for (const secret of ['Bounced a check', '7654321', 'petra@example.com'])
@@ -59,7 +62,10 @@ test('switching off money takes the tiles from an open screen, and switching it 
   await expect(text(theirs, '$76,543.21')).toBeVisible();
 });
 
-test('a half-filled form does not hold someone on a screen that they have lost', async ({ open, company }) => {
+test('a half-filled form does not hold someone on a screen that they have lost', async ({
+  open,
+  company,
+}) => {
   const manager = await company.hire('manager');
   const page = await open(manager, 'edit-person');
   await input(page, 'Name').fill('My friend');
@@ -68,7 +74,7 @@ test('a half-filled form does not hold someone on a screen that they have lost',
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test("a queued note is neither shown nor sent under the next person, and waits for its author", async ({
+test('a queued note is neither shown nor sent under the next person, and waits for its author', async ({
   open,
   server,
   company: { owner, hire },
@@ -115,7 +121,7 @@ test("the owner's slow job list is discarded when it arrives after a helper has 
 }) => {
   const helper = await hire('helper');
   await paidMove(owner);
-  const page = await open(owner, 'company', { serviceWorkers: 'block' });
+  const page = await open(await server.signIn(owner.user.email), 'company', { serviceWorkers: 'block' });
   const held = [];
   await page.route(
     ({ pathname }) => pathname === '/jobs',

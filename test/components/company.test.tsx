@@ -6,11 +6,15 @@ test("a phone's switch gives a dispatcher the money, which frees the switches th
   const server = memoryServer();
   const dispatcher = server.data.addUser('dispatcher');
   await launch(server, { user: server.data.addUser('owner'), link: `people/${dispatcher.id}` });
-  expect(await screen.findByText(/Does not see money, customer messages or the Company area/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Does not see money, customer messages or the Company area/),
+  ).toBeOnTheScreen();
   expect(screen.getAllByText(/turn on “See and record money” first/)).toHaveLength(2);
 
   fireEvent(screen.getByLabelText('See and record money'), 'valueChange', true);
-  expect(await screen.findByText(/^Sees every job, every customer, office notes and money\./)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Sees every job, every customer, office notes and money\./),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(/turn on “See and record money” first/)).toBeNull();
   await waitFor(() => expect(dispatcher.permissions).toContain('finance'));
 });

@@ -26,6 +26,7 @@ describe('the profile', () => {
     ['timezone', 'Mars/Olympus'],
     ['timezone', ''],
     ['currency', 'dollars'],
+    ['currency', 'UDS'],
     ['country', 'XX'],
     ['name', ' '],
     ['phone', 'call us'],

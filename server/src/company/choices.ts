@@ -1,6 +1,7 @@
 import { COUNTRIES } from '@walkboard/domain/api/company';
 import type { Reply } from '@walkboard/domain/api/routes';
 import type { Language } from '@walkboard/domain/language';
+import { invalid } from '../http/refusal';
 
 type Choices = Reply<'getCompanyChoices'>;
 
@@ -44,4 +45,10 @@ const built: Partial<Record<Language, Choices>> = {};
 /** Phones have no lists or names of countries, zones and currencies, so the server supplies them. */
 export function choicesIn(language: Language): Choices {
   return (built[language] ??= buildChoices(language));
+}
+
+/** A mistyped code would stay for good once the company has a job. */
+export function checkCurrencyExists(code: string): void {
+  if (new Intl.DisplayNames('en', { type: 'currency', fallback: 'none' }).of(code)) return;
+  throw invalid('currency', { en: `${code} is not a currency`, es: `${code} no es una moneda` });
 }

@@ -7,7 +7,7 @@ import { editTime } from '../db/records';
 import type { Handlers } from '../http/handlers';
 import { invalid } from '../http/refusal';
 import type { Scope } from '../scope';
-import { choicesIn } from './choices';
+import { checkCurrencyExists, choicesIn } from './choices';
 import { logActivity } from './logActivity';
 import { storedPhone } from './storedPhone';
 
@@ -29,6 +29,7 @@ export const companyHandlers: Handlers<typeof companyRoutes> = {
 
   async updateCompany(call) {
     const { db, body } = call;
+    if (body.currency) checkCurrencyExists(body.currency);
     // The full lock also waits for a first job that is being saved.
     const stored = await db.selectFrom('companies').selectAll().forUpdate().executeTakeFirstOrThrow();
     const changes = { ...body, phone: storedPhone({ country: body.country ?? stored.country }, body.phone) };

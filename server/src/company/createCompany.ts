@@ -7,6 +7,7 @@ import { nowInstant } from '@walkboard/domain/time';
 import { z } from 'zod';
 import type { Db } from '../db/connection';
 import { parseInput } from '../http/input';
+import { checkCurrencyExists } from './choices';
 
 // Named as the operator's commands name them, so that a refusal points at the right option.
 const ownerOptions = z.object({ 'owner-name': personFields.shape.name, 'owner-email': field.email });
@@ -37,6 +38,7 @@ export function addOwner(unscopedDb: Db, companyId: string, input: Partial<z.inp
 /** Makes a company and its first owner, and gives the owner. */
 export function createCompany(unscopedDb: Db, input: Partial<z.input<typeof companyOptions>>) {
   const { name, timezone, currency } = parseInput(companyOptions, input);
+  checkCurrencyExists(currency);
   const id = randomUUID();
   return unscopedDb.transaction().execute(async (db) => {
     await db

@@ -54,7 +54,20 @@ export function PermissionsCard({ person }: { person: User }) {
   }
 
   return (
-    <Card icon="key-outline" title={t('company.rights.title')} action={governs(me, role) && <Button kind="plain" size="small" label={t('company.ask.changeRole')} onPress={() => navigation.navigate('PersonForm', { userId: id })} />}>
+    <Card
+      icon="key-outline"
+      title={t('company.rights.title')}
+      action={
+        governs(me, role) && (
+          <Button
+            kind="plain"
+            size="small"
+            label={t('company.ask.changeRole')}
+            onPress={() => navigation.navigate('PersonForm', { userId: id })}
+          />
+        )
+      }
+    >
       <Stack aria-live="polite">
         <Banner icon="eye-outline" text={sightText({ role, permissions })} />
       </Stack>
