@@ -5,14 +5,13 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormFrames';
 import { useAppForm } from '@/components/form/useAppForm';
-import { NotLoaded } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
 import { useEditTime } from '@/hooks/api/core';
-import { useCreateCustomer, useCustomer, useUpdateCustomer } from '@/hooks/api/customers';
+import { useCreateCustomer, useUpdateCustomer } from '@/hooks/api/customers';
 import { useFormats } from '@/hooks/useFormats';
 import { useLayout } from '@/hooks/useLayout';
 import { useNewId } from '@/hooks/useNewId';
 import { CustomerFields } from './CustomerFields';
+import { WithCustomer } from './WithCustomer';
 
 function CustomerForm({ customer }: { customer?: Customer }) {
   const { t } = useTranslation();
@@ -62,17 +61,8 @@ function CustomerForm({ customer }: { customer?: Customer }) {
   );
 }
 
-function EditedCustomer({ customerId }: { customerId: string }) {
-  const { t } = useTranslation();
-  const query = useCustomer(customerId);
-  if (query.data) return <CustomerForm customer={query.data} />;
-  return (
-    <Screen title={t('customers.edit')}>
-      <NotLoaded query={query} />
-    </Screen>
-  );
-}
-
 export function CustomerFormScreen({ customerId }: { customerId?: string }) {
-  return customerId ? <EditedCustomer key={customerId} customerId={customerId} /> : <CustomerForm />;
+  const { t } = useTranslation();
+  if (!customerId) return <CustomerForm />;
+  return <WithCustomer key={customerId} customerId={customerId} title={t('customers.edit')}>{(customer) => <CustomerForm customer={customer} />}</WithCustomer>;
 }

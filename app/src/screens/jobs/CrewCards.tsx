@@ -6,15 +6,16 @@ import { Banner } from '@/components/Banner';
 import { Card, IconLine } from '@/components/Card';
 import { useCan } from '@/hooks/useAccount';
 import { useDayName } from '@/hooks/useDayName';
-import { useFormats } from '@/hooks/useFormats';
 import { DayCrews } from '../dispatch/DayCrews';
+import { STAGE_ICONS } from '../plan/stageIcons';
 import { useDayLabel } from '../plan/useDayLabel';
+import { useHoursText } from '../plan/useHoursText';
 import { ArrivalSheet } from './form/ArrivalSheet';
 
 /** Each day with its trucks and people, or the way to a first day. */
 export function CrewCards({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const hoursText = useHoursText();
   const dayName = useDayName();
   const dayLabel = useDayLabel();
   const canEdit = useCan('jobs.edit');
@@ -22,8 +23,8 @@ export function CrewCards({ job }: { job: Job }) {
   return (
     <>
       {job.days.map((day) => (
-        <Card key={day.id} icon="calendar-outline" title={`${dayLabel(job, day)} · ${dayName(day.date)}`}>
-          <IconLine icon="time-outline">{formats.hours(day.start, day.end)}</IconLine>
+        <Card key={day.id} icon={job.days.length > 1 ? STAGE_ICONS[day.stage] : 'calendar-outline'} title={`${dayLabel(job, day)} · ${dayName(day.date)}`}>
+          <IconLine icon="time-outline">{hoursText(day)}</IconLine>
           <DayCrews job={job} day={day} />
         </Card>
       ))}

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { Page } from '@/components/Screen';
 import { ContactRows } from '../customers/ContactRows';
 import { UnansweredRemovals } from '../myJobs/UnansweredRemovals';
+import { PinnedNotes } from '../notes/PinnedNotes';
 import { AddressList } from './AddressList';
 import { CrewCards } from './CrewCards';
 import { FactsCard } from './FactsCard';
@@ -23,6 +24,7 @@ export function OverviewSection({ job }: { job: Job }) {
     <Page>
       <UnansweredRemovals job={job} />
       <CrewCards job={job} />
+      <PinnedNotes job={job} />
       <FactsCard
         job={job}
         action={edit && <Button kind="plain" size="small" name={t('jobs.edit')} {...edit} />}

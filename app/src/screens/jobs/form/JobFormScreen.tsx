@@ -7,14 +7,14 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormFrames';
 import { useAppForm } from '@/components/form/useAppForm';
-import { NotLoaded } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
 import { showSuccess } from '@/components/Toast';
-import { useCustomer } from '@/hooks/api/customers';
-import { useCreateJob, useJob } from '@/hooks/api/jobs';
+import { useCreateJob } from '@/hooks/api/jobs';
 import { useMe } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useNewId } from '@/hooks/useNewId';
+import { WithCustomer } from '../../customers/WithCustomer';
+import { WithJob } from '../../plan/WithJob';
+import type { JobsParams } from '../screens';
 import { useSaveJob } from '../useJobActions';
 import { AddressCards } from './AddressCards';
 import { ArrivalCard } from './ArrivalCard';
@@ -67,38 +67,9 @@ function JobForm({ job, known }: { job?: Job; known?: Partial<JobValues> }) {
   );
 }
 
-function EditedJob({ jobId }: { jobId: string }) {
+export function JobFormScreen({ jobId, customerId, date }: JobsParams['JobForm']) {
   const { t } = useTranslation();
-  const query = useJob(jobId);
-  if (query.data) return <JobForm job={query.data} />;
-  return (
-    <Screen title={t('jobs.edit')}>
-      <NotLoaded query={query} />
-    </Screen>
-  );
-}
-
-function CustomersNewJob({ customerId }: { customerId: string }) {
-  const { t } = useTranslation();
-  const query = useCustomer(customerId);
-  if (query.data) return <JobForm known={customerValuesOf(query.data)} />;
-  return (
-    <Screen title={t('jobs.add')}>
-      <NotLoaded query={query} />
-    </Screen>
-  );
-}
-
-export function JobFormScreen({
-  jobId,
-  customerId,
-  date,
-}: {
-  jobId?: string;
-  customerId?: string;
-  date?: string;
-}) {
-  if (jobId) return <EditedJob key={jobId} jobId={jobId} />;
-  if (customerId) return <CustomersNewJob customerId={customerId} />;
-  return <JobForm known={{ date: field.date.safeParse(date).data ?? '' }} />;
+  if (jobId) { return <WithJob key={jobId} jobId={jobId} title={t('jobs.edit')}>{(job) => <JobForm job={job} />}</WithJob>; }
+  if (!customerId) return <JobForm known={{ date: field.date.safeParse(date).data ?? '' }} />;
+  return <WithCustomer customerId={customerId} title={t('jobs.add')}>{(customer) => <JobForm known={customerValuesOf(customer)} />}</WithCustomer>;
 }
