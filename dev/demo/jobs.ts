@@ -5,7 +5,7 @@ import { demoPlace } from './places';
 
 const CUSTOMERS = `Margaret Okafor, Daniel Rosen, Priya Raman, Thomas Whitaker, Hannah Lindqvist, Wei Zhang,
   Gabriela Souza, Peter Kowalczyk, Aisha Rahman, Colin Fitzgerald, Naomi Feldman, Andre Baptiste, Yuki Morimoto,
-  Claire Dubois, Samuel Adeyemi, Rachel Goldberg, Vikram Mehta, Erin O'Connell, Nikos Pappas, Lauren Castellano,
+  Claire Dubois, Samuel Adeyemi, Rachel Goldberg, Vikram Mehta, Erin O'Connell, Nikos Pappas, Lauren Bianchi,
   José Álvarez, Beatrice Hollis, Min-jun Park, Harbor Light Dental, Fatima El-Sayed, Owen Gallagher, Simone Carter,
   Arjun Kapoor, Elena Petrova, Malcolm Reid, Inés Navarro, Jonah Weiss, Grace Thornton, Kwame Mensah, Alice Nguyen,
   Stefan Novak, Maya Brooks, Fieldstone Architects, Rosa Delgado, Henry Ashford, Leila Farahani, Patrick Doyle,
@@ -62,9 +62,9 @@ function customerAt(index: number) {
 function addressesAt(index: number): Input<'createJob'>['body']['addresses'] {
   const unlocated = index % 8 === 6 && { lat: null, lng: null };
   return [
-    { kind: 'origin', ...demoPlace(index * 2) },
-    ...(index % 10 === 1 ? [{ kind: 'stop' as const, ...demoPlace(index * 2 + 11) }] : []),
-    { kind: 'destination', ...demoPlace(index * 2 + 1 + (index % 7)), ...unlocated },
+    { kind: 'origin', ...demoPlace(index) },
+    ...(index % 10 === 1 ? [{ kind: 'stop' as const, ...demoPlace(index + 6) }] : []),
+    { kind: 'destination', ...demoPlace(index + 11 + Math.floor(index / 12)), ...unlocated },
   ];
 }
 

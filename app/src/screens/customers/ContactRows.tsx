@@ -19,16 +19,16 @@ export function ContactRows({ customer: { phone, email } }: { customer: Job['cus
       {!!phone && (
         <ListRow
           leading={<Avatar icon="call-outline" />}
-          title={formats.phone(phone)}
-          subtitle={t('customers.call')}
+          title={t('customers.call')}
+          subtitle={formats.phone(phone)}
           onPress={() => open(`tel:${phone}`)}
         />
       )}
       {!!email && (
         <ListRow
           leading={<Avatar icon="mail-outline" />}
-          title={email}
-          subtitle={t('customers.write')}
+          title={t('customers.write')}
+          subtitle={email}
           onPress={() => open(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
         />
       )}
