@@ -4,7 +4,10 @@ import { button, expect, input, test, text } from './fixtures';
 const row = (page, name) => page.getByRole('button', { name });
 const stored = (owner, job) => owner.call('getJob', { params: job });
 
-test('one form books a move with its customer, window and addresses, from any time zone', async ({ company, open }) => {
+test('one form books a move with its customer, window and addresses, from any time zone', async ({
+  company,
+  open,
+}) => {
   const page = await open(company.owner, 'today', { timezoneId: 'America/Los_Angeles' });
   await expect(text(page, 'No moves scheduled')).toBeVisible();
   await button(page, 'New job').click();
@@ -48,7 +51,10 @@ test('one form books a move with its customer, window and addresses, from any ti
   await expect(row(page, /9:00 AM.*José Álvarez/)).toContainText('No crew yet');
 });
 
-test('acceptance check 12: on a tablet the list stays on the left, and the job opens on the right', async ({ company, open }) => {
+test('acceptance check 12: on a tablet the list stays on the left, and the job opens on the right', async ({
+  company,
+  open,
+}) => {
   await bookMove(company.owner);
   const page = await open(company.owner, 'jobs', { size: 'tablet' });
   const listed = row(page, /Job #1.*Carla Customer/);
@@ -61,7 +67,9 @@ test('acceptance check 12: on a tablet the list stays on the left, and the job o
 
 test('a stale edit is refused, keeps what was typed, and then saves only that', async ({ company, open }) => {
   const { owner } = company;
-  const job = await bookMove(owner, { addresses: [{ kind: 'origin', line: '1 Elm St', lat: 40.5, lng: -74 }] });
+  const job = await bookMove(owner, {
+    addresses: [{ kind: 'origin', line: '1 Elm St', lat: 40.5, lng: -74 }],
+  });
   const page = await open(owner, `jobs/${job.id}`);
   await button(page, 'Edit job').click();
   await input(page, 'Move size').fill('Townhouse');
@@ -71,8 +79,9 @@ test('a stale edit is refused, keeps what was typed, and then saves only that', 
     await owner.call('updateJob', { params: job, body: theirs });
     await route.continue();
   }
-  await page.route((url) => url.pathname === `/jobs/${job.id}`, (route) =>
-    route.request().method() === 'PATCH' ? letAnotherEditOvertake(route) : route.continue(),
+  await page.route(
+    (url) => url.pathname === `/jobs/${job.id}`,
+    (route) => (route.request().method() === 'PATCH' ? letAnotherEditOvertake(route) : route.continue()),
   );
   await button(page, 'Save').click();
   await expect(text(page, 'Someone changed this after you did')).toBeVisible();
@@ -84,7 +93,10 @@ test('a stale edit is refused, keeps what was typed, and then saves only that', 
   expect(await stored(owner, job)).toMatchObject({ moveSize: 'Townhouse', ...theirs });
 });
 
-test("a known caller's lead is booked by entering its window, and then cancelled", async ({ company, open }) => {
+test("a known caller's lead is booked by entering its window, and then cancelled", async ({
+  company,
+  open,
+}) => {
   const { owner } = company;
   const customer = await owner.call('createCustomer', { body: { name: 'Ida Marsh', phone: '2125550142' } });
   const page = await open(owner, 'jobs', { size: 'tablet' });
@@ -103,13 +115,18 @@ test("a known caller's lead is booked by entering its window, and then cancelled
   await button(page, 'Cancel job').click();
   await button(page.getByRole('dialog'), 'Cancel job').click();
   await expect(row(page, /Job #1.*Ida Marsh/)).toContainText('Cancelled');
-  expect((await owner.call('listJobs')).items).toMatchObject([{ customerId: customer.id, arrivalStart: at(day(2), '08:00') }]);
+  expect((await owner.call('listJobs')).items).toMatchObject([
+    { customerId: customer.id, arrivalStart: at(day(2), '08:00') },
+  ]);
 });
 
 test('an edit that would double-book the crew asks first', async ({ company, open }) => {
   const { owner } = company;
   const helper = await company.hire('helper');
-  const jobs = [await bookMove(owner, { date: day(1) }), await bookMove(owner, { date: day(1), time: '14:00' })];
+  const jobs = [
+    await bookMove(owner, { date: day(1) }),
+    await bookMove(owner, { date: day(1), time: '14:00' }),
+  ];
   for (const job of jobs) await assign(owner, job, [helper]);
   const page = await open(owner, `jobs/${jobs[0].id}`);
   await button(page, 'Edit job').click();
@@ -121,7 +138,10 @@ test('an edit that would double-book the crew asks first', async ({ company, ope
   await expect(page.getByRole('region', { name: 'Job #1' })).toContainText('9:00 AM–6:00 PM');
 });
 
-test('Today shows every day of a move with its crew and truck, and drops a cancelled one live', async ({ company, open }) => {
+test('Today shows every day of a move with its crew and truck, and drops a cancelled one live', async ({
+  company,
+  open,
+}) => {
   const { owner } = company;
   const truck = await owner.call('createTruck', { body: { name: 'Big Blue' } });
   const job = await bookMove(owner);
@@ -152,7 +172,10 @@ test('search and filters narrow the jobs, and outlast a reload', async ({ compan
   await expect(text(page, 'Nothing matches')).toBeVisible();
 });
 
-test('a customer is added, edited and given a job, which opens whole beside the list', async ({ company, open }) => {
+test('a customer is added, edited and given a job, which opens whole beside the list', async ({
+  company,
+  open,
+}) => {
   const page = await open(company.owner, 'customers', { size: 'tablet' });
   await button(page, 'Add a customer').click();
   await input(page, 'Customer name').fill('Ida Marsh');

@@ -4,8 +4,10 @@ import type { Db } from '../db/connection';
 import { holdsTyped } from '../db/expressions';
 import { readPage } from '../db/paging';
 
-/** A word that one row in twenty holds fills its page from this many. */
-const HEAD_ROWS = 1000;
+const SAMPLE_ROWS = 500;
+/** With this many matches in the sample, the longer stretch is likely to fill a page. */
+const PROMISING_MATCHES = 3;
+const STRETCH_ROWS = 20_000;
 
 interface Found {
   id: string;
@@ -51,9 +53,17 @@ export async function readMatches(
     return readPage(db.selectFrom(all.as('found')).selectAll(), paging);
   }
 
-  const head = await pageOf(
-    sql`select * from (select * from ${rows} as rows order by ${order} limit ${sql.lit(HEAD_ROWS)}) as head where ${matches}`,
-  );
+  const fromTop = (count: number) =>
+    pageOf(
+      sql`select * from (select * from ${rows} as rows order by ${order} limit ${sql.lit(count)}) as top where ${matches}`,
+    );
+
+  let page = await fromTop(SAMPLE_ROWS);
+  // The index holds letters and digits only, and would read every row for anything else.
+  const isIndexed = words.some((word) => /[\p{L}\p{N}]/u.test(word));
+  if (!page.nextCursor && (page.items.length >= PROMISING_MATCHES || !isIndexed))
+    page = await fromTop(STRETCH_ROWS);
+  if (page.nextCursor || !isIndexed) return page;
   // The offset keeps the page's order and limit from drawing the plan away from the index.
-  return head.nextCursor ? head : pageOf(sql`select * from ${rows} as rows where ${matches} offset 0`);
+  return pageOf(sql`select * from ${rows} as rows where ${matches} offset 0`);
 }

@@ -15,7 +15,8 @@ const isFound = (data, q = '', { name, phone, email }, ...more) =>
 const withStoredPhone = (data, fields) =>
   fields.phone ? { ...fields, phone: normalPhone(fields.phone, data.company.country) } : fields;
 
-const addCustomer = (data, fields) => data.add('customers', { phone: null, email: null, ...withStoredPhone(data, fields) });
+const addCustomer = (data, fields) =>
+  data.add('customers', { phone: null, email: null, ...withStoredPhone(data, fields) });
 
 const withIsLead = (data, customer) => ({
   ...customer,
@@ -33,17 +34,25 @@ function edited(data, before, { addresses, ...changes }) {
   }));
   if (!job.arrivalStart || job.days.length > 0) return followTiming(job, before, job, zone);
   const day = { id: randomUUID(), jobId: job.id, stage: 'loading', addressId: null, overnightOnTruck: false };
-  return { ...job, days: [{ ...day, ...estimatedDay(job.arrivalStart, job.estHours, zone), updatedAt: job.updatedAt }] };
+  return {
+    ...job,
+    days: [{ ...day, ...estimatedDay(job.arrivalStart, job.estHours, zone), updatedAt: job.updatedAt }],
+  };
 }
 
 export const handlers: MemoryHandlers = {
   listJobs: ({ data, actor, query: { date, status, customerId, q } }) =>
     page(
       data.jobs
-        .filter((job) => can(actor, 'jobs.viewAll') || job.assignments.some((crew) => crew.userIds.includes(actor.id)))
+        .filter(
+          (job) =>
+            can(actor, 'jobs.viewAll') || job.assignments.some((crew) => crew.userIds.includes(actor.id)),
+        )
         .filter((job) => !date || job.days.some((day) => day.date === date))
         .filter((job) => (!status || job.status === status) && (!customerId || job.customerId === customerId))
-        .filter((job) => isFound(data, q, job.customer, `#${job.number}`, ...job.addresses.map(({ line }) => line)))
+        .filter((job) =>
+          isFound(data, q, job.customer, `#${job.number}`, ...job.addresses.map(({ line }) => line)),
+        )
         .map((job) => jobAsSeenBy(actor, job))
         .reverse(),
     ),
@@ -58,7 +67,8 @@ export const handlers: MemoryHandlers = {
 
   updateJob({ data, actor, params, body }) {
     const job = found(data.jobs, params.id);
-    if (![undefined, job.status, ...nextStatuses(job.status)].includes(body.status)) throw refusal(409, 'invalid_transition');
+    if (![undefined, job.status, ...nextStatuses(job.status)].includes(body.status))
+      throw refusal(409, 'invalid_transition');
     return jobAsSeenBy(actor, Object.assign(job, edited(data, job, body)));
   },
 

@@ -34,7 +34,13 @@ export function CustomerFields({ prefix, matchLabel, onMatch }: Props) {
     useCustomersWith(onMatch && phone, onMatch && email).data?.items.slice(0, MOST_MATCHES) ?? [];
   return (
     <>
-      <TextField control={control} name={path('name')} kind="name" label={t('customers.name')} hint={t('customers.nameHint')} />
+      <TextField
+        control={control}
+        name={path('name')}
+        kind="name"
+        label={t('customers.name')}
+        hint={t('customers.nameHint')}
+      />
       <TextField control={control} name={path('phone')} kind="phone" label={t('customers.phone')} />
       <TextField control={control} name={path('email')} kind="email" label={t('customers.email')} />
       {matches.length > 0 && (

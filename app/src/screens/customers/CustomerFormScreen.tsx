@@ -64,5 +64,9 @@ function CustomerForm({ customer }: { customer?: Customer }) {
 export function CustomerFormScreen({ customerId }: { customerId?: string }) {
   const { t } = useTranslation();
   if (!customerId) return <CustomerForm />;
-  return <WithCustomer key={customerId} customerId={customerId} title={t('customers.edit')}>{(customer) => <CustomerForm customer={customer} />}</WithCustomer>;
+  return (
+    <WithCustomer key={customerId} customerId={customerId} title={t('customers.edit')}>
+      {(customer) => <CustomerForm customer={customer} />}
+    </WithCustomer>
+  );
 }

@@ -23,7 +23,11 @@ export function CrewCards({ job }: { job: Job }) {
   return (
     <>
       {job.days.map((day) => (
-        <Card key={day.id} icon={job.days.length > 1 ? STAGE_ICONS[day.stage] : 'calendar-outline'} title={`${dayLabel(job, day)} · ${dayName(day.date)}`}>
+        <Card
+          key={day.id}
+          icon={job.days.length > 1 ? STAGE_ICONS[day.stage] : 'calendar-outline'}
+          title={`${dayLabel(job, day)} · ${dayName(day.date)}`}
+        >
           <IconLine icon="time-outline">{hoursText(day)}</IconLine>
           <DayCrews job={job} day={day} />
         </Card>

@@ -69,7 +69,17 @@ function JobForm({ job, known }: { job?: Job; known?: Partial<JobValues> }) {
 
 export function JobFormScreen({ jobId, customerId, date }: JobsParams['JobForm']) {
   const { t } = useTranslation();
-  if (jobId) { return <WithJob key={jobId} jobId={jobId} title={t('jobs.edit')}>{(job) => <JobForm job={job} />}</WithJob>; }
+  if (jobId) {
+    return (
+      <WithJob key={jobId} jobId={jobId} title={t('jobs.edit')}>
+        {(job) => <JobForm job={job} />}
+      </WithJob>
+    );
+  }
   if (!customerId) return <JobForm known={{ date: field.date.safeParse(date).data ?? '' }} />;
-  return <WithCustomer customerId={customerId} title={t('jobs.add')}>{(customer) => <JobForm known={customerValuesOf(customer)} />}</WithCustomer>;
+  return (
+    <WithCustomer customerId={customerId} title={t('jobs.add')}>
+      {(customer) => <JobForm known={customerValuesOf(customer)} />}
+    </WithCustomer>
+  );
 }
