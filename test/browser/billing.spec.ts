@@ -192,3 +192,14 @@ test('each tile opens the list behind it, and a dispatcher has no tiles', async 
   await expect(text(dispatcher, 'Bea Booked')).toBeVisible();
   await expect(dispatcher.getByText(/\$|Owed/)).toHaveCount(0);
 });
+
+test('an extra that arrives after the job was closed is marked late, and counts', async ({ company, open }) => {
+  const { owner } = company;
+  const job = await pricedMove(owner, [[1, 10000]]);
+  await owner.call('updateJob', { params: job, body: { status: 'cancelled' } });
+  const body = { label: 'Long carry', qty: 1, unitCents: 2500, createdAt: job.updatedAt };
+  await owner.call('addExtra', { params: job, body });
+  const page = await open(owner, `jobs/${job.id}?section=estimate`);
+  await expect(page.getByRole('button', { name: /^Long carry.*Late/ })).toBeVisible();
+  await expect(figure(page, 'Total: $125.00')).toBeVisible();
+});

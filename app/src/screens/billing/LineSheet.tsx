@@ -28,6 +28,12 @@ const typedLine = lineFields
   .transform((line) => signed({ ...line, label: line.label || i18n.t(`billing.kind.${line.kind}`) }))
   .pipe(wholeLine);
 
+/** A line that is named after its kind shows no description, so its name follows a change of kind. */
+function asTyped(line: EstimateLine): LineFields {
+  const label = line.label === i18n.t(`billing.kind.${line.kind}`) ? '' : line.label;
+  return { ...line, label, unitCents: Math.abs(line.unitCents) };
+}
+
 export function LineSheet({
   jobId,
   line,
@@ -46,7 +52,7 @@ export function LineSheet({
   const form = useAppForm(
     typedLine,
     line
-      ? { ...line, unitCents: Math.abs(line.unitCents) }
+      ? asTyped(line)
       : { kind: 'labor', label: '', qty: 1, unitCents: undefined, taxable: true },
   );
   const { control } = form;
@@ -56,11 +62,12 @@ export function LineSheet({
 
   function save(values: LineFields) {
     if (!line) return create.mutateAsync({ params: { id: jobId }, body: { ...values, id } });
-    // A new kind can turn the price's sign although its field was not touched.
+    // A new kind can change the name and the price's sign although their fields were not touched.
+    const label = values.label === line.label ? undefined : values.label;
     const unitCents = values.unitCents === line.unitCents ? undefined : values.unitCents;
     return update.mutateAsync({
       params: { id: line.id },
-      body: { ...form.changesIn(values), unitCents, updatedAt: editTime(line) },
+      body: { ...form.changesIn(values), label, unitCents, updatedAt: editTime(line) },
     });
   }
 

@@ -31,7 +31,7 @@ export function PaymentRow({ payment, onVoid }: { payment: Payment; onVoid: () =
       actions={
         !voidReason && (
           <Button
-            kind="plain"
+            kind="outlined"
             size="small"
             label={t('billing.void')}
             name={t('billing.voidNamed', { amount })}
