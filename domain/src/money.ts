@@ -14,7 +14,7 @@ interface Line extends Priced {
   taxable: boolean;
 }
 
-export interface Totals {
+interface Totals {
   subtotalCents: number;
   taxCents: number;
   totalCents: number;

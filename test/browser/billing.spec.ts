@@ -159,14 +159,17 @@ test('a total that the lines do not give shows the recalculate warning', async (
   const job = await pricedMove(company.owner, [[1, 50000]]);
   const page = await open(company.owner, 'settings', { serviceWorkers: 'block' });
   const json = { ...(await job.estimate()), totalCents: 50001 };
-  await page.route('**/estimate', (route) => route.fulfill({ json }));
+  // Every answer is wrong until the button is pressed, so no background refresh clears the warning.
+  await page.addInitScript("addEventListener('click', () => (window.pressed = true), true)");
+  await page.route('**/estimate', async (route) =>
+    (await page.evaluate('window.pressed')) ? route.continue() : route.fulfill({ json }),
+  );
   await page.goto(`jobs/${job.id}?section=estimate`);
   await expect(figure(page, 'Total: $500.01')).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  json.totalCents = 50000;
   await button(page, 'Recalculate').click();
   await expect(figure(page, 'Total: $500.00')).toBeVisible();
   await expect(button(page, 'Recalculate')).toBeHidden();
+  await page.unrouteAll({ behavior: 'wait' });
 });
 
 test('each tile opens the list behind it, and a dispatcher has no tiles', async ({ company, open }) => {
@@ -193,7 +196,10 @@ test('each tile opens the list behind it, and a dispatcher has no tiles', async 
   await expect(dispatcher.getByText(/\$|Owed/)).toHaveCount(0);
 });
 
-test('an extra that arrives after the job was closed is marked late, and counts', async ({ company, open }) => {
+test('an extra that arrives after the job was closed is marked late, and counts', async ({
+  company,
+  open,
+}) => {
   const { owner } = company;
   const job = await pricedMove(owner, [[1, 10000]]);
   await owner.call('updateJob', { params: job, body: { status: 'cancelled' } });

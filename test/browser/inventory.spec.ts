@@ -110,7 +110,16 @@ test("the crew reads the inventory and an item's photo, offline too, and cannot 
   await expect.poll(photoIds).toHaveLength(1);
 
   const page = await open(helper, `my-jobs/${job.id}`);
-  await page.waitForLoadState('networkidle');
+  await expect(tab(page, 'Inventory')).toBeVisible();
+  const fetched = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  await expect.poll(fetched).toContain('/inventory');
+  await expect.poll(fetched).toContain('/media?inventory=true');
   await page.context().setOffline(true);
   await tab(page, 'Inventory').click();
   await expect(text(page, '2 pieces · 100 cu ft')).toBeVisible();

@@ -51,9 +51,7 @@ export function LineSheet({
   const remove = useLineRemoval();
   const form = useAppForm(
     typedLine,
-    line
-      ? asTyped(line)
-      : { kind: 'labor', label: '', qty: 1, unitCents: undefined, taxable: true },
+    line ? asTyped(line) : { kind: 'labor', label: '', qty: 1, unitCents: undefined, taxable: true },
   );
   const { control } = form;
   const typed = useWatch({ control });

@@ -7,6 +7,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { TAP } from '@/constants/theme';
+import { useInventoryPhotos } from '@/hooks/api/media';
 import { themedStyles } from '@/hooks/useColors';
 import { InventoryPhotos } from '../media/InventoryPhotos';
 import { useLoadText } from './useLoadText';
@@ -22,6 +23,7 @@ export function ItemRow({ item, actions }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { cubicFeet } = useLoadText();
+  const hasPhotos = !!useInventoryPhotos(item.jobId, item.id).data?.length;
   const line = (
     <>
       <Text variant="strong" color="title" style={styles.qty}>
@@ -32,7 +34,7 @@ export function ItemRow({ item, actions }: Props) {
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasPhotos && styles.withPhotos]}>
       {actions ? (
         <Row gap={0}>
           <Touchable onPress={actions.edit} style={[styles.line, styles.beside]}>
@@ -63,6 +65,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.rule,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TAP, paddingRight: 8 },
+  withPhotos: { paddingBottom: 16 },
   beside: { flex: 1 },
   qty: { minWidth: 32 },
 }));
