@@ -165,6 +165,21 @@ test("another dispatcher's save of the same day keeps a half-made choice, and is
   await expect.poll(() => crewsOf(dispatcher, job)).toMatchObject([{ userIds: [fay.id, hal.id] }]);
 });
 
+test('a change that has not reached the screen yet is not overwritten either', async ({ company, open }) => {
+  const { dispatcher, dan, job } = await yardOf(company);
+  const page = await open(dispatcher, 'about:blank', { size: 'desktop' });
+  await page.routeWebSocket(/\/ws/, () => undefined);
+  await page.goto(`dispatch/${job.id}`);
+  await row(page, 'Hal Hill').click();
+  await assign(company.owner, job, [dan]);
+
+  await button(page, 'Save').click();
+  await button(page, 'Use theirs').click();
+  await expect(row(page, 'Dan Diaz')).toBeChecked();
+  await expect(row(page, 'Hal Hill')).not.toBeChecked();
+  expect(await crewsOf(dispatcher, job)).toMatchObject([{ userIds: [dan.id] }]);
+});
+
 test('a half-made choice follows a job that is rescheduled meanwhile', async ({ company, open }) => {
   const { dispatcher, large, job } = await yardOf(company);
   const page = await open(dispatcher, `dispatch/${job.id}`);

@@ -32,6 +32,7 @@ export const dispatch = texts({
     suggest: 'Suggest crew',
     suggested: 'Every place is filled. Check it, then save.',
     unfilled: {
+      busyPick: 'An earlier pick is not free.',
       loadedTruck: 'The truck that holds the load is not free.',
       noTruck: 'No truck is free.',
       overCapacity: 'These trucks do not hold the volume.',
@@ -45,7 +46,7 @@ export const dispatch = texts({
       drives: 'Drives',
       onCrew: 'On {{crew}}',
       canDrive: '{{role}}, can drive',
-      weekHours: '{{hours}} h/wk',
+      weekHours: '{{hours}}\u00a0h/wk',
       dayBefore: 'On the day before',
       cannotDrive: 'Cannot drive',
       cannotLead: 'Cannot lead',
@@ -157,6 +158,7 @@ export const dispatch = texts({
     suggest: 'Sugerir',
     suggested: 'Todos los puestos están cubiertos. Revísalo y guarda.',
     unfilled: {
+      busyPick: 'Parte de lo que ya estaba elegido no está libre.',
       loadedTruck: 'El camión que lleva la carga no está libre.',
       noTruck: 'No hay ningún camión libre.',
       overCapacity: 'El volumen no cabe en estos camiones.',
@@ -170,7 +172,7 @@ export const dispatch = texts({
       drives: 'Conduce',
       onCrew: 'En {{crew}}',
       canDrive: '{{role}}, conduce',
-      weekHours: '{{hours}} h/sem',
+      weekHours: '{{hours}}\u00a0h/sem',
       dayBefore: 'Estuvo el día anterior',
       cannotDrive: 'No conduce',
       cannotLead: 'No puede dirigir',
@@ -227,7 +229,7 @@ export const dispatch = texts({
       none: 'No hay otra opción que ofrecer',
       more: 'Busca para ver el resto ({{more}}).',
     },
-    reason: { off: 'Día libre', sick: 'Enfermedad', shop: 'En el taller' },
+    reason: { off: 'Descanso', sick: 'Enfermedad', shop: 'En el taller' },
     absence: {
       title: 'Ausencia',
       record: 'Registrar una ausencia',
@@ -248,7 +250,7 @@ export const dispatch = texts({
       title: 'Ausencias',
       coming: 'Actuales y próximas',
       empty: 'No falta nadie',
-      emptyHint: 'Registra días libres, enfermedades y camiones en el taller para que no se asignen.',
+      emptyHint: 'Registra descansos, enfermedades y camiones en el taller para que no se asignen.',
     },
   },
 });

@@ -15,7 +15,7 @@ import {
   type OnHand,
 } from './board';
 
-export type Misfit = 'cannotDrive' | 'cannotLead' | 'tooSmall';
+type Misfit = 'cannotDrive' | 'cannotLead' | 'tooSmall';
 
 /** A person or truck as offered for one crew. */
 export interface Candidate<Holder extends OnHand = OnHand> {
@@ -85,7 +85,10 @@ export function rankFor<Holder extends OnHand>(
 export function pickList(board: Board, crew: Crew, holders: readonly OnHand[]): Candidate[] {
   const stored = crewsOf(board.job, board.day.id);
   const ranked = rankFor(board, crew, holders, { volumeCuFt: board.job.volumeCuFt ?? 0 });
-  return rankBy(ranked, ({ id }) => [!stored.some((each) => isOn(each, id))]);
+  // Where the job needs several trucks anyway, none of them is "too small".
+  const hasFit = ranked.some(({ misfits }) => misfits.length === 0);
+  const rows = hasFit ? ranked : ranked.map((each) => ({ ...each, misfits: [] }));
+  return rankBy(rows, ({ id }) => [!stored.some((each) => isOn(each, id))]);
 }
 
 /** Who or what could take the place of one person, or of the truck, on a stored crew. */

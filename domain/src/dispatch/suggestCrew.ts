@@ -26,24 +26,17 @@ function loadedTruckIds({ job, day }: Board): string[] {
   return crewsOfDayBefore(job, day).flatMap(({ truckId }) => truckId ?? []);
 }
 
+const largestFirst = (trucks: TruckOnHand[]) => rankBy(trucks, ({ capacityCuFt }) => [-(capacityCuFt ?? 0)]);
+
 function chooseTrucks(board: Board, crews: readonly Crew[], free: Candidate<TruckOnHand>[]): TruckOnHand[] {
   const trucks = free.map(({ holder }) => holder);
-  const largestFirst = rankBy(trucks, ({ capacityCuFt }) => [-(capacityCuFt ?? 0)]);
+  const veterans = free.filter(({ isVeteran }) => isVeteran).map(({ holder }) => holder);
   // With no volume to go by, too large a truck costs less than a second trip.
-  if (!board.job.volumeCuFt) {
-    const veterans = free.filter(({ isVeteran }) => isVeteran).map(({ holder }) => holder);
-    return veterans.length > 0 ? veterans : largestFirst.slice(0, 1);
-  }
+  if (!board.job.volumeCuFt) return veterans.length > 0 ? veterans : largestFirst(trucks).slice(0, 1);
   const volume = volumeLeft(board, crews);
   const unmeasured = trucks.find(({ capacityCuFt }) => capacityCuFt === null);
-  return (
-    smallestFleet(
-      free.filter(({ isVeteran }) => isVeteran).map(({ holder }) => holder),
-      volume,
-    ) ??
-    smallestFleet(trucks, volume) ??
-    (unmeasured ? [unmeasured] : largestFirst)
-  );
+  const nextBest = unmeasured ? [unmeasured] : trucks;
+  return largestFirst(smallestFleet(veterans, volume) ?? smallestFleet(trucks, volume) ?? nextBest);
 }
 
 function addTrucks(board: Board, picked: Crew[], newCrew: () => Crew): Crew[] {

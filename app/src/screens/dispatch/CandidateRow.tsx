@@ -34,11 +34,11 @@ export function CandidateRow({ board, crew, candidate, place, ...choice }: Props
           : t('common.cubicFeet', { volume: formats.number(capacityCuFt) }),
       ];
     }
+    const hours = t('dispatch.row.weekHours', { hours: Math.round(holder.weekMinutes / 60) });
+    // Their place stands in for their role, so that a pick does not make the row grow.
+    if (place) return [hours];
     const role = t(`common.role.${holder.role}`);
-    return [
-      holder.canDrive && holder.role !== 'driver' && !place ? t('dispatch.row.canDrive', { role }) : role,
-      t('dispatch.row.weekHours', { hours: Math.round(holder.weekMinutes / 60) }),
-    ];
+    return [holder.canDrive && holder.role !== 'driver' ? t('dispatch.row.canDrive', { role }) : role, hours];
   }
 
   return (

@@ -117,8 +117,8 @@ export function CrewCard({
             <Text variant="small">{t('dispatch.nobodyYet')}</Text>
           </Line>
         )}
+        {!!children && <View style={styles.actions}>{children}</View>}
       </View>
-      {children}
       {menuOf && actionsFor && (
         <MenuSheet title={menuOf.name} actions={actionsFor(menuOf)} onClose={() => setMenuOf(undefined)} />
       )}
@@ -131,5 +131,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
   tappable: { minHeight: TAP },
   rule: { paddingVertical: 4 },
+  // Brings a round button's icon in line with those of the rows.
+  actions: { paddingVertical: 8, marginRight: -12 },
   tags: { rowGap: 4 },
 });

@@ -49,6 +49,14 @@ export function DayDispatch({
   const steps: Step[] = isSplit ? ['trucks', 'people'] : ['trucks', 'people', 'crew'];
   const step = steps.includes(chosenStep) ? chosenStep : 'people';
 
+  function labelOf(name: Step) {
+    const picks = draft.crews.flatMap(
+      ({ truckId, userIds }) => ({ trucks: truckId ?? [], people: userIds, crew: [] })[name],
+    );
+    const label = t(`dispatch.step.${name}`);
+    return picks.length > 0 ? `${label} (${new Set(picks).size})` : label;
+  }
+
   function pickTruck(truckId: string) {
     if (draft.toggleTruck(truckId)?.userIds.length === 0) setStep('people');
   }
@@ -110,7 +118,7 @@ export function DayDispatch({
             {!isSplit && head}
             <SectionTabs
               label={t('dispatch.title')}
-              options={steps.map((value) => ({ value, label: t(`dispatch.step.${value}`) }))}
+              options={steps.map((value) => ({ value, label: labelOf(value) }))}
               value={step}
               onChange={setStep}
             />

@@ -66,7 +66,7 @@ export function DispatchFoot({ job, day, board, draft }: Props) {
           action={{ label: t('dispatch.outdated.useTheirs'), onPress: draft.discard }}
         />
       )}
-      {failure && online ? <Banner tone="danger" text={failure} /> : <NeedsConnection />}
+      {failure && online && draft.isDirty ? <Banner tone="danger" text={failure} /> : <NeedsConnection />}
       <Row gap={12}>
         <Stack gap={4} grow aria-live="polite">
           {board && <Tally board={board} crews={mine} />}

@@ -20,10 +20,11 @@ interface Props {
   onOpenPicker?: (kind: 'trucks' | 'people') => void;
 }
 
-function SuggestionNotice({ unfilled }: Pick<Suggestion, 'unfilled'>) {
+function SuggestionNotice({ unfilled, hasClash }: Pick<Suggestion, 'unfilled'> & { hasClash: boolean }) {
   const { t } = useTranslation();
-  if (unfilled.length === 0) return <Banner tone="good" text={t('dispatch.suggested')} />;
-  return <Banner tone="warning" text={unfilled.map((gap) => t(`dispatch.unfilled.${gap}`)).join(' ')} />;
+  const gaps = hasClash ? (['busyPick', ...unfilled] as const) : unfilled;
+  if (gaps.length === 0) return <Banner tone="good" text={t('dispatch.suggested')} />;
+  return <Banner tone="warning" text={gaps.map((gap) => t(`dispatch.unfilled.${gap}`)).join(' ')} />;
 }
 
 /** The day as it would be saved, with each crew's hours, lead and driver to change. */
@@ -77,7 +78,9 @@ export function DraftCrews({ board, draft, onOpenPicker }: Props) {
 
   return (
     <Page>
-      {draft.unfilled && <SuggestionNotice unfilled={draft.unfilled} />}
+      {draft.unfilled && (
+        <SuggestionNotice unfilled={draft.unfilled} hasClash={crews.flatMap(clashesOn).length > 0} />
+      )}
       {crews.map((crew) => (
         <CrewCard
           key={crew.id}

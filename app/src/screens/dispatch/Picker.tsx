@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isOn, isPerson, settledCrews, type Board } from '@walkboard/domain/dispatch/board';
 import { pickList, type Candidate } from '@walkboard/domain/dispatch/ranking';
 import { isOfficeRole } from '@walkboard/domain/permissions';
+import { emptyCrew } from '@walkboard/domain/plan/crews';
 import { matchesSearch } from '@walkboard/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +49,9 @@ export function Picker({ kind, titled, query, draft, onPick }: Props) {
 
   const { active } = draft;
   const crews = crewTitles(settledCrews(board, draft.crews));
-  const all = pickList(board, active, board[kind]);
+  // A second truck starts a crew of its own, at the day's hours.
+  const filling = kind === 'trucks' && active.truckId ? { ...active, ...emptyCrew(board.day) } : active;
+  const all = pickList(board, filling, board[kind]);
   const found = all.filter(({ holder }) =>
     matchesSearch(
       isPerson(holder) ? `${holder.name} ${t(`common.role.${holder.role}`)}` : holder.name,
@@ -116,14 +119,14 @@ export function Picker({ kind, titled, query, draft, onPick }: Props) {
           </Field>
         </Stack>
       )}
-      {found.length > 0 && <DayScale board={board} wanted={active} />}
+      {found.length > 0 && <DayScale board={board} wanted={filling} />}
       <List
         query={{ ...query, data: found }}
         filtered={all.length > 0}
         renderItem={(candidate) => (
           <CandidateRow
             board={board}
-            crew={active}
+            crew={filling}
             candidate={candidate}
             {...placeOf(candidate)}
             onPress={() => onPick(candidate.id)}

@@ -6,6 +6,7 @@ import { crewsOf } from '@walkboard/domain/plan/plan';
 import { matchesSearch } from '@walkboard/domain/text';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner, NeedsConnection } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -64,7 +65,6 @@ function Replacements({
     setChosenId(newcomer?.id);
     const changed = newcomer ? replaceOn(crew, holderId, newcomer) : takeOff(crew, holderId);
     if (!(await save(withCrew(crewsOf(job, day.id), changed)))) return setChosenId(undefined);
-    onClose();
     showSuccess(
       newcomer ? t('dispatch.replace.done', { name, newcomer: newcomer.name }) : t('dispatch.saved'),
     );
@@ -84,7 +84,7 @@ function Replacements({
   );
   return (
     <Sheet flush title={t('dispatch.replace.title', { name })} footer={footer} onClose={onClose}>
-      <Stack pad={16} style={{ paddingBottom: 0 }}>
+      <Stack style={styles.top}>
         <Text variant="small">
           {`${t('common.job', { number: job.number })} · ${dayName(day.date)}, ${formats.hours(crew.start, crew.end)}`}
         </Text>
@@ -134,7 +134,7 @@ export function ReplaceSheet({ vacancy, onClose }: Props) {
   );
   const day = job?.days.find(({ id }) => id === crew?.jobDayId);
 
-  // Someone else may fill the place first.
+  // It closes once the place is filled, here or by someone else.
   const isFilled = !!job && !crew && query.fetchStatus === 'idle' && !query.error;
   useEffect(() => {
     if (isFilled) onClose();
@@ -148,3 +148,5 @@ export function ReplaceSheet({ vacancy, onClose }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ top: { paddingHorizontal: 16, paddingTop: 16 } });
