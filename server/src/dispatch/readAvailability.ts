@@ -28,13 +28,16 @@ const readTrucks = compiledOnce((db) =>
 
 /** Summed by the database, which sends a row for each person and not one for each of the week's assignments. */
 const readMinutes = compiledOnce((db, week: Span) => {
-  const worked = sql`least("end", "closedAt", ${week.end}) - greatest(start, ${week.start})`;
+  // A subquery looks each job up by its id, where a join might read all of the company's jobs.
+  const releasedAt = db
+    .selectFrom('jobs')
+    .select(sql`case when status = 'cancelled' then start else "closedAt" end`.as('at'))
+    .where('jobs.id', '=', sql.ref<string>('assignments.jobId'));
+  const worked = sql`least("end", ${releasedAt}, ${week.end}) - greatest(start, ${week.start})`;
   const shifts = db
     .selectFrom('assignments')
-    .innerJoin('jobs', 'jobs.id', 'assignments.jobId')
     .select([sql<string>`unnest("userIds")`.as('userId'), sql`date_part('epoch', ${worked})`.as('seconds')])
-    .where(overlapsSpan('assignments', week))
-    .where('status', '<>', sql.lit('cancelled'));
+    .where(overlapsSpan('assignments', week));
   return db
     .selectFrom(shifts.as('shifts'))
     .select(['userId', sql<number>`(sum(greatest(seconds, 0)) / 60)::int`.as('minutes')])

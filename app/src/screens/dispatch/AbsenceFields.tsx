@@ -9,6 +9,7 @@ import { ChoiceField, DateTimeField, SwitchField } from '@/components/form/field
 import { useAppForm } from '@/components/form/useAppForm';
 import { Row } from '@/components/Layout';
 import { useMe } from '@/hooks/useAccount';
+import { HoursFields } from './HoursFields';
 import { reasonIcon } from './reasonIcon';
 import { useReasonText } from './useReasonText';
 
@@ -88,18 +89,7 @@ export function AbsenceFields({
         />
       </Row>
       <SwitchField control={control} name="allDay" label={t('dispatch.absence.allDay')} />
-      {!allDay && (
-        <Row gap={12} align="flex-start">
-          <DateTimeField
-            grow
-            control={control}
-            name="startTime"
-            mode="time"
-            label={t('dispatch.hours.start')}
-          />
-          <DateTimeField grow control={control} name="endTime" mode="time" label={t('dispatch.hours.end')} />
-        </Row>
-      )}
+      {!allDay && <HoursFields control={control} start="startTime" end="endTime" />}
     </>
   );
 }

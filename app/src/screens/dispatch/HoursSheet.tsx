@@ -5,13 +5,12 @@ import { toWallClock, type Span } from '@walkboard/domain/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/Card';
-import { DateTimeField } from '@/components/form/fields';
 import { FormSheet } from '@/components/form/FormFrames';
 import { useAppForm } from '@/components/form/useAppForm';
-import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
 import { useHoursText } from '../plan/useHoursText';
+import { HoursFields } from './HoursFields';
 
 const times = dayFields.pick({ startTime: true, endTime: true });
 
@@ -44,16 +43,7 @@ export function HoursSheet({ board: { day, zone }, crew, onChange, onClose }: Pr
       onSave={() => Promise.resolve(onChange(hours))}
       onClose={onClose}
     >
-      <Row gap={12} align="flex-start">
-        <DateTimeField
-          grow
-          control={control}
-          name="startTime"
-          mode="time"
-          label={t('dispatch.hours.start')}
-        />
-        <DateTimeField grow control={control} name="endTime" mode="time" label={t('dispatch.hours.end')} />
-      </Row>
+      <HoursFields control={control} start="startTime" end="endTime" />
       {typed && (
         <IconLine icon="time-outline">{`${formats.date(formats.dateOf(hours.start))}, ${hoursText(hours)}`}</IconLine>
       )}
