@@ -23,10 +23,8 @@ const WHOLE_MOVE: Routine = [
 
 const EXTRAS = [
   { label: 'Wardrobe box', qty: 3, unitCents: 1500 },
-  undefined,
   { label: 'Long carry, over 75 ft', qty: 1, unitCents: 9000 },
   { label: 'Mattress bag', qty: 2, unitCents: 1200 },
-  undefined,
 ];
 
 function routineOf(job: Job, { jobDayId }: Assignment): Routine {
@@ -57,7 +55,7 @@ async function tapClocks(demo: Demo, job: Job) {
 
 async function finish({ owner, db }: Demo, job: Job, closedAt: string, signature: Blob) {
   const params = { id: job.id };
-  const extra = EXTRAS[job.number % EXTRAS.length];
+  const extra = job.number % 6 === 0 && EXTRAS[(job.number / 6) % EXTRAS.length];
   const signedAt = addMinutes(closedAt, -15);
   if (extra) await owner.call('addExtra', { params, body: extra });
   await owner.call('signContract', { params, body: { signerName: job.customer.name, signedAt } }, signature);

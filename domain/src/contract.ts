@@ -26,8 +26,11 @@ To: {destination}
 Total: {total}
 
 1. Any further work or materials are agreed with the crew and added to the total.
+
 2. Payment is due when the move is finished, unless agreed otherwise in writing.
+
 3. The customer carries cash, jewelry, medicines and papers personally, and tells the crew about anything fragile or dangerous.
+
 4. The customer checks both homes before the crew leaves, and reports any loss or damage to {company} in writing.
 
 This agreement is not a bill of lading.`,
@@ -42,8 +45,11 @@ Destino: {destination}
 Total: {total}
 
 1. Cualquier trabajo o material adicional se acuerda con la cuadrilla y se suma al total.
+
 2. El pago se hace al terminar la mudanza, salvo otro acuerdo por escrito.
+
 3. El cliente lleva consigo dinero, joyas, medicinas y documentos, y avisa a la cuadrilla de todo lo frágil o peligroso.
+
 4. El cliente revisa ambas viviendas antes de que la cuadrilla se vaya, y comunica por escrito a {company} cualquier pérdida o daño.
 
 Este contrato no es un conocimiento de embarque.`,

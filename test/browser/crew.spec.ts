@@ -96,7 +96,7 @@ test('a whole move runs offline, and the office gets the times of the taps and t
 
   await button(page, 'Close-out').click();
   await expect(line(page, 'Loading')).toContainText('1 h 45 min');
-  await expect(line(page, 'Final total')).toContainText('$625.00');
+  await expect(line(page, 'Final total: $625.00')).toBeVisible();
   expect(await entriesOf(owner, job)).toEqual([]);
   await page.context().setOffline(false);
   await button(page, 'Complete job').click();

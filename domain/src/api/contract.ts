@@ -9,11 +9,12 @@ import { problem } from './problems';
 import { defineRoutes } from './route';
 
 const LONGEST_TEMPLATE = 30_000;
+const MOST_VARIABLES = 200;
 /** Room for the longest template, filled with the longest estimate. */
 const LONGEST_CONTRACT = 200_000;
 
 export const contractTextFields = z.object({
-  body: textWithPlaceholders(LONGEST_TEMPLATE, CONTRACT_PLACEHOLDERS),
+  body: textWithPlaceholders(LONGEST_TEMPLATE, CONTRACT_PLACEHOLDERS).refine((text) => text.split('{').length - 1 <= MOST_VARIABLES, problem({ en: `Use at most ${MOST_VARIABLES} variables`, es: `Usa como máximo ${MOST_VARIABLES} variables` })),
   language: z.enum(LANGUAGES),
 });
 

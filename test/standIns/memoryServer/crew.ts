@@ -14,7 +14,7 @@ const allEntries = (data) =>
 const contractText = (data) => data.add('contractTexts', { id: data.company.id, body: DEFAULT_CONTRACT.en, language: 'en' });
 
 function pricesOf(data, jobId) {
-  const lines = ofJob(data.lines, jobId);
+  const lines = ofJob(data.estimateLines, jobId);
   const { taxRateBps } = data.company;
   return { lines, taxRateBps, ...totalsOf(lines, taxRateBps) };
 }
@@ -48,7 +48,7 @@ export const handlers: MemoryHandlers = {
     data.add('contracts', { ...body, jobId: params.id, signatureUrl: `https://walkboard.test/${file}`, late: false }),
 
   addExtra: ({ data, params, body }) =>
-    data.add('lines', { ...body, jobId: params.id, kind: 'extra', amountCents: lineAmount(body), late: false }),
+    data.add('estimateLines', { ...body, jobId: params.id, kind: 'extra', amountCents: lineAmount(body), late: false }),
   getCloseOut({ data, params }) {
     const prices = pricesOf(data, params.id);
     const entries = ofJob(allEntries(data), params.id);

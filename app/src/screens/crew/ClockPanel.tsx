@@ -28,7 +28,7 @@ function highlightedFor(kind: EntryKind | undefined) {
   return kind === 'break' ? 'resume' : (kind ?? 'start');
 }
 
-/** The person's own clock on this job. Every button keeps its place, so a second touch never hits another. */
+/** The person's own clock on this job. Every button keeps its place, so a gloved thumb learns where it is. */
 export function ClockPanel({ job }: { job: Job }) {
   const { t } = useTranslation();
   const formats = useFormats();

@@ -17,6 +17,7 @@ import { useCloseOut, useWorkSummary, type WorkSummary } from '@/hooks/api/crew'
 import { useJob } from '@/hooks/api/jobs';
 import { useOutbox } from '@/hooks/api/outbox';
 import { useFormats, useNow, useToday } from '@/hooks/useFormats';
+import { Figure } from '../billing/Figures';
 import { ExtrasCard } from './ExtrasCard';
 import { NotWorkable } from './NotWorkable';
 import { RunningClocksCard } from './RunningClocksCard';
@@ -44,13 +45,12 @@ function StagesCard({ jobId }: { jobId: string }) {
 
 function Totals({ summary }: { summary: WorkSummary }) {
   const { t } = useTranslation();
-  const formats = useFormats();
   return (
     <FilledCard>
-      <SummaryLine label={t('crew.closeOut.subtotal')} figure={formats.money(summary.subtotalCents)} />
-      <SummaryLine label={t('crew.closeOut.tax')} figure={formats.money(summary.taxCents)} />
+      <Figure label={t('billing.subtotal')} cents={summary.subtotalCents} />
+      <Figure label={t('crew.closeOut.tax')} cents={summary.taxCents} />
       <Rule />
-      <SummaryLine strong label={t('crew.closeOut.total')} figure={formats.money(summary.totalCents)} />
+      <Figure strong label={t('crew.closeOut.total')} cents={summary.totalCents} />
     </FilledCard>
   );
 }

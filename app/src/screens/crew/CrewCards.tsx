@@ -13,7 +13,7 @@ function Crew({ assignment }: { assignment: Assignment }) {
   return (
     <FilledCard>
       <Text variant="strong" color="title">
-        {assignment.truckName ?? t('crew.noTruck')}
+        {assignment.truckName ?? t('myJobs.noTruck')}
       </Text>
       <IconLine icon="time-outline">{formats.hours(assignment.start, assignment.end)}</IconLine>
       {assignment.userIds.map((userId, index) => (
@@ -21,7 +21,7 @@ function Crew({ assignment }: { assignment: Assignment }) {
           <Stack grow>
             <IconLine icon="person-outline">{assignment.userNames[index]}</IconLine>
           </Stack>
-          {userId === assignment.leadId && <Chip tone="info" label={t('crew.lead')} />}
+          {userId === assignment.leadId && <Chip tone="info" label={t('myJobs.lead')} />}
           {userId === assignment.driverId && <Chip label={t('common.role.driver')} />}
         </Row>
       ))}

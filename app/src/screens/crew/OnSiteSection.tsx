@@ -44,7 +44,7 @@ export function OnSiteSection({ job }: { job: Job }) {
         )}
       </Stack>
       {job.addresses.length > 0 && (
-        <Card flush title={t('crew.addresses')} icon="location-outline">
+        <Card flush title={t('jobs.address.title')} icon="map-outline">
           <AddressList addresses={job.addresses} />
         </Card>
       )}

@@ -38,7 +38,6 @@ export function RunningClocksCard({ job, clocks }: { job: Job; clocks: TimeEntry
           actions={
             <Button
               kind="outlined"
-              size="large"
               danger
               icon="stop-outline"
               label={t('crew.action.stop')}

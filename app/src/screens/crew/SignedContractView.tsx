@@ -9,6 +9,7 @@ import { PendingBadge } from '@/components/PendingBadge';
 import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/theme';
 import { printPage } from '@/device/printPage';
+import { useFileAddress } from '@/hooks/api/media';
 import { useQueuedFileUri } from '@/hooks/api/outbox';
 import { useMe } from '@/hooks/useAccount';
 import { themedStyles } from '@/hooks/useColors';
@@ -79,7 +80,8 @@ export function StoredContract({
 }) {
   const { t } = useTranslation();
   const { company } = useMe();
-  const signatureUrl = contract.signatureUrl ?? '';
+  const addressOf = useFileAddress();
+  const signatureUrl = contract.signatureUrl ? addressOf(contract.signatureUrl) : '';
   const title = `${company.name} · ${t('common.job', { number: jobNumber })}`;
   const page = { title, bodyText: contract.bodyText, signatureUrl, signedBy: useSignedBy()(contract) };
   return (
