@@ -11,9 +11,9 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function File(folder, name) {
-    const uri = `${folder}/${name}`;
+  ...jest.requireActual('expo-file-system'),
+  File: function File(_folder, name) {
+    const uri = `file:///cache/${name}`;
     return { uri, create: () => undefined, write: (content, { encoding }) => mockWritten.set(uri, Buffer.from(content, encoding)) };
   },
 }));

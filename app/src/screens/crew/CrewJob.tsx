@@ -25,7 +25,8 @@ export function CrewJob({ jobId }: { jobId: string }) {
   const { t } = useTranslation();
   const [params, setParams] = useLinkParams<'section'>();
   const open = SECTIONS.find(({ name }) => name === params.section) ?? SECTIONS[0];
-  useScreenAwake(useMyClock().running !== undefined);
+  const { running } = useMyClock();
+  useScreenAwake(running !== undefined);
   return (
     <Loaded query={useJob(jobId)}>
       {(job) => (
@@ -37,7 +38,7 @@ export function CrewJob({ jobId }: { jobId: string }) {
             <Text grow lines={1}>
               {job.customer.name}
             </Text>
-            <StatusChip status={job.status} />
+            <StatusChip status={job.status === 'booked' && running?.jobId === jobId ? 'in_progress' : job.status} />
           </Row>
           <SectionTabs
             label={job.customer.name}
