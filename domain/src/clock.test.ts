@@ -15,14 +15,21 @@ function entriesOf(written, closedAt = null) {
 }
 
 const shown = (entries) =>
-  entries.map(({ jobId, kind, start, end }) => `${jobId} ${kind} ${start.slice(11, 16)}-${end?.slice(11, 16) ?? ''}`).join(', ');
+  entries
+    .map(
+      ({ jobId, kind, start, end }) => `${jobId} ${kind} ${start.slice(11, 16)}-${end?.slice(11, 16) ?? ''}`,
+    )
+    .join(', ');
 
 test.each([
   ['09:00 start, 09:10 loading', 'A loading 09:00-'],
   ['09:00 start, 09:11 loading', 'A work 09:00-09:11, A loading 09:11-'],
   ['09:00 start, 09:01 loading, 09:05 driving', 'A loading 09:00-09:05, A driving 09:05-'],
   ['09:00 driving', 'A driving 09:00-'],
-  ['09:00 loading, 10:00 break, 10:15 resume', 'A loading 09:00-10:00, A break 10:00-10:15, A loading 10:15-'],
+  [
+    '09:00 loading, 10:00 break, 10:15 resume',
+    'A loading 09:00-10:00, A break 10:00-10:15, A loading 10:15-',
+  ],
   ['09:00 start, 09:02 break, 09:04 driving', 'A work 09:00-09:02, A break 09:02-09:04, A driving 09:04-'],
   ['09:00 loading, 09:30 start, 09:40 loading, 09:50 resume', 'A loading 09:00-'],
   ['09:00 break, 09:10 resume, 09:20 stop', ''],
@@ -43,7 +50,10 @@ test.each([
 test('breaks are listed but not worked, and an open entry counts until now', () => {
   const entries = entriesOf('09:00 loading, 10:00 break, 10:15 resume');
   expect(workedMinutes(entries, at('10:45'))).toBe(90);
-  expect(minutesByStage(entries, at('10:45'))).toEqual([{ kind: 'loading', minutes: 90 }, { kind: 'break', minutes: 15 }]);
+  expect(minutesByStage(entries, at('10:45'))).toEqual([
+    { kind: 'loading', minutes: 90 },
+    { kind: 'break', minutes: 15 },
+  ]);
 });
 
 test.each([
@@ -57,7 +67,13 @@ test.each([
 
 test('taps in any order give the same entries, which never overlap, and only the last can be open', () => {
   const instant = fc.nat(60).map((minutes) => addMinutes(at('09:00'), minutes));
-  const tap = fc.record({ id: fc.uuid(), jobId: fc.constantFrom('A', 'B'), action: fc.constantFrom(...CLOCK_ACTIONS), at: instant, late: fc.boolean() });
+  const tap = fc.record({
+    id: fc.uuid(),
+    jobId: fc.constantFrom('A', 'B'),
+    action: fc.constantFrom(...CLOCK_ACTIONS),
+    at: instant,
+    late: fc.boolean(),
+  });
   const twoOrders = fc
     .uniqueArray(tap, { selector: ({ id }) => id, maxLength: 30, size: 'max' })
     .chain((taps) => fc.tuple(fc.constant(taps), fc.shuffledSubarray(taps, { minLength: taps.length })));

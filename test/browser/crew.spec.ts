@@ -3,7 +3,7 @@ import { quarters } from '../support/mediaFiles';
 import { assign, bookMove, day } from '../support/moves';
 import { crewedMove, entriesOf, sign, tap } from '../support/work';
 import { button, expect, input, test, text } from './fixtures';
-import { choose, fileOf } from './notesPage';
+import { choose, fileOf, loseSignal } from './notesPage';
 
 const clock = (page) => page.getByRole('group', { name: 'Your clock' });
 const line = (page, name) => page.getByRole('group', { name, exact: true });
@@ -40,9 +40,15 @@ test('acceptance check 7: Break and Resume during Loading leave three entries', 
   await press(page, 'Loading');
   await press(page, 'Break');
   await press(page, 'Resume', 'Loading');
-  await expect(page.getByRole('list', { name: 'Your time' }).getByRole('listitem')).toHaveText([/Loading/, /Break/, /Loading.*Running/]);
+  await expect(page.getByRole('list', { name: 'Your time' }).getByRole('listitem')).toHaveText([
+    /Loading/,
+    /Break/,
+    /Loading.*Running/,
+  ]);
   await expect
-    .poll(async () => (await entriesOf(helper, job)).map(({ kind, end }) => `${kind} ${end ? 'closed' : 'open'}`))
+    .poll(async () =>
+      (await entriesOf(helper, job)).map(({ kind, end }) => `${kind} ${end ? 'closed' : 'open'}`),
+    )
     .toEqual(['loading closed', 'break closed', 'loading open']);
   await expect(page.getByRole('button', { name: /Add extra|Contract|Close-out|Call/ })).toHaveCount(0);
   await expect(text(page, '$')).toHaveCount(0);
@@ -56,17 +62,30 @@ test('acceptance check 8: close-out is blocked with "Contract not signed"', asyn
   await expect(button(page, 'Complete job')).toBeDisabled();
 });
 
-test('a whole move runs offline, and the office gets the times of the taps and the right total', async ({ company, open }) => {
+test('a whole move runs offline, and the office gets the times of the taps and the right total', async ({
+  company,
+  open,
+}) => {
   const { owner, foreman, job, params } = await crewedMove(company);
   const page = await open(foreman, 'my-jobs');
   for (const route of ['getJob', 'getContract', 'getCloseOut', 'getMyClock'])
-    await page.waitForFunction((name) => Object.keys(localStorage).some((key) => key.includes(`"${name}"`)), route);
-  await page.context().setOffline(true);
+    await page.waitForFunction(
+      (name) => Object.keys(localStorage).some((key) => key.includes(`"${name}"`)),
+      route,
+    );
+  await loseSignal(page);
   await text(page, 'Carla Customer').first().click();
 
   const morning = addMinutes(nowInstant(), -300);
   const after = (minutes) => page.clock.setSystemTime(addMinutes(morning, minutes));
-  for (const [minutes, label, stage] of [[0, 'Start clock', 'Working'], [5, 'Loading'], [90, 'Break'], [105, 'Resume', 'Loading'], [120, 'Driving'], [150, 'Unloading']]) {
+  for (const [minutes, label, stage] of [
+    [0, 'Start clock', 'Working'],
+    [5, 'Loading'],
+    [90, 'Break'],
+    [105, 'Resume', 'Loading'],
+    [120, 'Driving'],
+    [150, 'Unloading'],
+  ]) {
     await after(minutes);
     await press(page, label, stage);
   }
@@ -78,8 +97,10 @@ test('a whole move runs offline, and the office gets the times of the taps and t
   await input(page, 'Price each').fill('$12.50');
   await button(page, 'Save').click();
 
-  await choose(page, ['Photos'], fileOf('sofa.jpg', await quarters().jpeg().toBuffer()));
+  await choose(page, ['Photos', 'Take photo'], fileOf('sofa.jpg', await quarters().jpeg().toBuffer()));
   await expect(text(page, '8 pending')).toBeVisible();
+  await page.reload();
+  await expect(clock(page).getByRole('heading')).toHaveText('Unloading');
 
   await button(page, 'Contract').click();
   const read = await text(page, 'Total: $625.00').textContent();
@@ -103,9 +124,11 @@ test('a whole move runs offline, and the office gets the times of the taps and t
   await expect(text(page, /^Closed out/)).toBeVisible();
 
   const minutesAt = (instant) => Math.abs(Math.round(minutesBetween(morning, instant)));
-  expect((await entriesOf(owner, job)).map(({ kind, start, end }) => `${kind} ${minutesAt(start)}-${minutesAt(end)}`)).toEqual([
-    'loading 0-90', 'break 90-105', 'loading 105-120', 'driving 120-150', 'unloading 150-240',
-  ]);
+  expect(
+    (await entriesOf(owner, job)).map(
+      ({ kind, start, end }) => `${kind} ${minutesAt(start)}-${minutesAt(end)}`,
+    ),
+  ).toEqual(['loading 0-90', 'break 90-105', 'loading 105-120', 'driving 120-150', 'unloading 150-240']);
   const contract = await owner.call('getContract', { params });
   expect([contract.bodyText, minutesAt(contract.signedAt)]).toEqual([read, 200]);
   expect((await owner.call('getEstimate', { params })).totalCents).toBe(62_500);
@@ -130,9 +153,15 @@ test('starting a second job with no signal stops the clock on the first', async 
   await expect(clock(page).getByRole('heading')).toHaveText('Clock stopped');
 });
 
-test('close-out stops running clocks, and asks before the last day whether the move is done', async ({ company, open }) => {
+test('close-out stops running clocks, and asks before the last day whether the move is done', async ({
+  company,
+  open,
+}) => {
   const { owner, foreman, helper, job, params } = await crewedMove(company);
-  await owner.call('createDay', { params, body: { date: day(2), stage: 'unloading', startTime: '09:00', endTime: '12:00' } });
+  await owner.call('createDay', {
+    params,
+    body: { date: day(2), stage: 'unloading', startTime: '09:00', endTime: '12:00' },
+  });
   await Promise.all([tap(foreman, job, 'start'), tap(helper, job, 'start'), sign(foreman, job)]);
   const page = await open(foreman, `my-jobs/${job.id}`);
   await button(page, 'Close-out').click();
@@ -145,15 +174,27 @@ test('close-out stops running clocks, and asks before the last day whether the m
   await expect(text(page, /^Closed out/)).toBeVisible();
 });
 
-test('a finger on the pad does not scroll the page, and a change to the text asks for a new signature', async ({ company, open }) => {
+test('a finger on the pad does not scroll the page, and a change to the text asks for a new signature', async ({
+  company,
+  open,
+}) => {
   const { owner, foreman, job, params } = await crewedMove(company);
   const page = await open(foreman, `jobs/${job.id}/contract`, { size: 'small', hasTouch: true });
   const pad = page.getByRole('img', { name: 'Signature pad' });
   await pad.scrollIntoViewIfNeeded();
   const box = await pad.boundingBox();
   const device = await page.context().newCDPSession(page);
-  for (const [type, down] of [['touchStart', 20], ['touchMove', 70], ['touchMove', 120], ['touchMove', 170], ['touchEnd', 170]])
-    await device.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: box.x + 100, y: box.y + down }] });
+  for (const [type, down] of [
+    ['touchStart', 20],
+    ['touchMove', 70],
+    ['touchMove', 120],
+    ['touchMove', 170],
+    ['touchEnd', 170],
+  ])
+    await device.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{ x: box.x + 100, y: box.y + down }],
+    });
   expect(await pad.boundingBox()).toEqual(box);
 
   await owner.call('addExtra', { params, body: { label: 'Piano', unitCents: 20_000 } });
@@ -162,7 +203,10 @@ test('a finger on the pad does not scroll the page, and a change to the text ask
   await expect(text(page, 'Sign in the box first.')).toBeVisible();
 });
 
-test('the office edits the text and prints the signed contract; a dispatcher sees only the time', async ({ company, open }) => {
+test('the office edits the text and prints the signed contract; a dispatcher sees only the time', async ({
+  company,
+  open,
+}) => {
   const { owner, foreman, job, params } = await crewedMove(company);
   const page = await open(owner, 'contract-text', { size: 'desktop' });
   await input(page, 'Text').fill('<b>{customer}</b> pays {total}');

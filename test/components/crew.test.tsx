@@ -14,7 +14,11 @@ jest.mock('expo-file-system', () => ({
   ...jest.requireActual('expo-file-system'),
   File: function File(_folder, name) {
     const uri = `file:///cache/${name}`;
-    return { uri, create: () => undefined, write: (content, { encoding }) => mockWritten.set(uri, Buffer.from(content, encoding)) };
+    return {
+      uri,
+      create: () => undefined,
+      write: (content, { encoding }) => mockWritten.set(uri, Buffer.from(content, encoding)),
+    };
   },
 }));
 // The signature library itself runs. Only the web view under it is played by the test.
@@ -60,7 +64,8 @@ test('the pad refuses to be empty, holds the page still, and queues its picture 
   await screen.findByText('Sign in the box first.');
   await setOnline(false);
 
-  const lockedPages = () => screen.root.findAll(({ type, props }) => type === 'RCTScrollView' && props.scrollEnabled === false);
+  const lockedPages = () =>
+    screen.root.findAll(({ type, props }) => type === 'RCTScrollView' && props.scrollEnabled === false);
   padSays('BEGIN');
   expect(lockedPages()).toHaveLength(1);
   padSays('END');
@@ -73,5 +78,7 @@ test('the pad refuses to be empty, holds the page still, and queues its picture 
   expect([...device.files.values()].map((uri) => String(mockWritten.get(uri)))).toEqual(['ink']);
   await setOnline(true);
   await screen.findByRole('button', { name: 'Print' });
-  expect(server.data.contracts).toMatchObject([{ signerName: 'Carla Customer', bodyText: expect.stringContaining('Atlas Movers') }]);
+  expect(server.data.contracts).toMatchObject([
+    { signerName: 'Carla Customer', bodyText: expect.stringContaining('Atlas Movers') },
+  ]);
 });

@@ -12,7 +12,8 @@ const YESTERDAY = day(-1);
 const time = (wallTime) => at(YESTERDAY, wallTime);
 const newMove = async () => crewedMove(await server.newCompany(), { date: YESTERDAY });
 const lengths = (entries) => entries.map(({ kind, start, end }) => [kind, end && minutesBetween(start, end)]);
-const cancel = (owner, job) => owner.call('updateJob', { params: { id: job.id }, body: { status: 'cancelled' } });
+const cancel = (owner, job) =>
+  owner.call('updateJob', { params: { id: job.id }, body: { status: 'cancelled' } });
 
 afterEach(() => vi.useRealTimers());
 
@@ -22,14 +23,20 @@ test('a clock run offline from 09:00 to 11:00 and synced later is 2 hours, and s
   expect((await helper.call('getJob', { params })).status).toBe('booked');
   await tap(helper, job, 'start', time('09:00'));
   expect(lengths(await entriesOf(helper, job))).toEqual([['work', 120]]);
-  expect(await helper.call('getJob', { params })).toMatchObject({ status: 'in_progress', updatedAt: job.updatedAt });
+  expect(await helper.call('getJob', { params })).toMatchObject({
+    status: 'in_progress',
+    updatedAt: job.updatedAt,
+  });
 });
 
 test('Start at 08:00 and Loading at 12:00 is 4 hours of work, then loading', async () => {
   const { helper, job } = await newMove();
   await tap(helper, job, 'start', time('08:00'));
   await tap(helper, job, 'loading', time('12:00'));
-  expect(lengths(await entriesOf(helper, job))).toEqual([['work', 240], ['loading', null]]);
+  expect(lengths(await entriesOf(helper, job))).toEqual([
+    ['work', 240],
+    ['loading', null],
+  ]);
 });
 
 test('taps from 09:00 to 15:05 that arrive after a close-out at 15:00 are 6 h 5 min, marked late', async () => {
@@ -43,7 +50,9 @@ test('taps from 09:00 to 15:05 that arrive after a close-out at 15:00 are 6 h 5 
   expect(lengths(await entriesOf(owner, job))).toEqual([['work', 360]]);
   expect((await helper.call('getMyClock')).clock).toBeNull();
   await tap(helper, job, 'stop', time('15:05'));
-  expect(await entriesOf(owner, job)).toMatchObject([{ start: time('09:00'), end: time('15:05'), late: true }]);
+  expect(await entriesOf(owner, job)).toMatchObject([
+    { start: time('09:00'), end: time('15:05'), late: true },
+  ]);
   expect((await owner.call('getJob', { params })).status).toBe('completed');
   await expect(tap(helper, job, 'start', time('15:10'))).rejects.toThrow(/409.*job_closed/);
 });
@@ -61,8 +70,12 @@ test('cancelling ends open entries, and a later start elsewhere does not lengthe
 
 test('the clock does not run on a lead, and a time in the future counts as now', async () => {
   const { owner, helper, job } = await newMove();
-  await expect(tap(owner, await bookMove(owner, { status: 'lead' }), 'start')).rejects.toThrow(/409.*job_not_booked/);
-  expect(Date.parse((await tap(helper, job, 'start', at(day(2), '09:00'))).at)).toBeLessThanOrEqual(Date.now());
+  await expect(tap(owner, await bookMove(owner, { status: 'lead' }), 'start')).rejects.toThrow(
+    /409.*job_not_booked/,
+  );
+  expect(Date.parse((await tap(helper, job, 'start', at(day(2), '09:00'))).at)).toBeLessThanOrEqual(
+    Date.now(),
+  );
 });
 
 test("a helper reads only their own entries, and cannot stop another's clock or reuse their tap's id", async () => {
@@ -71,7 +84,9 @@ test("a helper reads only their own entries, and cannot stop another's clock or 
   await tap(helper, job, 'start');
   expect(await entriesOf(helper, job)).toMatchObject([{ userId: helper.id }]);
   expect(await entriesOf(foreman, job)).toHaveLength(2);
-  expect((await helper.attempt('stopClockOf', { params: { id: job.id, userId: foreman.id } })).status).toBe(403);
+  expect((await helper.attempt('stopClockOf', { params: { id: job.id, userId: foreman.id } })).status).toBe(
+    403,
+  );
   await expect(tap(helper, job, 'stop', undefined, id)).rejects.toThrow(/409/);
 });
 
@@ -87,30 +102,48 @@ test('someone taken off a job delivers their earlier taps and can still stop, bu
 });
 
 test('random taps delivered late, twice, out of order and at once always give the same entries', async () => {
-  const someTap = fc.record({ job: fc.nat(1), action: fc.constantFrom(...CLOCK_ACTIONS), minute: fc.nat(50), twice: fc.boolean() });
+  const someTap = fc.record({
+    job: fc.nat(1),
+    action: fc.constantFrom(...CLOCK_ACTIONS),
+    minute: fc.nat(50),
+    twice: fc.boolean(),
+  });
   await fc.assert(
-    fc.asyncProperty(fc.array(someTap, { minLength: 8, maxLength: 24 }), fc.nat(24), fc.boolean(), async (drawn, beforeClosing, atOnce) => {
-      const { owner } = await server.newCompany();
-      const jobs = [await bookMove(owner), await bookMove(owner)];
-      const taps = drawn.map(({ job, minute, ...rest }) => ({ ...rest, id: randomUUID(), jobId: jobs[job].id, at: addMinutes(time('09:00'), minute) }));
-      const deliveries = [...taps, ...taps.filter(({ twice }) => twice)];
-      const send = (each) => tap(owner, { id: each.jobId }, each.action, each.at, each.id);
-      async function deliver(batch) {
-        if (atOnce) await Promise.all(batch.map(send));
-        else for (const each of batch) await send(each);
-      }
+    fc.asyncProperty(
+      fc.array(someTap, { minLength: 8, maxLength: 24 }),
+      fc.nat(24),
+      fc.boolean(),
+      async (drawn, beforeClosing, atOnce) => {
+        const { owner } = await server.newCompany();
+        const jobs = [await bookMove(owner), await bookMove(owner)];
+        const taps = drawn.map(({ job, minute, ...rest }) => ({
+          ...rest,
+          id: randomUUID(),
+          jobId: jobs[job].id,
+          at: addMinutes(time('09:00'), minute),
+        }));
+        const deliveries = [...taps, ...taps.filter(({ twice }) => twice)];
+        const send = (each) => tap(owner, { id: each.jobId }, each.action, each.at, each.id);
+        async function deliver(batch) {
+          if (atOnce) await Promise.all(batch.map(send));
+          else for (const each of batch) await send(each);
+        }
 
-      await deliver(deliveries.slice(0, beforeClosing));
-      const { closedAt } = await cancel(owner, jobs[0]);
-      await deliver(deliveries.slice(beforeClosing));
+        await deliver(deliveries.slice(0, beforeClosing));
+        const { closedAt } = await cancel(owner, jobs[0]);
+        await deliver(deliveries.slice(beforeClosing));
 
-      const stored = (await Promise.all(jobs.map((job) => entriesOf(owner, job)))).flat();
-      const outline = (entries) => entries.map(({ start, end, kind, jobId }) => [start, end ?? 'open', kind, jobId]).sort();
-      expect(outline(stored)).toEqual(outline(deriveEntries(taps, null, new Map([[jobs[0].id, closedAt]]))));
-      const edges = outline(stored).flatMap(([start, end]) => [start, end]);
-      expect(edges).toEqual(edges.toSorted());
-      expect(stored.filter(({ end }) => !end).length).toBeLessThanOrEqual(1);
-    }),
+        const stored = (await Promise.all(jobs.map((job) => entriesOf(owner, job)))).flat();
+        const outline = (entries) =>
+          entries.map(({ start, end, kind, jobId }) => [start, end ?? 'open', kind, jobId]).sort();
+        expect(outline(stored)).toEqual(
+          outline(deriveEntries(taps, null, new Map([[jobs[0].id, closedAt]]))),
+        );
+        const edges = outline(stored).flatMap(([start, end]) => [start, end]);
+        expect(edges).toEqual(edges.toSorted());
+        expect(stored.filter(({ end }) => !end).length).toBeLessThanOrEqual(1);
+      },
+    ),
     { seed: 7, numRuns: 25, endOnFailure: true },
   );
 }, 120_000);

@@ -12,11 +12,19 @@ const BOXES = { label: 'Wardrobe box', qty: 2, unitCents: 1250 };
 
 test("the default contract is filled with the job's data", async () => {
   const addresses = [{ kind: 'origin', line: '12 Elm St' }];
-  const { foreman, params } = await newMove({ date: '2031-07-10', addresses, customer: { name: '{total} & Co' } });
+  const { foreman, params } = await newMove({
+    date: '2031-07-10',
+    addresses,
+    customer: { name: '{total} & Co' },
+  });
   const { bodyText, signedAt } = await foreman.call('getContract', { params });
   expect(signedAt).toBeNull();
-  expect(bodyText).toContain('Atlas Movers will move the goods of {total} & Co on July 10, 2031 (arrival 9:00 AM).');
-  expect(bodyText).toContain('From: 12 Elm St\nTo: to be agreed\n\nMovers: 4 × $150.00 = $600.00\nTotal: $600.00');
+  expect(bodyText).toContain(
+    'Atlas Movers will move the goods of {total} & Co on July 10, 2031 (arrival 9:00 AM).',
+  );
+  expect(bodyText).toContain(
+    'From: 12 Elm St\nTo: to be agreed\n\nMovers: 4 × $150.00 = $600.00\nTotal: $600.00',
+  );
 });
 
 test('a company edits its own text, by last write wins, and an unknown variable is refused', async () => {
@@ -36,14 +44,21 @@ test('a signed contract keeps its exact text and time, whatever changes or is si
   expect(answers.map(({ status }) => status)).toEqual([201, 201]);
   await owner.call('updateContractText', { body: { body: 'Other terms' } });
   await sign(owner, job, { signerName: 'Carl' });
-  expect(await owner.call('getContract', { params })).toMatchObject({ ...signed, others: [{ signerName: 'Carl', bodyText: 'Other terms' }] });
+  expect(await owner.call('getContract', { params })).toMatchObject({
+    ...signed,
+    others: [{ signerName: 'Carl', bodyText: 'Other terms' }],
+  });
 });
 
 test('an empty pad, a broken picture and another kind of file are refused', async () => {
   const { foreman, job, params } = await newMove();
-  const blank = await sharp({ create: { width: 300, height: 100, channels: 3, background: 'white' } }).png().toBuffer();
+  const blank = await sharp({ create: { width: 300, height: 100, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
   const statusOf = async (content) => (await sign(foreman, job, {}, new Blob([content]))).status;
-  expect([await statusOf(blank), await statusOf(blank.subarray(0, 100)), await statusOf('<svg/>')]).toEqual([400, 415, 415]);
+  expect([await statusOf(blank), await statusOf(blank.subarray(0, 100)), await statusOf('<svg/>')]).toEqual([
+    400, 415, 415,
+  ]);
   expect((await foreman.call('getContract', { params })).signedAt).toBeNull();
 });
 
@@ -53,7 +68,10 @@ test("a signature's link needs no header, and stops working for someone taken of
   expect((await fetch(signatureUrl)).headers.get('content-type')).toBe('image/png');
   await owner.call('deleteAssignment', { params: { id: assignment.id } });
   expect((await fetch(signatureUrl)).status).toBe(404);
-  expect(await sign(foreman, job, { signedAt: ago(5), bodyText: 'Terms' })).toMatchObject({ status: 201, body: { bodyText: '', signatureUrl: null } });
+  expect(await sign(foreman, job, { signedAt: ago(5), bodyText: 'Terms' })).toMatchObject({
+    status: 201,
+    body: { bodyText: '', signatureUrl: null },
+  });
 });
 
 test('close-out asks for the contract first, then for stopped clocks, and tells no payment', async () => {
@@ -67,7 +85,12 @@ test('close-out asks for the contract first, then for stopped clocks, and tells 
 
   await foreman.call('stopClockOf', { params: { ...params, userId: helper.id } });
   const summary = await foreman.call('getCloseOut', { params });
-  expect(summary).toMatchObject({ stages: [{ kind: 'loading', minutes: 90 }], runningClocks: [], extras: [{ ...BOXES, kind: 'extra' }], totalCents: 62_500 });
+  expect(summary).toMatchObject({
+    stages: [{ kind: 'loading', minutes: 90 }],
+    runningClocks: [],
+    extras: [{ ...BOXES, kind: 'extra' }],
+    totalCents: 62_500,
+  });
   expect(JSON.stringify(summary)).not.toMatch(/paid|due/i);
   const completed = await closeOut();
   expect(completed).toMatchObject({ status: 'completed', closedAt: expect.any(String) });
@@ -81,7 +104,10 @@ test('an extra or signature made before close-out is taken afterwards as late, o
   const body = { ...BOXES, id: randomUUID(), createdAt: ago(10) };
   await foreman.call('addExtra', { params, body });
   await foreman.call('addExtra', { params, body });
-  expect(await foreman.call('getCloseOut', { params })).toMatchObject({ extras: [{ late: true }], totalCents: 62_500 });
+  expect(await foreman.call('getCloseOut', { params })).toMatchObject({
+    extras: [{ late: true }],
+    totalCents: 62_500,
+  });
   expect((await sign(foreman, job, { signedAt: ago(10) })).body.late).toBe(true);
   expect((await foreman.attempt('addExtra', { params, body: BOXES })).body.code).toBe('job_closed');
   expect((await sign(foreman, job)).body.code).toBe('job_closed');

@@ -14,7 +14,13 @@ const MOST_VARIABLES = 200;
 const LONGEST_CONTRACT = 200_000;
 
 export const contractTextFields = z.object({
-  body: textWithPlaceholders(LONGEST_TEMPLATE, CONTRACT_PLACEHOLDERS).refine((text) => text.split('{').length - 1 <= MOST_VARIABLES, problem({ en: `Use at most ${MOST_VARIABLES} variables`, es: `Usa como máximo ${MOST_VARIABLES} variables` })),
+  body: textWithPlaceholders(LONGEST_TEMPLATE, CONTRACT_PLACEHOLDERS).refine(
+    (text) => text.split('{').length - 1 <= MOST_VARIABLES,
+    problem({
+      en: `Use at most ${MOST_VARIABLES} variables`,
+      es: `Usa como máximo ${MOST_VARIABLES} variables`,
+    }),
+  ),
   language: z.enum(LANGUAGES),
 });
 

@@ -9,9 +9,12 @@ const ofJob = (records, id) => records.filter(({ jobId }) => jobId === id);
 const isOpen = ({ end }) => end === null;
 
 const allEntries = (data) =>
-  data.users.flatMap((user) => deriveEntries(tapsOf(data, user)).map((entry) => ({ ...entry, userId: user.id, userName: user.name })));
+  data.users.flatMap((user) =>
+    deriveEntries(tapsOf(data, user)).map((entry) => ({ ...entry, userId: user.id, userName: user.name })),
+  );
 
-const contractText = (data) => data.add('contractTexts', { id: data.company.id, body: DEFAULT_CONTRACT.en, language: 'en' });
+const contractText = (data) =>
+  data.add('contractTexts', { id: data.company.id, body: DEFAULT_CONTRACT.en, language: 'en' });
 
 function pricesOf(data, jobId) {
   const lines = ofJob(data.estimateLines, jobId);
@@ -30,7 +33,11 @@ export const handlers: MemoryHandlers = {
   getMyClock({ data, actor }) {
     const taps = tapsOf(data, actor);
     const clock = taps.reduce(clockAfter, null);
-    return { clock, lastTapAt: taps.at(-1)?.at ?? null, jobNumber: clock && found(data.jobs, clock.jobId).number };
+    return {
+      clock,
+      lastTapAt: taps.at(-1)?.at ?? null,
+      jobNumber: clock && found(data.jobs, clock.jobId).number,
+    };
   },
   listTimeEntries: ({ data, params }) => page(ofJob(allEntries(data), params.id)),
   listRunningClocks: ({ data }) => page(allEntries(data).filter(isOpen)),
@@ -41,14 +48,39 @@ export const handlers: MemoryHandlers = {
     const [first, ...others] = ofJob(data.contracts, params.id);
     if (first) return { ...first, others };
     const template = contractText(data);
-    const bodyText = fillContract(template, data.company, found(data.jobs, params.id), pricesOf(data, params.id));
-    return { id: null, jobId: params.id, template, bodyText, signerName: null, signatureUrl: null, signedAt: null, late: false };
+    const bodyText = fillContract(
+      template,
+      data.company,
+      found(data.jobs, params.id),
+      pricesOf(data, params.id),
+    );
+    return {
+      id: null,
+      jobId: params.id,
+      template,
+      bodyText,
+      signerName: null,
+      signatureUrl: null,
+      signedAt: null,
+      late: false,
+    };
   },
   signContract: ({ data, params, body, file }) =>
-    data.add('contracts', { ...body, jobId: params.id, signatureUrl: `https://walkboard.test/${file}`, late: false }),
+    data.add('contracts', {
+      ...body,
+      jobId: params.id,
+      signatureUrl: `https://walkboard.test/${file}`,
+      late: false,
+    }),
 
   addExtra: ({ data, params, body }) =>
-    data.add('estimateLines', { ...body, jobId: params.id, kind: 'extra', amountCents: lineAmount(body), late: false }),
+    data.add('estimateLines', {
+      ...body,
+      jobId: params.id,
+      kind: 'extra',
+      amountCents: lineAmount(body),
+      late: false,
+    }),
   getCloseOut({ data, params }) {
     const prices = pricesOf(data, params.id);
     const entries = ofJob(allEntries(data), params.id);
@@ -60,5 +92,6 @@ export const handlers: MemoryHandlers = {
       contractSigned: ofJob(data.contracts, params.id).length > 0,
     };
   },
-  closeOut: ({ data, params }) => Object.assign(found(data.jobs, params.id), { status: 'completed', closedAt: nowInstant() }),
+  closeOut: ({ data, params }) =>
+    Object.assign(found(data.jobs, params.id), { status: 'completed', closedAt: nowInstant() }),
 };

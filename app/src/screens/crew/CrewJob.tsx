@@ -38,7 +38,9 @@ export function CrewJob({ jobId }: { jobId: string }) {
             <Text grow lines={1}>
               {job.customer.name}
             </Text>
-            <StatusChip status={job.status === 'booked' && running?.jobId === jobId ? 'in_progress' : job.status} />
+            <StatusChip
+              status={job.status === 'booked' && running?.jobId === jobId ? 'in_progress' : job.status}
+            />
           </Row>
           <SectionTabs
             label={job.customer.name}
