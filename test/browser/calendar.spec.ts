@@ -48,7 +48,8 @@ async function plannedFirm(company) {
 test('a swipe, the arrows and Today change the week, and a tap opens the job', async ({ company, open }) => {
   const { owner, job } = await plannedFirm(company);
   const page = await open(owner, WEEK, { hasTouch: true });
-  const from = await middleOf(block(page, '#1'));
+  await expect(block(page, '#1')).toBeVisible();
+  const from = await cellOf(page, 'Truck 10', 'Mon');
   await stroke(page, from, { ...from, x: 330 });
   await expect(page).toHaveURL(/calendar\?week=2037-05-25/);
   await expect(block(page, '#1')).toHaveCount(0);

@@ -31,7 +31,7 @@ export const attention = texts({
   es: {
     range: 'Próximos 7 días',
     none: 'No hay nada por resolver',
-    noneHint: 'Aquí aparecen los conflictos, los días sin cuadrilla y los avisos de los próximos 7 días.',
+    noneHint: 'Aquí aparecen los conflictos, los días sin equipo y los avisos de los próximos 7 días.',
     count_one: '{{count}} asunto por resolver',
     count_other: '{{count}} asuntos por resolver',
     severity: { urgent: 'Urgente', unassigned: 'Sin asignar', advisory: 'Avisos' },
@@ -46,7 +46,7 @@ export const attention = texts({
     notALog:
       'Los avisos no impiden guardar. Las horas son las previstas: esto no es una bitácora del conductor.',
     notStarted: 'Nadie ha iniciado el reloj; hora límite: {{time}}',
-    unassigned: 'Aún sin camión ni cuadrilla',
+    unassigned: 'Aún sin camión ni equipo',
     noTruck: 'Sin camión',
     noDriver: 'Sin conductor',
     noLead: 'Sin responsable',

@@ -11,7 +11,7 @@ import { driverHours, tightGaps } from './workingHours';
 
 export const DAYS_AHEAD = 7;
 
-export const SEVERITIES = ['urgent', 'unassigned', 'advisory'] as const;
+const SEVERITIES = ['urgent', 'unassigned', 'advisory'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
 export function severityOf({ kind }: AttentionItem): Severity {

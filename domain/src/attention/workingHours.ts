@@ -6,7 +6,7 @@ const LEAST_GAP_MINUTES = 30;
 const LONGEST_DAY_MINUTES = 14 * 60;
 const LEAST_REST_MINUTES = 10 * 60;
 
-export interface HoursAdvisory {
+interface HoursAdvisory {
   kind: 'shortRest' | 'longDay' | 'tightGap';
   /** The work to change. */
   span: BusySpan;

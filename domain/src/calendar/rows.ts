@@ -22,7 +22,7 @@ export interface JobBlock extends Placed {
   crew?: CalendarDay['assignments'][number];
 }
 
-export interface SpanBlock extends Placed {
+interface SpanBlock extends Placed {
   span: BusySpan;
 }
 

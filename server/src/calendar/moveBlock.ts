@@ -17,7 +17,7 @@ import type { Acting } from '../scope';
 const crewChanged = () =>
   new Refusal(409, 'stale_write', {
     en: 'Someone has just changed this crew. Check it and try again.',
-    es: 'Alguien acaba de cambiar esta cuadrilla. Revísala e inténtalo de nuevo.',
+    es: 'Alguien acaba de cambiar este equipo. Revísalo e inténtalo de nuevo.',
   });
 
 function withDate({ actor, company }: Acting, plan: StoredPlan, dayId: string, date?: PlainDate): StoredPlan {

@@ -19,8 +19,8 @@ const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', Plain
   const loaded = db
     .selectFrom('job_days')
     .select('id')
-    .where('holdUntil', '>', args.start)
-    .where('end', '<', args.end);
+    .where('holdUntil', 'is not', null)
+    .where(sql<boolean>`tstzrange("end", "holdUntil") && tstzrange(${args.start}, ${args.end})`);
 
   return db
     .selectFrom('job_days as day')

@@ -1,14 +1,14 @@
 import { needsAttention } from '@walkboard/domain/attention/needsAttention';
 import { weekOf } from '@walkboard/domain/calendar/weekOf';
-import { spansOfPlan } from '@walkboard/domain/plan/busy';
 import { nowInstant } from '@walkboard/domain/time';
+import { busySpans } from './dispatch';
 import { handlers as plan } from './plan';
 import type { MemoryHandlers } from './records';
 
 const outlookOf = (data) => ({
   trucks: data.trucks,
   people: data.users,
-  busy: data.jobs.flatMap((job) => spansOfPlan(job, job, data.company.timezone)),
+  busy: busySpans(data),
   days: data.jobs.flatMap((job) =>
     job.days.map((day) => ({
       ...job,

@@ -6,7 +6,7 @@ import { holderOf } from '@walkboard/domain/plan/clashes';
 import { overlaps } from '@walkboard/domain/time';
 import { found, page, type MemoryHandlers } from './records';
 
-const busySpans = (data) => [
+export const busySpans = (data) => [
   ...data.jobs.flatMap((job) => spansOfPlan(job, job, data.company.timezone)),
   ...data.absences.flatMap((absence) =>
     absenceSpans({ ...absence, userIds: absence.userId ? [absence.userId] : [] }),

@@ -6,7 +6,7 @@ import { STATUS_TONES } from '@/components/Chip';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { RADIUS, TAP, type Tone } from '@/constants/theme';
+import { RADIUS, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useFormats } from '@/hooks/useFormats';
 import { CELL_TEXT, type Grid } from './grid';
@@ -110,13 +110,13 @@ export function BlockView({ block, grid }: { block: Block; grid: Grid }) {
     block.clashes && t('calendar.clash'),
   ];
 
-  function notice() {
+  function reportTouch() {
     grid.onTouch(block);
     return false;
   }
 
   return (
-    <View onStartShouldSetResponderCapture={notice}>
+    <View onStartShouldSetResponderCapture={reportTouch}>
       <Touchable
         aria-label={name.filter(Boolean).join(', ')}
         onPress={() => grid.followsGesture() || grid.onOpen(block)}
@@ -129,7 +129,7 @@ export function BlockView({ block, grid }: { block: Block; grid: Grid }) {
 }
 
 const styles = StyleSheet.create({
-  face: { minHeight: TAP, justifyContent: 'center', borderRadius: RADIUS.small },
+  face: { minHeight: 52, justifyContent: 'center', borderRadius: RADIUS.small },
   narrow: { alignItems: 'center', paddingVertical: 3, borderWidth: 1 },
   roomy: { paddingHorizontal: 4, paddingVertical: 2, borderWidth: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 3 },

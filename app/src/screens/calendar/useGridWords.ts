@@ -33,7 +33,8 @@ export function useGridWords() {
       const from = formats.dateOf(addMinutes(start, -1)) === date ? shortTime(start) : '';
       const to = formats.dateOf(end) === date ? shortTime(end) : '';
       if (!from && !to) return { whole: t('calendar.allDay'), brief: '' };
-      return { whole: `${from}–${to}`, brief: from || `–${to}` };
+      if (!from) return { whole: t('calendar.until', { time: to }), brief: `–${to}` };
+      return { whole: to ? `${from}–${to}` : t('calendar.from', { time: from }), brief: from };
     },
   };
 }
