@@ -1,7 +1,7 @@
 import type { DayFields } from '@walkboard/domain/api/plan';
 import type { Job, JobDay } from '@walkboard/domain/api/records/job';
 import type { Role } from '@walkboard/domain/permissions';
-import { addDays, daysBetween, nowInstant, overlaps, toWallClock, type Span } from '@walkboard/domain/time';
+import { addDays, addMinutes, daysBetween, nowInstant, overlaps, toWallClock, type Span } from '@walkboard/domain/time';
 import type { Demo } from './demo';
 import { loginOf } from './people';
 
@@ -38,6 +38,8 @@ async function lengthen({ owner }: Demo, job: Job, first: JobDay, later: LaterDa
   }
 }
 
+const withDriveBack = ({ start, end }: Span) => ({ start, end: addMinutes(end, 45) });
+
 /** Hands out free trucks and people, sharing the work evenly. */
 function roster({ people, trucks }: Demo) {
   const taken = new Map<string, Span[]>();
@@ -47,7 +49,7 @@ function roster({ people, trucks }: Demo) {
     const free = candidates.find(
       (each) => !workOf(each).some((busy) => spans.some((span) => overlaps(busy, span))),
     );
-    if (free) taken.set(free.id, [...workOf(free), ...spans]);
+    if (free) taken.set(free.id, [...workOf(free), ...spans.map(withDriveBack)]);
     return free ? [free.id] : [];
   }
 

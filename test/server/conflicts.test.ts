@@ -137,6 +137,12 @@ describe('a night on the truck', () => {
     expect(body.conflicts).toMatchObject([{ jobNumber: second.number }]);
   });
 
+  test('is checked when a new last day makes it longer', async () => {
+    await yard.change('updateDay', first.days[0], { overnightOnTruck: true });
+    await yard.assign(second, [], onTruck('08:00', '12:00', WEDNESDAY));
+    expect((await addUnloading(THURSDAY)).conflicts).toMatchObject([{ jobNumber: second.number }]);
+  });
+
   test('is checked when it grows because a later day moves or goes', async () => {
     await yard.change('updateDay', first.days[0], { overnightOnTruck: true });
     const middle = await addUnloading(WEDNESDAY);

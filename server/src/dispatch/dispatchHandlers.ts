@@ -11,7 +11,7 @@ import type { Handlers } from '../http/handlers';
 import { parseInput } from '../http/input';
 import { readJob } from '../jobs/readJobs';
 import { announce } from '../live/events';
-import { readBusyAround } from './busyAround';
+import { readBusyAround } from '../plan/busyAround';
 import { readAbsence, selectAbsences, withHits } from './readAbsences';
 import { readAvailability } from './readAvailability';
 

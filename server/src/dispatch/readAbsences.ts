@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../db/expressions';
 import { notFound } from '../http/refusal';
 import type { Scope } from '../scope';
-import { readBusyAround } from './busyAround';
+import { readBusyAround } from '../plan/busyAround';
 
 export function selectAbsences({ db }: Scope) {
   return db

@@ -3,9 +3,8 @@ import type { Assignment } from '@walkboard/domain/api/records/job';
 import { spansOfPlan } from '@walkboard/domain/plan/busy';
 import { conflictsOf, holderOf, isHeld, isPlanned } from '@walkboard/domain/plan/clashes';
 import type { Plan, PlanJob } from '@walkboard/domain/plan/plan';
-import { earlierOf, laterOf } from '@walkboard/domain/time';
 import type { Scope } from '../scope';
-import { readBusySpans } from './busySpans';
+import { readBusyAround } from './busyAround';
 
 type NamedPlan = Pick<Plan, 'days'> & { assignments: Assignment[] };
 
@@ -28,17 +27,7 @@ export async function findConflicts(
   const gained = planned.filter((span) => !isHeld(span, held));
   if (gained.length === 0) return [];
 
-  const stored = await readBusySpans(
-    scope,
-    {
-      start: gained.map(({ start }) => start).reduce(earlierOf),
-      end: gained.map(({ end }) => end).reduce(laterOf),
-    },
-    {
-      userIds: gained.flatMap(({ userId }) => userId ?? []),
-      truckIds: gained.flatMap(({ truckId }) => truckId ?? []),
-    },
-  );
+  const stored = await readBusyAround(scope, gained);
   const outsidePlan = stored.filter((span) => span.jobId !== job.id || !isPlanned(span));
   return conflictsOf(gained, [...outsidePlan, ...planned], held)
     .map((span) => ({ ...span, name: nameOf(span, after) }))

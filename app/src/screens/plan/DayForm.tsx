@@ -68,7 +68,7 @@ export function DayForm({ title, job, day }: { title: string; job: Job; day?: Jo
           control={control}
           name="addressId"
           label={t('plan.editor.address')}
-          options={[...addresses, { value: null, label: t('common.none') }]}
+          options={[...addresses, { value: null, label: t('plan.editor.noAddress') }]}
         />
       )}
       {seesPrices && (

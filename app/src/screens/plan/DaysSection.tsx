@@ -62,8 +62,6 @@ export function DaysSection({ job }: { job: Job }) {
   }
   return (
     <Page>
-      <DayPricesNotice job={job} />
-      <Timeline job={job} editable={editable} />
       <Row gap={12} align="stretch">
         {movable && (
           <Button
@@ -77,6 +75,8 @@ export function DaysSection({ job }: { job: Job }) {
         )}
         {editable && <Button grow kind="outlined" size="small" {...addDay} />}
       </Row>
+      <DayPricesNotice job={job} />
+      <Timeline job={job} editable={editable} />
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import type { BusySpan } from '@walkboard/domain/api/plan';
 import { earlierOf, laterOf, type Span } from '@walkboard/domain/time';
-import { readBusySpans } from '../plan/busySpans';
+import { readBusySpans } from './busySpans';
 import type { Scope } from '../scope';
 
 type HeldSpan = Span & { userId?: string | null; truckId?: string | null };
