@@ -1,7 +1,15 @@
 import type { DayFields } from '@walkboard/domain/api/plan';
 import type { Job, JobDay } from '@walkboard/domain/api/records/job';
 import type { Role } from '@walkboard/domain/permissions';
-import { addDays, addMinutes, daysBetween, nowInstant, overlaps, toWallClock, type Span } from '@walkboard/domain/time';
+import {
+  addDays,
+  addMinutes,
+  daysBetween,
+  nowInstant,
+  overlaps,
+  toWallClock,
+  type Span,
+} from '@walkboard/domain/time';
 import type { Demo } from './demo';
 import { loginOf } from './people';
 

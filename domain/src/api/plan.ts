@@ -41,7 +41,7 @@ const forcing = z.object(forceable);
 export type Forcing = z.output<typeof forcing>;
 
 /** Hours that are left out are the day's, and a lead or driver who is left out is filled in from the people. */
-export const assignmentFields = z
+const assignmentFields = z
   .object({
     truckId: field.id.nullable(),
     userIds: z.array(field.id).max(100),

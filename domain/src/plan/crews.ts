@@ -39,7 +39,7 @@ export function crewProblem(
     (role) => fields[role] && !userIds.includes(fields[role]),
   );
   return (
-    field && { field, words: { en: 'Choose someone on this crew', es: 'Elige a alguien de esta cuadrilla' } }
+    field && { field, words: { en: 'Choose someone on this crew', es: 'Elige a alguien de este equipo' } }
   );
 }
 

@@ -29,7 +29,7 @@ function newCrew(acting: Acting, day: DayRow, id: string | undefined): CrewRow {
 
 export function addCrew(acting: Acting, plan: StoredPlan, day: DayRow, wanted: WantedCrew): StoredPlan {
   if (crewsOf(plan, day.id).length >= MOST_CREWS_A_DAY)
-    throw planFull(MOST_CREWS_A_DAY, { en: 'crews on a day', es: 'cuadrillas en un día' });
+    throw planFull(MOST_CREWS_A_DAY, { en: 'crews on a day', es: 'equipos en un día' });
   return {
     ...plan,
     assignments: [...plan.assignments, checkedCrew(newCrew(acting, day, wanted.id), wanted)],

@@ -80,7 +80,7 @@ export async function editDay(
   if (crews.length > 0) return replaceCrews(acting, edited, day, crews);
   throw invalid('sameCrewAsDayBefore', {
     en: 'There is no crew on the day before',
-    es: 'No hay cuadrilla el día anterior',
+    es: 'No hay equipo el día anterior',
   });
 }
 

@@ -16,7 +16,7 @@ export const inactive = (field: string, name: string) =>
 export const crewsChanged = () =>
   new Refusal(409, 'stale_write', {
     en: "Someone changed this day's crews meanwhile. Check them, and save again if yours should stand.",
-    es: 'Alguien cambió entretanto las cuadrillas de este día. Revísalas y guarda de nuevo si deben quedar las tuyas.',
+    es: 'Alguien cambió entretanto los equipos de este día. Revísalos y guarda de nuevo si deben quedar los tuyos.',
   });
 
 export const jobClosed = () =>

@@ -1,8 +1,6 @@
 import type { PlainDate } from '@walkboard/domain/time';
 import { useReply, useWrite } from './core';
 
-export const useCreateAssignment = () => useWrite('createAssignment');
-export const useUpdateAssignment = () => useWrite('updateAssignment');
 export const useSaveDayAssignments = () => useWrite('saveDayAssignments');
 export const useCreateDay = () => useWrite('createDay');
 export const useUpdateDay = () => useWrite('updateDay');
