@@ -1,4 +1,5 @@
 import { pricedMove } from '../support/money';
+import { day } from '../support/moves';
 import { button, expect, input, tab, test, text } from './fixtures';
 
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
@@ -208,4 +209,42 @@ test('an extra that arrives after the job was closed is marked late, and counts'
   const page = await open(owner, `jobs/${job.id}?section=estimate`);
   await expect(page.getByRole('button', { name: /^Long carry.*Late/ })).toBeVisible();
   await expect(figure(page, 'Total: $125.00')).toBeVisible();
+});
+
+test('a new owner goes from a phone call to a lead, inventory, estimate, booking and deposit', async ({
+  company,
+  open,
+}) => {
+  const page = await open(company.owner, 'jobs');
+  await button(page, 'Add a job').click();
+  await input(page, 'Customer name').fill('Ida Marsh');
+  await button(page, 'Save').click();
+
+  await tab(page, 'Inventory').click();
+  for (const step of [
+    'Add items',
+    'Use the starter catalog',
+    'One more: Armoire',
+    'Save',
+    'Set job volume to 40 cu ft',
+  ])
+    await button(page, step).click();
+  await tab(page, 'Estimate').click();
+  await addLine(page, 'Labor', { Quantity: '4', 'Unit price': '125' });
+
+  await tab(page, 'Overview').click();
+  await button(page, 'Mark as estimated').click();
+  await button(page, 'Book move').click();
+  await input(page.getByRole('dialog'), 'Date').fill(day(2));
+  await input(page, 'Arrives from').fill('08:00');
+  await button(page.getByRole('dialog'), 'Book move').click();
+
+  await tab(page, 'Payments').click();
+  await pay(page, '100');
+  await expect(figure(page, 'Due: $400.00')).toBeVisible();
+  expect(await company.owner.call('getSummary')).toEqual({
+    receivedCents: 10000,
+    owedCents: 40000,
+    newLeads: 0,
+  });
 });
