@@ -145,7 +145,7 @@ export const company = texts({
       fixed: 'La zona horaria ({{timezone}}) y la moneda ({{currency}}) son fijas porque ya tienes trabajos.',
       texting: 'Mensajes de texto',
       smsHint:
-        'Los códigos de acceso y los avisos a la cuadrilla van por SMS a quien tenga teléfono; a los demás, por correo.',
+        'Los códigos de acceso y los avisos al equipo van por SMS a quien tenga teléfono; a los demás, por correo.',
       smsNumber: 'Los SMS salen del',
       noSmsNumber:
         'Aún no tienes un número para enviar SMS, así que los códigos y avisos van por correo. Pídelo a quien administra tu servidor de Walkboard.',
@@ -154,7 +154,7 @@ export const company = texts({
       add: 'Añadir camión',
       edit: 'Editar camión',
       none: 'Aún no hay camiones',
-      nameHint: 'Como lo llama la cuadrilla; por ejemplo, Camión 3.',
+      nameHint: 'Como lo llama el equipo; por ejemplo, Camión 3.',
       capacity: 'Capacidad en pies cúbicos',
       capacityHint: 'Al asignarlo se avisa si la mudanza no cabe. En una caja de 26 pies caben unos 1700.',
       noCapacity: 'Capacidad sin indicar',
