@@ -41,7 +41,7 @@ const PRESETS: Record<Role, Preset> = {
 };
 
 /** Threads and contracts quote totals, so an office role holds these only together with `finance`. */
-export const NEEDS_FINANCE: readonly Permission[] = ['messages', 'jobs.run'];
+const NEEDS_FINANCE: readonly Permission[] = ['messages', 'jobs.run'];
 
 /** Who may see prices. Payments, paid and due need `finance` itself. */
 export const SEES_PRICES: Requirement = ['finance', 'jobs.run'];
