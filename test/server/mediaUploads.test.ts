@@ -5,6 +5,7 @@ import { LARGEST_BYTES } from '@walkboard/domain/media';
 import { mediaChores } from '@walkboard/server/media/chores';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
+import { formOf } from '../../dev/apiClient';
 import { jobWithNotes } from '../support/jobWithNotes';
 import { fetchFile, filesOnDisk, heic, photo, quarters, seenAt, UPRIGHT, video } from '../support/mediaFiles';
 import { serverForFile } from '../support/serverForFile';
@@ -20,7 +21,7 @@ async function setUp() {
       helper.attempt(
         'uploadMedia',
         { params, body },
-        content instanceof Blob ? content : new Blob([content]),
+        new Blob([content]),
       ),
     onDisk: () => filesOnDisk(server, job),
   };
@@ -77,16 +78,6 @@ test('a large photo with GPS tags is served at 2,048 px with none', async () => 
   expect([height, exif, xmp]).toEqual([2048, undefined, undefined]);
 });
 
-test('a video of exactly the limit is stored; one byte more gets 413 and leaves no file', async () => {
-  const { send, onDisk } = await setUp();
-  expect(await send(video(LARGEST_BYTES.video + 1))).toMatchObject({
-    status: 413,
-    body: { message: expect.stringContaining('200 MB') },
-  });
-  expect(await onDisk()).toEqual([]);
-  expect((await send(video(LARGEST_BYTES.video))).body).toMatchObject({ type: 'video', bytes: 209_715_200 });
-});
-
 test('what is too large, damaged or no picture at all is refused, and leaves no file', async () => {
   const { send, onDisk } = await setUp();
   const jpeg = await quarters(600).jpeg().toBuffer();
@@ -98,6 +89,16 @@ test('what is too large, damaged or no picture at all is refused, and leaves no 
     expect((await send(content)).status).toBe(413);
   for (const content of ['', '<svg width="9" height="9"/>', jpeg.subarray(0, 1000), heic().subarray(0, 200)])
     expect((await send(content)).status).toBe(415);
+  expect(await onDisk()).toEqual([]);
+});
+
+test('a second file, or a field after the file, is refused and not dropped', async () => {
+  const { helper, job, onDisk } = await setUp();
+  for (const [name, value] of Object.entries({ file: video(), caption: 'Late' })) {
+    const form = formOf({}, video(2_000_000));
+    form.append(name, value);
+    expect((await helper.send('POST', `/jobs/${job.id}/media`, form)).status).toBe(400);
+  }
   expect(await onDisk()).toEqual([]);
 });
 
@@ -118,19 +119,45 @@ test('one id uploaded many times at once stores one whole file, which nobody els
   expect([(await onDisk()).length, await other.onDisk()]).toEqual([1, []]);
 });
 
+const FIRST_BYTES = 300_000;
+
 async function startUpload({ helper, job }) {
   const headers = {
     authorization: `Bearer ${helper.token}`,
-    'content-type': 'multipart/form-data; boundary=edge',
+    'content-type': 'multipart/form-data; boundary=the-edge-between-parts',
   };
   const sending = request(`${server.url}/jobs/${job.id}/media`, { method: 'POST', headers });
   const status = new Promise((resolve) =>
     sending.on('response', (answer) => resolve(answer.resume().statusCode)).on('error', resolve),
   );
-  sending.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n');
-  sending.write(Buffer.from(await video(300_000).arrayBuffer()));
+  sending.write('--the-edge-between-parts\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n');
+  sending.write(Buffer.from(await video(FIRST_BYTES).arrayBuffer()));
   return { sending, status };
 }
+
+/** Sends one block over and over, so that any memory which this process gains is the server's. */
+async function streamVideo(scene, bytes) {
+  const { sending, status } = await startUpload(scene);
+  const block = Buffer.alloc(1024 * 1024);
+  const before = process.memoryUsage().arrayBuffers;
+  let gained = 0;
+  for (let left = bytes - FIRST_BYTES; left > 0; left -= block.length) {
+    await new Promise((written) => sending.write(block.subarray(0, left), written));
+    gained = Math.max(gained, process.memoryUsage().arrayBuffers - before);
+  }
+  sending.end('\r\n--the-edge-between-parts--\r\n');
+  return { status: await status, gained };
+}
+
+test('a video of exactly the limit is stored with flat memory; one byte more gets 413 and leaves no file', async () => {
+  const scene = await setUp();
+  const { status, gained } = await streamVideo(scene, LARGEST_BYTES.video);
+  expect(status).toBe(201);
+  expect(gained).toBeLessThan(LARGEST_BYTES.video / 2);
+  expect((await streamVideo(scene, LARGEST_BYTES.video + 1)).status).toBe(413);
+  expect(await scene.mediaFor(scene.owner)).toMatchObject([{ type: 'video', bytes: 209_715_200 }]);
+  expect(await scene.onDisk()).toHaveLength(1);
+}, 180_000);
 
 test('an upload goes to disk as it arrives, and one that is cut leaves nothing', async () => {
   const scene = await setUp();

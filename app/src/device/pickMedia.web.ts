@@ -43,7 +43,8 @@ export function pickedFileOf(file: File): PickedFile {
       if (!type || file.size === 0) return null;
       // What this browser cannot decode, such as a HEIC, goes as it is.
       const content = type === 'photo' ? await resized(file).catch(() => file) : file;
-      return { uri: URL.createObjectURL(content), type, bytes: content.size };
+      const uri = URL.createObjectURL(content);
+      return { uri, type, bytes: content.size, release: () => URL.revokeObjectURL(uri) };
     },
   };
 }

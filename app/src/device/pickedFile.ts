@@ -10,6 +10,8 @@ export interface ReadyFile {
   bytes: number;
   /** When it was taken, if the file says so. */
   takenAt?: Instant;
+  /** Frees the memory behind `uri`, once the file has been kept. */
+  release?: () => void;
 }
 
 /** What a person chose, dropped or pasted. Files are prepared one at a time, since a decoded photo is large. */

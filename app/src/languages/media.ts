@@ -84,7 +84,7 @@ export const media = texts({
     labels: 'Descripción y etiqueta',
     caption: 'Descripción',
     tag: 'Etiqueta',
-    anyTag: 'Toda etiqueta',
+    anyTag: 'Etiquetas',
     position: '{{position}} de {{total}}',
     previous: 'Anterior',
     next: 'Siguiente',

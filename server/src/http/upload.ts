@@ -1,13 +1,15 @@
 import { finished } from 'node:stream/promises';
 import type { MultipartFile } from '@fastify/multipart';
 import type { Words } from '@walkboard/domain/language';
-import { megabytesOf } from '@walkboard/domain/media';
+import { LARGEST_BYTES, megabytesOf } from '@walkboard/domain/media';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import type { FileStore, StagedFile } from '../outside/files';
 import { invalid, Refusal } from './refusal';
 
-export type UploadStream = MultipartFile['file'];
+/** A file's bytes as they arrive. It ends well only if the whole request was in order. */
+export type UploadStream = AsyncGenerator<Buffer, void>;
+type FileParts = AsyncIterator<MultipartFile, undefined>;
 
 /** As much as file-type needs to tell what a file is. */
 const HEAD_BYTES = 4100;
@@ -24,6 +26,9 @@ const cutShort = () =>
     es: 'La subida terminó antes que el archivo',
   });
 
+const outOfOrder = () =>
+  invalid('file', { en: 'Send the fields first, and then one file', es: 'Envía primero los campos y después un solo archivo' });
+
 const tooLarge = (limit: number) =>
   new Refusal(413, 'too_large', {
     en: `This file is over the limit of ${megabytesOf(limit)} MB.`,
@@ -37,12 +42,31 @@ async function dropRest({ raw, headers }: FastifyRequest) {
   if (closesWithAnswer) await finished(raw).catch(() => undefined);
 }
 
-async function filePart(request: FastifyRequest) {
-  const part = await request.file().catch((error: Error & { statusCode?: number }) => {
-    throw error.statusCode ? error : invalid('file', { en: error.message, es: error.message });
+async function filePart(parts: FileParts) {
+  const { value: part } = await parts.next().catch((error: Error) => {
+    throw 'statusCode' in error ? outOfOrder() : invalid('file', { en: error.message, es: error.message });
   });
   if (part?.fieldname === 'file') return part;
   throw invalid('file', { en: 'This is required', es: 'Este dato es obligatorio' });
+}
+
+/** The fields that have arrived so far. */
+function fieldsOf({ fields }: MultipartFile) {
+  return Object.values(fields)
+    .flat()
+    .flatMap((part) => (part?.type === 'field' && part.value !== '' ? [[part.fieldname, part.value] as const] : []));
+}
+
+async function* chunksOf(part: MultipartFile, rest: FileParts, fieldCount: number): UploadStream {
+  try {
+    for await (const chunk of part.file) yield chunk as Buffer;
+  } catch {
+    throw cutShort();
+  }
+  if (part.file.truncated) throw tooLarge(LARGEST_BYTES.video);
+  // A second file or a late field would otherwise be dropped without a word.
+  const after = await rest.next().catch(() => undefined);
+  if (!after?.done || fieldsOf(part).length > fieldCount) throw outOfOrder();
 }
 
 /** Hands `use` the fields of a multipart request, and the stream of the part `file` that follows them. */
@@ -57,26 +81,15 @@ export async function withUpload<Result>(
     });
   }
   try {
-    const part = await filePart(request);
-    const fields = Object.values(part.fields)
-      .flat()
-      .flatMap((other) =>
-        other?.type === 'field' && other.value !== '' ? [[other.fieldname, other.value] as const] : [],
-      );
-    return await use(Object.fromEntries(fields), part.file);
+    const parts: FileParts = request.files();
+    const part = await filePart(parts);
+    const fields = fieldsOf(part);
+    return await use(Object.fromEntries(fields), chunksOf(part, parts, fields.length));
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     throw code === 'ENOSPC' || code === 'EDQUOT' ? diskFull() : error;
   } finally {
     await dropRest(request);
-  }
-}
-
-async function* chunksOf(file: UploadStream): AsyncGenerator<Buffer, void> {
-  try {
-    for await (const chunk of file) yield chunk as Buffer;
-  } catch {
-    throw cutShort();
   }
 }
 
@@ -101,10 +114,9 @@ export async function receiveFile<Result>(
   { limitFor, wrongType }: Accepted,
   use: (received: ReceivedFile) => Promise<Result>,
 ): Promise<Result> {
-  const chunks = chunksOf(file);
   let head = Buffer.alloc(0);
   while (head.length < HEAD_BYTES) {
-    const next = await chunks.next();
+    const next = await file.next();
     if (next.done) break;
     head = Buffer.concat([head, next.value]);
   }
@@ -115,12 +127,11 @@ export async function receiveFile<Result>(
   async function* upTo(most: number) {
     let bytes = head.length;
     yield head;
-    for await (const chunk of chunks) {
+    for await (const chunk of file) {
       bytes += chunk.length;
-      if (bytes > most) break;
+      if (bytes > most) throw tooLarge(most);
       yield chunk;
     }
-    if (bytes > most || file.truncated) throw tooLarge(most);
   }
 
   const staged = await services.files.stage(upTo(limit));

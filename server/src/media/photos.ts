@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { MOST_MEGAPIXELS, PHOTO_SIDE } from '@walkboard/domain/media';
 import { Piscina } from 'piscina';
 import sharp from 'sharp';
@@ -8,6 +9,8 @@ const MOST_PIXELS = MOST_MEGAPIXELS * 1_000_000;
 
 // Each photo is read once, so a cache would only hold memory and open files.
 sharp.cache(false);
+// On Linux its default is one thread a photo, which leaves an upload waiting beside idle cores.
+sharp.concurrency(Math.min(4, availableParallelism()));
 
 /** sharp reads a HEIC's size but not its pixels. The decoder that does takes seconds, so it has threads of its own. */
 const heicDecoders = new Piscina<string, { width: number; height: number; data: Uint8ClampedArray }>({
@@ -45,9 +48,10 @@ export async function developPhoto(path: string): Promise<{ photo: Buffer; thumb
     const photo = await (
       await openUpright(path)
     )
-      .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
       .flatten({ background: 'white' })
-      .jpeg({ quality: 85 })
+      // Optimised coding takes a quarter of the whole time to save a fiftieth of the size.
+      .jpeg({ quality: 85, optimiseCoding: false })
       .toBuffer();
     const thumbnail = await sharp(photo)
       .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })

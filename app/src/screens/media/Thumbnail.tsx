@@ -60,11 +60,11 @@ export function Thumbnail({ media, side, name, onPress }: Props) {
       <Icon
         size={32}
         {...(isVideo
-          ? { name: 'play-circle-outline', color: 'onHeader' }
+          ? { name: 'play-circle-outline', color: 'white' }
           : { name: 'image-outline', color: 'outline' })}
       />
       {isVideo && !!bytes && (
-        <Text variant="caption" color="onHeader">
+        <Text variant="caption" color="white">
           {formats.number(megabytesOf(bytes))} MB
         </Text>
       )}
@@ -117,7 +117,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.neutralTint,
     overflow: 'hidden',
   },
-  video: { backgroundColor: colors.header },
+  video: { backgroundColor: colors.black },
   // Out of the pointer's reach, or a browser would let it be dragged and dropped as a new photo.
   picture: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   veil: { backgroundColor: colors.page, opacity: 0.65 },

@@ -37,6 +37,7 @@ function useChooseSource(): () => Promise<MediaSource | undefined> {
       <Icon key={icon} name={icon} size={24} />
     )),
     cancelButtonIndex: SOURCES.length,
+    useModal: true,
     userInterfaceStyle: scheme,
     containerStyle: { ...styles.sheet, paddingBottom: bottom + 8 },
     titleTextStyle: styles.title,
@@ -67,7 +68,7 @@ export function useCapture() {
         size: formats.number(megabytesOf(file.bytes)),
         limit: megabytesOf(limit),
       });
-    await keep(file, earlierOf(file.takenAt ?? now(), now()));
+    await keep(file, earlierOf(file.takenAt ?? now(), now())).finally(file.release);
     return undefined;
   }
 

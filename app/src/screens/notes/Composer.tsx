@@ -56,10 +56,7 @@ export function Composer({ job, inputRef, onSent }: Props) {
               // A phone's input grows by itself. A browser's starts at one line and is told its height.
               numberOfLines={Platform.select({ web: 1 })}
               onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-              style={{
-                minHeight: text ? Math.min(textHeight, TALLEST_INPUT) : TAP,
-                maxHeight: TALLEST_INPUT,
-              }}
+              style={[styles.input, { minHeight: text ? Math.min(textHeight, TALLEST_INPUT) : TAP }]}
             />
           </Outline>
         </Stack>
@@ -80,4 +77,4 @@ export function Composer({ job, inputRef, onSent }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ row: { marginLeft: -8 } });
+const styles = StyleSheet.create({ row: { marginLeft: -8 }, input: { maxHeight: TALLEST_INPUT, paddingVertical: 12 } });
