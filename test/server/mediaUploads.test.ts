@@ -17,12 +17,7 @@ async function setUp() {
   const { helper, params, job } = scene;
   return {
     ...scene,
-    send: (content, body = {}) =>
-      helper.attempt(
-        'uploadMedia',
-        { params, body },
-        new Blob([content]),
-      ),
+    send: (content, body = {}) => helper.attempt('uploadMedia', { params, body }, new Blob([content])),
     onDisk: () => filesOnDisk(server, job),
   };
 }
@@ -130,7 +125,9 @@ async function startUpload({ helper, job }) {
   const status = new Promise((resolve) =>
     sending.on('response', (answer) => resolve(answer.resume().statusCode)).on('error', resolve),
   );
-  sending.write('--the-edge-between-parts\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n');
+  sending.write(
+    '--the-edge-between-parts\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n',
+  );
   sending.write(Buffer.from(await video(FIRST_BYTES).arrayBuffer()));
   return { sending, status };
 }

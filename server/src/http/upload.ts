@@ -27,7 +27,10 @@ const cutShort = () =>
   });
 
 const outOfOrder = () =>
-  invalid('file', { en: 'Send the fields first, and then one file', es: 'Envía primero los campos y después un solo archivo' });
+  invalid('file', {
+    en: 'Send the fields first, and then one file',
+    es: 'Envía primero los campos y después un solo archivo',
+  });
 
 const tooLarge = (limit: number) =>
   new Refusal(413, 'too_large', {
@@ -54,7 +57,9 @@ async function filePart(parts: FileParts) {
 function fieldsOf({ fields }: MultipartFile) {
   return Object.values(fields)
     .flat()
-    .flatMap((part) => (part?.type === 'field' && part.value !== '' ? [[part.fieldname, part.value] as const] : []));
+    .flatMap((part) =>
+      part?.type === 'field' && part.value !== '' ? [[part.fieldname, part.value] as const] : [],
+    );
 }
 
 async function* chunksOf(part: MultipartFile, rest: FileParts, fieldCount: number): UploadStream {

@@ -61,7 +61,7 @@ async function placeOf(call: Upload) {
   if (body.inventoryItemId && audience === 'office') {
     throw invalid('noteId', {
       en: 'Crews see inventory photos, so one cannot be attached to an office note',
-      es: 'Las cuadrillas ven las fotos del inventario, así que no pueden ir en una nota de oficina',
+      es: 'Los equipos ven las fotos del inventario, así que no pueden ir en una nota de oficina',
     });
   }
   return {

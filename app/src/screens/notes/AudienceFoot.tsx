@@ -41,5 +41,9 @@ export function AudienceFoot({ audience, onChange, onFiles, children }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   foot: { paddingHorizontal: 16, paddingVertical: 8, borderTopWidth: 1, borderColor: colors.rule },
-  office: { borderColor: colors.warning, boxShadow: `0 -2px 0 ${colors.warning}`, backgroundColor: colors.warningTint },
+  office: {
+    borderColor: colors.warning,
+    boxShadow: `0 -2px 0 ${colors.warning}`,
+    backgroundColor: colors.warningTint,
+  },
 }));

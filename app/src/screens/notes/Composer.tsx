@@ -77,4 +77,7 @@ export function Composer({ job, inputRef, onSent }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ row: { marginLeft: -8 }, input: { maxHeight: TALLEST_INPUT, paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  row: { marginLeft: -8 },
+  input: { maxHeight: TALLEST_INPUT, paddingVertical: 12 },
+});
