@@ -1,4 +1,5 @@
-import type { Job } from '@walkboard/domain/api/records/job';
+import type { Job, JobDay } from '@walkboard/domain/api/records/job';
+import { crewsOf } from '@walkboard/domain/plan/plan';
 import { isClosed } from '@walkboard/domain/status';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,9 @@ import { STAGE_ICONS } from '../plan/stageIcons';
 import { useDayLabel } from '../plan/useDayLabel';
 import { useHoursText } from '../plan/useHoursText';
 import { ArrivalSheet } from './form/ArrivalSheet';
+
+const crewShowsHours = (job: Job, day: JobDay) =>
+  crewsOf(job, day.id).some(({ start, end }) => start === day.start && end === day.end);
 
 /** Each day with its trucks and people, or the way to a first day. */
 export function CrewCards({ job }: { job: Job }) {
@@ -28,7 +32,7 @@ export function CrewCards({ job }: { job: Job }) {
           icon={job.days.length > 1 ? STAGE_ICONS[day.stage] : 'calendar-outline'}
           title={`${dayLabel(job, day)} · ${dayName(day.date)}`}
         >
-          <IconLine icon="time-outline">{hoursText(day)}</IconLine>
+          {!crewShowsHours(job, day) && <IconLine icon="time-outline">{hoursText(day)}</IconLine>}
           <DayCrews job={job} day={day} />
         </Card>
       ))}
