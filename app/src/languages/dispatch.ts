@@ -214,7 +214,7 @@ export const dispatch = texts({
     },
     nothing: {
       noDays: 'Este trabajo aún no tiene fecha',
-      noDaysHint: 'Las equipos se asignan a un día del trabajo.',
+      noDaysHint: 'Los equipos se asignan a un día del trabajo.',
       dayGone: 'Este día se ha quitado',
       dayGoneHint: 'Vuelve al trabajo para ver sus días.',
       closed: 'Este trabajo está cerrado',
