@@ -44,13 +44,13 @@ Destino: {destination}
 {charges}
 Total: {total}
 
-1. Cualquier trabajo o material adicional se acuerda con la cuadrilla y se suma al total.
+1. Cualquier trabajo o material adicional se acuerda con el equipo y se suma al total.
 
 2. El pago se hace al terminar la mudanza, salvo otro acuerdo por escrito.
 
-3. El cliente lleva consigo dinero, joyas, medicinas y documentos, y avisa a la cuadrilla de todo lo frágil o peligroso.
+3. El cliente lleva consigo dinero, joyas, medicinas y documentos, y avisa al equipo de todo lo frágil o peligroso.
 
-4. El cliente revisa ambas viviendas antes de que la cuadrilla se vaya, y comunica por escrito a {company} cualquier pérdida o daño.
+4. El cliente revisa ambas viviendas antes de que el equipo se vaya, y comunica por escrito a {company} cualquier pérdida o daño.
 
 Este contrato no es un conocimiento de embarque.`,
 };

@@ -133,7 +133,7 @@ export const crew = texts({
     arrive: 'Llegada: {{date}}, {{window}}',
     withPacking: 'Con embalaje',
     call: 'Llamar al {{phone}}',
-    crewAndTruck: 'Cuadrilla y camión',
+    crewAndTruck: 'Equipo y camión',
     overnight: 'La carga pasa la noche en el camión',
     extras: {
       title: 'Extras',
@@ -158,7 +158,7 @@ export const crew = texts({
       notYet: 'Aún sin firmar',
       signedBy: 'Firmado por {{name}}, {{time}}',
       signatureOf: 'Firma de {{name}}',
-      thanks: 'Gracias. Por favor, devuelva el dispositivo a la cuadrilla.',
+      thanks: 'Gracias. Por favor, devuelva el dispositivo al equipo.',
       changed: 'El contrato acaba de cambiar. Léalo de nuevo antes de firmar.',
       signedAgain: 'También se firmó en otro dispositivo',
       open: 'Abrir contrato',
@@ -182,14 +182,14 @@ export const crew = texts({
       refused: 'El servidor rechazó algo de este trabajo. Aquí no se cuenta.',
       earlyTitle: '¿Terminó toda la mudanza?',
       earlyBody:
-        'Este trabajo está previsto hasta el {{date}}. Completarlo libera a sus cuadrillas y camiones, y no se puede deshacer.',
+        'Este trabajo está previsto hasta el {{date}}. Completarlo libera a sus equipos y camiones, y no se puede deshacer.',
       earlyYes: 'Sí, terminó',
       earlyNo: 'Todavía no',
     },
     text: {
       title: 'Texto del contrato',
       about:
-        'Los clientes lo leen y lo firman en el dispositivo de la cuadrilla. Los contratos ya firmados conservan su texto. No es un conocimiento de embarque regulado.',
+        'Los clientes lo leen y lo firman en el dispositivo del equipo. Los contratos ya firmados conservan su texto. No es un conocimiento de embarque regulado.',
       language: 'Idioma del contrato',
       languageHint: 'Las fechas y los importes se escriben en este idioma.',
       languages: { en: 'Inglés', es: 'Español' },

@@ -32,8 +32,9 @@ export function useMyClock() {
 
   return {
     running: open && jobNumber ? { ...open, jobNumber } : undefined,
-    /** Those that queued taps have opened, named or ended. */
-    unsentEntries: taps.length > 0 ? entries : [],
+    /** The entry that the server last knew as running, and those that queued taps add. */
+    entries,
+    knownUntil,
 
     async tap(job: Pick<Job, 'id' | 'number'>, action: ClockAction) {
       const id = randomUUID();
@@ -57,12 +58,17 @@ export function useMyClock() {
 export function useTimeEntries(jobId: string) {
   const { user } = useMe();
   const query = useWholeList('listTimeEntries', { params: { id: jobId } });
-  const own = useMyClock()
-    .unsentEntries.filter((entry) => entry.jobId === jobId)
+  const { entries, knownUntil } = useMyClock();
+  const own = entries
+    .filter((entry) => entry.jobId === jobId)
     .map((entry) => ({ ...entry, userId: user.id, userName: user.name }));
   // Once the server has ended an entry, its word stands.
   const stored = query.data ?? [];
   const ended = stored.filter(({ end }) => end !== null);
-  const byId = new Map([...stored, ...own, ...ended].map((entry) => [entry.id, entry]));
+  // The clock can be fresher than the list, whose open entry must then not come back to life.
+  const overtaken = stored
+    .filter(({ userId, start, end }) => userId === user.id && end === null && start < knownUntil)
+    .map((entry) => ({ ...entry, end: knownUntil }));
+  const byId = new Map([...stored, ...overtaken, ...own, ...ended].map((entry) => [entry.id, entry]));
   return { query, entries: [...byId.values()].sort((a, b) => Date.parse(a.start) - Date.parse(b.start)) };
 }

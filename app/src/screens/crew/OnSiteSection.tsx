@@ -1,8 +1,9 @@
 import type { Job } from '@walkboard/domain/api/records/job';
 import { isWorkable } from '@walkboard/domain/clock';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
-import { Row, Rule, Stack } from '@/components/Layout';
+import { Row, Rule } from '@/components/Layout';
 import { Page } from '@/components/Screen';
 import { useTimeEntries } from '@/hooks/api/clock';
 import { useCan, useMe } from '@/hooks/useAccount';
@@ -18,7 +19,7 @@ import { NotWorkable } from './NotWorkable';
 import { AddExtraButton, CloseOutButton, ContractButton } from './RunButtons';
 import { RunningClockBanner } from './RunningClockBanner';
 
-/** All that a crew needs on site, with what they touch most at the top. */
+/** All that a crew needs on site, with the clock at the top and the camera always in reach. */
 export function OnSiteSection({ job }: { job: Job }) {
   const { t } = useTranslation();
   const { user } = useMe();
@@ -26,32 +27,36 @@ export function OnSiteSection({ job }: { job: Job }) {
   const isOpen = isWorkable(job.status);
   const entries = useTimeEntries(job.id).entries.filter(({ userId }) => userId === user.id);
   return (
-    <Page>
-      <PinnedNotes job={job} />
-      {isOpen ? <ClockPanel job={job} /> : <NotWorkable job={job} />}
-      <RunningClockBanner exceptJobId={job.id} />
-      <Rule />
-      <Stack>
-        <Row gap={12} align="stretch">
-          <AddMediaButton job={job} />
-          {runsJob && (isOpen ? <AddExtraButton job={job} /> : <ContractButton job={job} />)}
-        </Row>
+    <>
+      <Page>
+        <PinnedNotes job={job} />
+        {isOpen ? <ClockPanel job={job} /> : <NotWorkable job={job} />}
+        <RunningClockBanner exceptJobId={job.id} />
         {runsJob && isOpen && (
           <Row gap={12} align="stretch">
             <ContractButton job={job} />
             <CloseOutButton job={job} />
           </Row>
         )}
-      </Stack>
-      {job.addresses.length > 0 && (
-        <Card flush title={t('jobs.address.title')} icon="map-outline">
-          <AddressList addresses={job.addresses} />
-        </Card>
-      )}
-      <MoveFacts job={job} />
-      <CrewCards job={job} />
-      {runsJob && <ExtrasCard jobId={job.id} />}
-      {entries.length > 0 && <EntriesCard title={t('crew.yourTime')} icon="time-outline" entries={entries} />}
-    </Page>
+        {job.addresses.length > 0 && (
+          <Card flush title={t('jobs.address.title')} icon="map-outline">
+            <AddressList addresses={job.addresses} />
+          </Card>
+        )}
+        <MoveFacts job={job} />
+        <CrewCards job={job} />
+        {runsJob && <ExtrasCard jobId={job.id} />}
+        {entries.length > 0 && (
+          <EntriesCard title={t('crew.yourTime')} icon="time-outline" entries={entries} />
+        )}
+      </Page>
+      <Rule />
+      <Row gap={12} align="stretch" style={styles.foot}>
+        <AddMediaButton job={job} />
+        {runsJob && (isOpen ? <AddExtraButton job={job} /> : <ContractButton job={job} />)}
+      </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ foot: { paddingHorizontal: 16, paddingVertical: 8 } });
