@@ -16,8 +16,8 @@ export default async function prepareTemplate() {
   return async () => void (await drop(name));
 }
 
-export async function newDatabase() {
+export async function newDatabase(template = process.env.TEST_TEMPLATE_DATABASE) {
   const name = newName();
-  await administer(`create database ${name} template ${process.env.TEST_TEMPLATE_DATABASE}`);
+  await administer(`create database ${name} template ${template}`);
   return { url: databaseUrl(name), drop: () => drop(name) };
 }
