@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 export async function buildPages(): Promise<void> {
   await build({
     absWorkingDir: import.meta.dirname,
-    entryPoints: ['pages/*/main.ts'],
+    entryPoints: ['pages/**/main.ts'],
     outbase: 'pages',
     outdir: 'dist/pages',
     bundle: true,
