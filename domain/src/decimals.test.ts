@@ -9,6 +9,7 @@ test.each([
   ['1.250,50 €', 125050],
   ['110.06', 11006],
   ['.5', 50],
+  ['8.25%', 825],
   ['-$10', -1000],
 ])('the amount typed as "%s" is %i cents', (typed, cents) => {
   expect(parseDecimal(typed, 2)).toBe(cents);

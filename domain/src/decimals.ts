@@ -16,7 +16,7 @@ const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
  * for two places. Null if it is no number, has more decimals than `places`, or can be read two ways.
  */
 export function parseDecimal(typed: string, places: number): number | null {
-  const signed = typed.normalize('NFKC').replace(/[\s$€£]/g, '');
+  const signed = typed.normalize('NFKC').replace(/[\s$€£%]/g, '');
   const text = signed.replace(/^[-−]/, '');
   const [, whole = '', fraction = ''] =
     COMMA_THOUSANDS.exec(text) ?? DOT_THOUSANDS.exec(text) ?? UNGROUPED.exec(text) ?? [];

@@ -64,7 +64,11 @@ async function runMainJob({ open, url, owner, readCode }) {
   await expect(text(phone, 'Ann First').first()).toBeVisible();
   await expect(text(phone, 'Nora Notforhal')).toHaveCount(0);
   await text(phone, 'Bob Second').last().click();
-  await choose(phone, ['Photos', 'Take photo'], fileOf('door.jpg', await quarters().jpeg().toBuffer(), 'image/jpeg'));
+  await choose(
+    phone,
+    ['Photos', 'Take photo'],
+    fileOf('door.jpg', await quarters().jpeg().toBuffer(), 'image/jpeg'),
+  );
   await tab(phone, 'Notes & Media').click();
   await addCrewNote(phone, 'Scratch on the front door');
 
@@ -76,10 +80,20 @@ async function runMainJob({ open, url, owner, readCode }) {
 async function withScript(script, settings, use, prepare = async () => undefined) {
   const database = await newDatabase('template0');
   const url = `http://127.0.0.1:${await freePort()}`;
-  const own = { DATABASE_URL: database.url, HOST: '127.0.0.1', PORT: new URL(url).port, PUBLIC_URL: url, MEDIA_DIR: test.info().outputPath('media') };
+  const own = {
+    DATABASE_URL: database.url,
+    HOST: '127.0.0.1',
+    PORT: new URL(url).port,
+    PUBLIC_URL: url,
+    MEDIA_DIR: test.info().outputPath('media'),
+  };
   const env = { ...process.env, ...own, ...settings, LOG_LEVEL: 'info' };
   await prepare(env);
-  const child = spawn('npm', ['run', ...script], { env, detached: true, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn('npm', ['run', ...script], {
+    env,
+    detached: true,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const ended = once(child, 'close');
   let printed = '';
   child.stdout.on('data', (chunk) => (printed += chunk));
@@ -92,13 +106,18 @@ async function withScript(script, settings, use, prepare = async () => undefined
   }
 }
 
-test.slow();
+test.describe.configure({ timeout: 360_000 });
 
 test('the main job runs in development, beside the demo company', ({ open }) =>
   withScript(['dev', '--', '--built'], {}, async (url, printed) => {
     await expect.poll(printed, { timeout: 180_000 }).toContain('Walkboard is running');
-    const lastCode = (email) => [...printed().matchAll(new RegExp(`Mail to ${email}: (\\d{6})`, 'g'))].at(-1)?.[1];
-    const readCode = (email) => expect.poll(() => lastCode(email)).toBeTruthy().then(() => lastCode(email));
+    const lastCode = (email) =>
+      [...printed().matchAll(new RegExp(`Mail to ${email}: (\\d{6})`, 'g'))].at(-1)?.[1];
+    const readCode = (email) =>
+      expect
+        .poll(() => lastCode(email))
+        .toBeTruthy()
+        .then(() => lastCode(email));
     await runMainJob({ open, url, owner: EMPTY_OWNER, readCode });
   }));
 
@@ -110,13 +129,33 @@ test('the main job runs in production, with codes over SMTP and no secret in the
     done();
   }
   const port = await freePort();
-  const smtp = new SMTPServer({ disabledCommands: ['AUTH', 'STARTTLS'], disableReverseLookup: true, onData }).listen(port, '127.0.0.1');
-  const settings = { SMTP_URL: `smtp://127.0.0.1:${port}`, JWT_SECRET: 'thirty-two characters, or a few more' };
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData,
+  }).listen(port, '127.0.0.1');
+  const settings = {
+    SMTP_URL: `smtp://127.0.0.1:${port}`,
+    JWT_SECRET: 'thirty-two characters, or a few more',
+  };
   const owner = 'ada@example.com';
 
   async function createCompany(env) {
-    const options = ['--name', 'Ada Moves', '--timezone', 'America/New_York', '--currency', 'USD', '--owner-name', 'Ada', '--owner-email', owner];
-    const { stdout } = await promisify(execFile)('npm', ['run', 'company', '--', 'create', ...options], { env });
+    const options = [
+      '--name',
+      'Ada Moves',
+      '--timezone',
+      'America/New_York',
+      '--currency',
+      'USD',
+      '--owner-name',
+      'Ada',
+      '--owner-email',
+      owner,
+    ];
+    const { stdout } = await promisify(execFile)('npm', ['run', 'company', '--', 'create', ...options], {
+      env,
+    });
     expect(stdout).toMatch(/\n[\da-f-]{36}\n$/);
   }
 
@@ -131,7 +170,16 @@ test('the main job runs in production, with codes over SMTP and no secret in the
 });
 
 test('neither production bundle holds a stand-in or a test login', async () => {
-  const marks = [...TEST_LOGINS.map(({ email }) => email), DEMO_COMPANY, '/dev/inbox', '/dev/phone', 'stand-in', 'a secret for', 'toServer', 'Carla Customer'];
+  const marks = [
+    ...TEST_LOGINS.map(({ email }) => email),
+    DEMO_COMPANY,
+    '/dev/inbox',
+    '/dev/phone',
+    'stand-in',
+    'a secret for',
+    'toServer',
+    'Carla Customer',
+  ];
   for (const folder of ['app/dist', 'server/dist']) {
     const scripts = (await readdir(folder, { recursive: true })).filter((file) => file.endsWith('.js'));
     const code = (await Promise.all(scripts.map((file) => readFile(`${folder}/${file}`, 'utf8')))).join();

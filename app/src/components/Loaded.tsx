@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { instantOf } from '@walkboard/domain/time';
-import { useEffect, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { isOutOfReach } from '@/api/ApiError';
@@ -20,6 +20,9 @@ export type Loadable<Data> = Pick<UseQueryResult, 'error' | 'fetchStatus' | 'dat
 };
 
 const SLOW_MS = 1500;
+
+/** Offline, the outermost data on a screen tells its age, and its parts do not repeat that. */
+const IsInsideLoaded = createContext(false);
 
 export function NoAccess() {
   const { t } = useTranslation();
@@ -85,8 +88,9 @@ export function CacheAge({ query }: { query: Loadable<unknown> }) {
   const colors = useColors();
   const formats = useFormats();
   const isSlow = useIsSlow(query);
-  const isCurrent = useOnline() && !query.error && !isSlow;
-  if (isCurrent || query.data === undefined || !query.dataUpdatedAt) return null;
+  const isPart = useContext(IsInsideLoaded);
+  const isWorthTelling = useOnline() ? query.error || isSlow : !isPart;
+  if (!isWorthTelling || query.data === undefined || !query.dataUpdatedAt) return null;
   return (
     <Row justify="center" style={styles.age}>
       {isSlow ? (
@@ -115,7 +119,7 @@ export function Loaded<Data>({
   return (
     <>
       {showAge && <CacheAge query={query} />}
-      {children(query.data)}
+      <IsInsideLoaded value>{children(query.data)}</IsInsideLoaded>
     </>
   );
 }

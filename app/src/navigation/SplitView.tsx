@@ -29,5 +29,5 @@ const useStyles = themedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1, minWidth: 0 },
   left: { width: '45%', borderRightWidth: 1, borderColor: colors.rule },
-  list: { maxWidth: 420 },
+  list: { maxWidth: 376 },
 }));
