@@ -70,6 +70,25 @@ test("the office sees a note as new, finds it by search, and downloads the job's
   await expect(text(page, '2 new notes')).toBeHidden();
 });
 
+test('files with no note arrive in the open feed, a card to each burst, and the office filters by audience', async ({
+  company,
+  open,
+}) => {
+  const { owner, helper, job, write, upload } = await jobWithNotes(company);
+  await upload(helper, { capturedAt: '2025-07-10T13:05:00Z' });
+  await write(owner, 'Slow payer', { audience: 'office' });
+  const page = await open(owner, `jobs/${job.id}?section=notes`);
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await Promise.all([upload(helper), upload(helper)]);
+  await expect(tiles(page)).toHaveCount(3);
+  await expect(note(page, 'Hugo Helper')).toHaveCount(2);
+  await expectPicture(tiles(page).first());
+
+  await button(page, 'Filter').click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Office only' }).click();
+  await expect(page.getByRole('article')).toHaveText([/Slow payer/]);
+});
+
 const ENDINGS = {
   'the right to office notes': (owner, { id }) =>
     owner.call('updateUser', { params: { id }, body: { permissions: ['jobs.viewAll', 'dispatch'] } }),

@@ -63,6 +63,7 @@ test('a note, its edit, a photo and a video outlast a closed tab offline, and ea
 
   const page = await reopen(first, link);
   await expect(note(page, 'Scratch on the left leg')).toContainText('Pending');
+  await expect(tiles(page.getByRole('article'), 'Video by Hugo Helper, Pending')).toBeVisible();
   await expectPicture(tiles(page, 'Photo by Hugo Helper, Damage, Pending'));
   await page.getByRole('radio', { name: 'Gallery' }).click();
   await expect(tiles(page, /by Hugo Helper.*Pending/)).toHaveCount(2);

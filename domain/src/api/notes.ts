@@ -30,7 +30,6 @@ const sentNote = note.extend({ text: z.string().nullable() });
 const foundNote = note
   .omit({ attachments: true })
   .extend({ jobNumber: z.number(), customerName: z.string() });
-export type FoundNote = z.output<typeof foundNote>;
 
 export const noteFields = z.object({ text: field.text(LONGEST_NOTE) });
 const audience = z.enum(AUDIENCES).optional();

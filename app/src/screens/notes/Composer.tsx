@@ -21,7 +21,7 @@ const TALLEST_INPUT = 132;
 interface Props {
   job: Job;
   inputRef: Ref<TextInput>;
-  onSent: (sent: { audience: Audience; hasText: boolean }) => void;
+  onSent: (audience: Audience) => void;
 }
 
 export function Composer({ job, inputRef, onSent }: Props) {
@@ -36,7 +36,7 @@ export function Composer({ job, inputRef, onSent }: Props) {
 
   async function send() {
     await draft.send();
-    onSent({ audience, hasText });
+    onSent(audience);
   }
 
   return (

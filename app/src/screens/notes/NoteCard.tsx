@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/Avatar';
 import { Button, IconButton } from '@/components/Button';
-import { Row, Stack } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { PendingBadge } from '@/components/PendingBadge';
-import { Text } from '@/components/Text';
-import { RADIUS } from '@/constants/theme';
 import { useCan } from '@/hooks/useAccount';
-import { themedStyles } from '@/hooks/useColors';
-import { useFormats } from '@/hooks/useFormats';
 import type { ShownNote } from '@/offline/pendingNotes';
 import { ThumbnailStrip } from '../media/Thumbnail';
+import { CardCorner, FeedCard } from './FeedCard';
 import { RefusalNotice, StandingChips } from './marks';
 import { NoteText } from './NoteText';
 
@@ -23,31 +19,16 @@ interface Props {
 
 export function NoteCard({ note, onOpenMedia, onVersions, onMenu }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const formats = useFormats();
   const hasMarks = useCan('notes.office') || !!(note.pinnedAt ?? note.pending ?? note.editedAt);
+  const menu = onMenu && (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={t('notes.actions', { name: note.authorName })}
+      onPress={onMenu}
+    />
+  );
   return (
-    <Stack role="article" gap={8} style={[styles.card, styles[note.removedAt ? 'removed' : note.audience]]}>
-      <Row gap={12}>
-        <Avatar name={note.authorName} />
-        <Stack gap={0} grow>
-          <Text variant="strong" color="title" lines={1}>
-            {note.authorName}
-          </Text>
-          <Text variant="small">
-            {t(`common.role.${note.authorRole}`)} · {formats.dateTime(note.createdAt)}
-          </Text>
-        </Stack>
-        {onMenu && (
-          <Stack style={styles.corner}>
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('notes.actions', { name: note.authorName })}
-              onPress={onMenu}
-            />
-          </Stack>
-        )}
-      </Row>
+    <FeedCard entry={note} menu={menu}>
       <NoteText key={note.id} text={note.text} />
       <ThumbnailStrip files={note.attachments} onOpen={onOpenMedia} />
       <RefusalNotice item={note.pending} />
@@ -58,21 +39,12 @@ export function NoteCard({ note, onOpenMedia, onVersions, onMenu }: Props) {
             {note.pending && <PendingBadge item={note.pending} />}
           </Row>
           {!!note.editedAt && (
-            <Stack style={styles.corner}>
+            <CardCorner>
               <Button kind="plain" size="small" label={t('notes.edited')} onPress={onVersions} />
-            </Stack>
+            </CardCorner>
           )}
         </Row>
       )}
-    </Stack>
+    </FeedCard>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  card: { padding: 14, borderWidth: 1, borderRadius: RADIUS.medium },
-  crew: { borderColor: colors.card, backgroundColor: colors.card },
-  office: { borderColor: colors.warning, backgroundColor: colors.warningTint },
-  removed: { borderColor: colors.outline, borderStyle: 'dashed' },
-  // Keeps the button's full size to the touch, without making its row taller.
-  corner: { marginVertical: -10, marginRight: -8 },
-}));

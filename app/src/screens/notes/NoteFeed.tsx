@@ -5,29 +5,45 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List, type ListRef } from '@/components/List';
 import { MenuSheet } from '@/components/Sheet';
-import { useMarkNotesRead, useNotes } from '@/hooks/api/notes';
+import { useMarkNotesRead } from '@/hooks/api/notes';
 import type { ShownNote } from '@/offline/pendingNotes';
+import { BurstCard } from './BurstCard';
 import { OnlyOwnShown } from './marks';
 import { NoteCard } from './NoteCard';
 import { EditNoteSheet, VersionsSheet } from './NoteSheets';
+import { useFeed, type FeedEntry } from './useFeed';
 import { useNoteActions } from './useNoteActions';
 
 interface Props {
   job: Job;
   audience?: Audience;
   header: ReactNode;
-  listRef: Ref<ListRef<ShownNote>>;
+  listRef: Ref<ListRef<FeedEntry>>;
   onWrite: () => void;
 }
 
 export function NoteFeed({ job, audience, header, listRef, onWrite }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useNotes(job.id, { audience });
+  const query = useFeed(job.id, audience);
   const [open, setOpen] = useState<{ sheet: 'menu' | 'edit' | 'versions'; note: ShownNote }>();
   const actionsFor = useNoteActions((note) => setOpen({ sheet: 'edit', note }));
   const close = () => setOpen(undefined);
   useMarkNotesRead(job.id, !audience && query.isSuccess && query.fetchStatus === 'idle');
+
+  function cardOf(entry: FeedEntry) {
+    const openMedia = (mediaId: string, noteId?: string) =>
+      navigation.navigate('Media', { jobId: job.id, mediaId, noteId, audience });
+    if ('files' in entry) return <BurstCard burst={entry} onOpenMedia={openMedia} />;
+    return (
+      <NoteCard
+        note={entry}
+        onOpenMedia={(mediaId) => openMedia(mediaId, entry.id)}
+        onVersions={() => setOpen({ sheet: 'versions', note: entry })}
+        onMenu={actionsFor(entry).length > 0 ? () => setOpen({ sheet: 'menu', note: entry }) : undefined}
+      />
+    );
+  }
 
   return (
     <>
@@ -48,16 +64,7 @@ export function NoteFeed({ job, audience, header, listRef, onWrite }: Props) {
           hint: t('notes.emptyHint'),
           action: { label: t('notes.write'), onPress: onWrite },
         }}
-        renderItem={(note) => (
-          <NoteCard
-            note={note}
-            onOpenMedia={(mediaId) =>
-              navigation.navigate('Media', { jobId: job.id, mediaId, noteId: note.id, audience })
-            }
-            onVersions={() => setOpen({ sheet: 'versions', note })}
-            onMenu={actionsFor(note).length > 0 ? () => setOpen({ sheet: 'menu', note }) : undefined}
-          />
-        )}
+        renderItem={cardOf}
       />
       {open?.sheet === 'menu' && (
         <MenuSheet

@@ -1,25 +1,24 @@
 import type { Job } from '@walkboard/domain/api/records/job';
-import { MEDIA_TAGS, type MediaTag } from '@walkboard/domain/media';
 import type { Audience } from '@walkboard/domain/notes';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { Segmented } from '@/components/Choices';
-import { FilterGrid, SelectFilter } from '@/components/Filters';
 import { Row, Stack } from '@/components/Layout';
 import type { ListRef } from '@/components/List';
 import type { MediaFilter } from '@/hooks/api/media';
 import { useCan } from '@/hooks/useAccount';
 import { useLinkParams } from '@/navigation/useLinkParams';
-import type { ShownNote } from '@/offline/pendingNotes';
 import { GalleryFoot } from '../media/GalleryFoot';
 import { MediaGrid } from '../media/MediaGrid';
 import { RecordSheet } from '../media/RecordSheet';
 import { useTagName } from '../media/useTagName';
 import { Composer } from './Composer';
-import { AudienceFilter } from './marks';
+import { FilterSheet } from './FilterSheet';
 import { NoteFeed } from './NoteFeed';
+import type { FeedEntry } from './useFeed';
 
 /** A job's feed of notes and its gallery, for Job Detail and the Crew Job alike. */
 export function NotesSection({ job }: { job: Job }) {
@@ -29,11 +28,23 @@ export function NotesSection({ job }: { job: Job }) {
   const readsOffice = useCan('notes.office');
   const [params, setParams] = useLinkParams<'gallery'>();
   const [filter, setFilter] = useState<MediaFilter>({});
-  const [isDownloading, setDownloading] = useState(false);
+  const [sheet, setSheet] = useState<'filter' | 'record'>();
   const input = useRef<TextInput>(null);
-  const feed = useRef<ListRef<ShownNote>>(null);
+  const feed = useRef<ListRef<FeedEntry>>(null);
   const inGallery = params.gallery === 'true';
   const showGallery = (wanted: boolean) => setParams({ gallery: wanted ? 'true' : undefined });
+
+  const narrowedTo = [
+    filter.audience && t(`notes.${filter.audience}`),
+    inGallery && filter.tag && tagName(filter.tag),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  function narrow(chosen: MediaFilter) {
+    setFilter(chosen);
+    setSheet(undefined);
+  }
 
   /** What was just added must come into view, or it would look lost. */
   function reveal(audience: Audience) {
@@ -55,35 +66,25 @@ export function NotesSection({ job }: { job: Job }) {
             onChange={showGallery}
           />
         </Stack>
+        {(readsOffice || inGallery) && (
+          <IconButton icon="funnel-outline" label={t('notes.narrow')} onPress={() => setSheet('filter')} />
+        )}
         {isOffice && (
           <IconButton
             icon="download-outline"
             label={t('media.record.title')}
-            onPress={() => setDownloading(true)}
+            onPress={() => setSheet('record')}
           />
         )}
       </Row>
-      {(readsOffice || (isOffice && inGallery)) && (
-        <FilterGrid>
-          {readsOffice && (
-            <AudienceFilter
-              value={filter.audience}
-              onChange={(audience) => setFilter({ ...filter, audience })}
-            />
-          )}
-          {inGallery && (
-            <SelectFilter<MediaTag | undefined>
-              icon="pricetag-outline"
-              label={t('media.tag')}
-              options={[
-                { value: undefined, label: t('media.anyTag') },
-                ...MEDIA_TAGS.map((tag) => ({ value: tag, label: tagName(tag) })),
-              ]}
-              value={filter.tag}
-              onChange={(tag) => setFilter({ ...filter, tag })}
-            />
-          )}
-        </FilterGrid>
+      {narrowedTo !== '' && (
+        <Stack style={styles.narrowed}>
+          <Banner
+            icon="funnel-outline"
+            text={narrowedTo}
+            action={{ label: t('common.clear'), onPress: () => setFilter({}) }}
+          />
+        </Stack>
       )}
     </>
   );
@@ -104,19 +105,16 @@ export function NotesSection({ job }: { job: Job }) {
             listRef={feed}
             onWrite={() => input.current?.focus()}
           />
-          <Composer
-            job={job}
-            inputRef={input}
-            onSent={({ audience, hasText }) => {
-              reveal(audience);
-              showGallery(!hasText);
-            }}
-          />
+          <Composer job={job} inputRef={input} onSent={reveal} />
         </>
       )}
-      {isDownloading && <RecordSheet jobId={job.id} onClose={() => setDownloading(false)} />}
+      {sheet === 'filter' && <FilterSheet filter={filter} withTags={inGallery} onChoose={narrow} />}
+      {sheet === 'record' && <RecordSheet jobId={job.id} onClose={() => setSheet(undefined)} />}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ views: { paddingHorizontal: 16, paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: 16, paddingVertical: 12 },
+  narrowed: { paddingHorizontal: 16, paddingBottom: 12 },
+});
