@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { createApp } from '@/App';
 import { windows } from '@/device/windows';
-import { memoryDevice } from '../standIns/device';
+import { memoryDevice } from '../../dev/memoryDevice';
 import { tokenOf } from '../standIns/memoryServer/auth';
 
 /**

@@ -3,7 +3,7 @@ import { windows } from '@/device/windows';
 import { openOutbox } from '@/offline/outbox';
 import { nowInstant } from '@walkboard/domain/time';
 import { apiClient } from '../../dev/apiClient';
-import { memoryDevice } from '../standIns/device';
+import { memoryDevice } from '../../dev/memoryDevice';
 
 /**
  * The app's real outbox and client, on a device in memory, talking to a real server. `network(send, request)`

@@ -18,8 +18,8 @@ import { openSocket } from './socket';
 export const newEmail = (name) => `${name}.${randomUUID().slice(0, 8)}@example.com`;
 
 /** The real server on a database of its own, with stand-ins for mail and SMS. `outside` replaces any part. */
-export async function startTestServer({ settings: moreSettings, ...outside } = {}) {
-  const database = await newDatabase();
+export async function startTestServer({ settings: moreSettings, database: prepared, ...outside } = {}) {
+  const database = prepared ?? (await newDatabase());
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const environment = {
