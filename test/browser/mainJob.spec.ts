@@ -6,7 +6,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { DEMO_COMPANY, EMPTY_OWNER, TEST_LOGINS } from '../../dev/demo/people';
 import { newDatabase } from '../support/databases';
-import { freePort } from '../support/freePort';
+import { freePort } from '../../dev/freePort';
 import { quarters } from '../support/mediaFiles';
 import { day } from '../support/moves';
 import { button, expect, input, signInThroughScreens, tab, test, text } from './fixtures';

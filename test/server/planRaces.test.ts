@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { apiClient } from '../../dev/apiClient';
 import { serverForFile } from '../support/serverForFile';
-import { startServerProcess } from '../support/serverProcess';
+import { startServerProcess } from '../../dev/serverProcess';
 import { newYard, TUESDAY } from '../support/yard';
 
 const server = await serverForFile();

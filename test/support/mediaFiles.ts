@@ -26,12 +26,7 @@ export function quarters(width = 64) {
 
 export const photo = async (width) => new Blob([await quarters(width).jpeg().toBuffer()]);
 
-/** An MP4 by its first bytes, of this size. Nothing can play it. */
-export function video(bytes = 5000) {
-  const head = Buffer.from('\0\0\0\x18ftypisom\0\0\0\0isommp42', 'latin1');
-  const block = new Blob([Buffer.alloc(1024 * 1024, 'frame')]);
-  return new Blob([head, ...Array(Math.ceil(bytes / block.size)).fill(block)]).slice(0, bytes);
-}
+export { video } from '../../dev/video';
 
 export const fetchFile = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer());
 

@@ -12,7 +12,7 @@ import { apiClient, signIn } from '../../dev/apiClient';
 import { mailStandIn } from '../standIns/mail';
 import { smsStandIn } from '../standIns/sms';
 import { newDatabase } from './databases';
-import { freePort } from './freePort';
+import { freePort } from '../../dev/freePort';
 import { openSocket } from './socket';
 
 export const newEmail = (name) => `${name}.${randomUUID().slice(0, 8)}@example.com`;
