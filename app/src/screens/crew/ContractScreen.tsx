@@ -2,8 +2,9 @@ import type { Job } from '@walkboard/domain/api/records/job';
 import type { Reply } from '@walkboard/domain/api/routes';
 import { isWorkable } from '@walkboard/domain/clock';
 import { fillContract } from '@walkboard/domain/contract';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Language } from '@walkboard/domain/language';
+import { useMemo, useState } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Loaded, NotLoaded } from '@/components/Loaded';
 import { Page, Screen } from '@/components/Screen';
@@ -61,18 +62,29 @@ function Contract({ job, contract }: { job: Job; contract: Reply<'getContract'> 
   );
 }
 
+/** The customer agrees in the contract's language, whatever the crew uses. It is kept for the thanks that follow. */
+function useCustomerTexts(contract: Reply<'getContract'> | undefined) {
+  const { i18n } = useTranslation();
+  const [lng, setLanguage] = useState<Language>();
+  if (contract?.signedAt === null && contract.template.language !== lng)
+    setLanguage(contract.template.language);
+  return useMemo(() => (lng ? i18n.cloneInstance({ lng }) : i18n), [i18n, lng]);
+}
+
 /** The customer holds the device here, so it shows nothing else, and stays open once they have signed. */
 export function ContractScreen({ jobId }: { jobId: string }) {
-  const { t } = useTranslation();
   const { company } = useMe();
   const job = useJob(jobId);
   const contract = useContract(jobId);
+  const texts = useCustomerTexts(contract.data);
   useScreenAwake(contract.data?.signedAt === null);
   return (
-    <Screen forCustomer title={t('crew.contract.title')} subtitle={company.name}>
-      <Loaded query={contract} showAge={false}>
-        {(data) => (job.data ? <Contract job={job.data} contract={data} /> : <NotLoaded query={job} />)}
-      </Loaded>
-    </Screen>
+    <I18nextProvider i18n={texts}>
+      <Screen forCustomer title={texts.t('crew.contract.title')} subtitle={company.name}>
+        <Loaded query={contract} showAge={false}>
+          {(data) => (job.data ? <Contract job={job.data} contract={data} /> : <NotLoaded query={job} />)}
+        </Loaded>
+      </Screen>
+    </I18nextProvider>
   );
 }
