@@ -1,5 +1,6 @@
+import type { Job } from './api/records/job';
 import type { JobStatus } from './status';
-import { earlierOf, laterOf, minutesBetween, type Instant } from './time';
+import { earlierOf, laterOf, minutesBetween, toWallClock, type Instant, type PlainDate } from './time';
 
 /** Taps made in the same millisecond count in this order. */
 export const CLOCK_ACTIONS = ['start', 'loading', 'driving', 'unloading', 'break', 'resume', 'stop'] as const;
@@ -44,6 +45,12 @@ export type Clock = RunningClock | null;
 /** The clock, extras, the signature and close-out are for jobs in these states. */
 export function isWorkable(status: JobStatus): boolean {
   return status === 'booked' || status === 'in_progress';
+}
+
+/** The date on which a job that nobody has started begins, yard time included, if that is still to come. */
+export function comingStartDate(job: Job, today: PlainDate, zone: string): PlainDate | undefined {
+  const [first] = [...job.days, ...job.assignments].map(({ start }) => toWallClock(start, zone).date).sort();
+  return job.status === 'booked' && first && first > today ? first : undefined;
 }
 
 /** Text that sorts a person's taps the same way everywhere, in whatever order they arrive. */

@@ -77,6 +77,8 @@ test('a whole move runs offline, and the office gets the times of the taps and t
   await text(page, 'Carla Customer').first().click();
 
   const morning = addMinutes(nowInstant(), -300);
+  // Before 05:00 that is the day before the move.
+  await page.addLocatorHandler(button(page, 'Start anyway'), (anyway) => anyway.click());
   const after = (minutes) => page.clock.setSystemTime(addMinutes(morning, minutes));
   for (const [minutes, label, stage] of [
     [0, 'Start clock', 'Working'],
@@ -151,6 +153,92 @@ test('starting a second job with no signal stops the clock on the first', async 
   await press(page, 'Start clock', 'Working');
   await text(page, 'Carla Customer').first().click();
   await expect(clock(page).getByRole('heading')).toHaveText('Clock stopped');
+});
+
+test('a double tap counts once, and a stopped clock shows the time worked', async ({ company, open }) => {
+  const { helper, job } = await crewedMove(company);
+  await tap(helper, job, 'loading', addMinutes(nowInstant(), -90));
+  const page = await open(helper, `my-jobs/${job.id}`);
+  for (const [label, stage] of [
+    ['Break', 'Break'],
+    ['Resume', 'Loading'],
+    ['Stop', 'Clock stopped'],
+  ]) {
+    const { x, y } = await button(page, label).boundingBox();
+    await press(page, label, stage);
+    await page.mouse.click(x + 20, y + 20);
+  }
+  await expect(page.getByRole('timer')).toHaveText(/^1:3\d:\d\d$/);
+  await expect
+    .poll(async () => (await entriesOf(helper, job)).map(({ kind, end }) => end && kind))
+    .toEqual(['loading', 'break', 'loading']);
+});
+
+test('starting a move before its day asks first, and only once', async ({ company, open }) => {
+  const { helper, job } = await crewedMove(company, { date: day(2) });
+  const page = await open(helper, `my-jobs/${job.id}`);
+  await button(page, 'Unloading').click();
+  await press(page, 'Cancel', 'Clock stopped');
+  await button(page, 'Loading').click();
+  await press(page, 'Start anyway', 'Loading');
+  await press(page, 'Driving');
+  await expect
+    .poll(async () => (await entriesOf(helper, job)).map(({ kind }) => kind))
+    .toEqual(['loading', 'driving']);
+});
+
+test('someone taken off a job while clocked in is told so, and can stop', async ({ company, open }) => {
+  const { owner, foreman, helper, job, assignment } = await crewedMove(company);
+  await tap(helper, job, 'loading');
+  const page = await open(helper, `my-jobs/${job.id}`);
+  await expect(clock(page).getByRole('heading')).toHaveText('Loading');
+  await owner.call('updateAssignment', { params: { id: assignment.id }, body: { userIds: [foreman.id] } });
+  await expect(text(page, 'You were taken off job #1')).toBeVisible();
+  await expect(text(page, 'Carla Customer')).toHaveCount(0);
+  await button(page, 'Stop clock').click();
+  await expect.poll(() => entriesOf(owner, job)).toMatchObject([{ end: expect.any(String) }]);
+});
+
+test('a foreman removes a mistyped extra, before and after it is sent', async ({ company, open }) => {
+  const { owner, foreman, job, params } = await crewedMove(company);
+  await owner.call('addExtra', { params, body: { label: 'Piano', unitCents: 20_000 } });
+  await foreman.call('addExtra', { params, body: { label: 'Tape', unitCents: 50_000 } });
+  const page = await open(foreman, `my-jobs/${job.id}`);
+  async function remove(label) {
+    await button(page, `Remove ${label}`).click();
+    await button(page, 'Remove').click();
+    await expect(line(page, label)).toBeHidden();
+  }
+  await remove('Tape');
+  await expect(button(page, 'Remove Piano')).toBeHidden();
+
+  await page.context().setOffline(true);
+  for (const [label, price, amount] of [
+    ['Box', '1250', '$1,250.00'],
+    ['Boxes', '12.50', '$12.50'],
+  ]) {
+    await button(page, 'Add extra').click();
+    await input(page, 'Label').fill(label);
+    await input(page, 'Price each').fill(price);
+    await expect(line(page, `Amount: ${amount}`)).toBeVisible();
+    await button(page, 'Save').click();
+  }
+  await remove('Box');
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await owner.call('getEstimate', { params })).lines.map(({ label }) => label))
+    .toEqual(['Movers', 'Piano', 'Boxes']);
+});
+
+test("the customer signs in the contract's language, whatever the crew uses", async ({ company, open }) => {
+  const { foreman, job } = await crewedMove(company);
+  const page = await open(foreman, `my-jobs/${job.id}`, { locale: 'es-MX' });
+  await button(page, 'Contrato').click();
+  await drawSignature(page);
+  await button(page, 'Save signature').click();
+  await expect(text(page, 'hand the device back')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Iniciar reloj')).toBeVisible();
 });
 
 test('close-out stops running clocks, and asks before the last day whether the move is done', async ({

@@ -118,3 +118,21 @@ test('an extra cannot lower the total', async () => {
   for (const wrong of [{ unitCents: -100 }, { qty: -1 }, { qty: 0 }])
     expect((await foreman.attempt('addExtra', { params, body: { ...BOXES, ...wrong } })).status).toBe(400);
 });
+
+test('a foreman removes only their own extras, and only until the job is closed', async () => {
+  const { owner, foreman, helper, params } = await newMove();
+  const add = (person) => person.call('addExtra', { params, body: BOXES });
+  const [wrong, kept, offices] = [await add(foreman), await add(foreman), await add(owner)];
+  const [labor] = (await owner.call('getEstimate', { params })).lines;
+  const remove = async (person, { id }) =>
+    (await person.attempt('removeExtra', { params: { ...params, lineId: id } })).status;
+
+  expect(await remove(helper, wrong)).toBe(403);
+  expect(await remove(foreman, offices)).toBe(403);
+  expect(await remove(foreman, labor)).toBe(404);
+  expect(await remove(foreman, wrong)).toBe(200);
+  await sign(foreman, params);
+  await foreman.call('closeOut', { params });
+  expect(await remove(foreman, kept)).toBe(409);
+  expect(await owner.call('getEstimate', { params })).toMatchObject({ totalCents: 65_000, dueCents: 65_000 });
+});

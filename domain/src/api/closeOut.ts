@@ -3,7 +3,7 @@ import { ENTRY_KINDS } from '../clock';
 import { SEES_PRICES } from '../permissions';
 import { estimateLine, lineFields } from './billing';
 import { timeEntry } from './clock';
-import { creatable, field } from './fields';
+import { creatable, field, out } from './fields';
 import { problem } from './problems';
 import { job } from './records/job';
 import { defineRoutes } from './route';
@@ -26,7 +26,8 @@ const closeOut = z.object({
   stages: z.array(z.object({ kind: z.enum(ENTRY_KINDS), minutes: z.number() })),
   /** The whole estimate, extras included. */
   lines: z.array(estimateLine),
-  extras: z.array(estimateLine),
+  /** `mine` marks those that the caller added. */
+  extras: z.array(estimateLine.extend({ mine: z.boolean() })),
   taxRateBps: z.number(),
   subtotalCents: z.number(),
   taxCents: z.number(),
@@ -42,6 +43,13 @@ export const closeOutRoutes = defineRoutes({
     body: extraFields.extend({ ...creatable, createdAt: field.instant.optional() }),
     reply: estimateLine,
     status: 201,
+  },
+  removeExtra: {
+    method: 'DELETE',
+    path: '/jobs/:id/extras/:lineId',
+    summary: 'Remove an extra that one added oneself, until the job is closed',
+    access: 'jobs.run',
+    reply: out.done,
   },
   getCloseOut: {
     method: 'GET',

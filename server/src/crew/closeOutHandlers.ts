@@ -1,15 +1,16 @@
 import type { closeOutRoutes } from '@walkboard/domain/api/closeOut';
+import { DONE } from '@walkboard/domain/api/fields';
 import { isWorkable, minutesByStage } from '@walkboard/domain/clock';
 import { lineAmount } from '@walkboard/domain/money';
 import { isClosed } from '@walkboard/domain/status';
 import { nowInstant } from '@walkboard/domain/time';
 import { readPrices } from '../billing/estimate';
-import { addLine } from '../billing/lines';
+import { addLine, removeLine } from '../billing/lines';
 import { compiledOnce } from '../db/compiledOnce';
 import { claimedTime, findRepeat, lockRecord } from '../db/records';
 import type { Row } from '../db/tables';
 import type { Handlers } from '../http/handlers';
-import { Refusal } from '../http/refusal';
+import { forbidden, notFound, Refusal } from '../http/refusal';
 import { deliverableJob, visibleJob } from '../jobs/access';
 import { readJob } from '../jobs/readJobs';
 import { announce } from '../live/events';
@@ -18,6 +19,11 @@ import { isSigned } from './contracts';
 import { endOpenEntries } from './endOpenEntries';
 import { checkMadeInTime, notWorkable } from './lateness';
 import { selectEntries } from './timeEntries';
+
+const NOT_OWN_EXTRA = {
+  en: 'Someone else added this extra. Ask the office to remove it.',
+  es: 'Otra persona añadió este extra. Pide a la oficina que lo quite.',
+};
 
 const entriesOf = compiledOnce((db, { id }: { id: string }) =>
   selectEntries(db).where('jobId', '=', id).orderBy('start'),
@@ -63,13 +69,29 @@ export const closeOutHandlers: Handlers<typeof closeOutRoutes> = {
     return mayRead ? line : { ...line, ...fields, amountCents: lineAmount(fields) };
   },
 
+  async removeExtra(call) {
+    await visibleJob(call, call.params.id);
+    const job = await lockRecord(call, 'jobs', call.params.id);
+    const line = await call.db
+      .selectFrom('estimate_lines')
+      .select(['id', 'createdBy'])
+      .where((eb) => eb.and({ id: call.params.lineId, jobId: job.id, kind: 'extra' }))
+      .executeTakeFirstOrThrow(notFound);
+    if (line.createdBy !== call.actor.id) throw forbidden(NOT_OWN_EXTRA);
+    if (!isWorkable(job.status)) throw notWorkable(job);
+    await removeLine(call, line.id);
+    return DONE;
+  },
+
   async getCloseOut(call) {
     const job = await visibleJob(call, call.params.id);
     const prices = await readPrices(call, job);
     const entries = await entriesOf(call, job);
     return {
       ...prices,
-      extras: prices.lines.filter(({ kind }) => kind === 'extra'),
+      extras: prices.lines
+        .filter(({ kind }) => kind === 'extra')
+        .map((line) => ({ ...line, mine: line.createdBy === call.actor.id })),
       stages: minutesByStage(entries, nowInstant()),
       runningClocks: entries.filter(({ end }) => end === null),
       contractSigned: await isSigned(call, job.id),

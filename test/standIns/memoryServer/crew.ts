@@ -73,20 +73,27 @@ export const handlers: MemoryHandlers = {
       late: false,
     }),
 
-  addExtra: ({ data, params, body }) =>
+  addExtra: ({ data, actor, params, body }) =>
     data.add('estimateLines', {
       ...body,
       jobId: params.id,
       kind: 'extra',
+      createdBy: actor.id,
       amountCents: lineAmount(body),
       late: false,
     }),
-  getCloseOut({ data, params }) {
+  removeExtra({ data, params }) {
+    data.estimateLines.splice(data.estimateLines.indexOf(found(data.estimateLines, params.lineId)), 1);
+    return { ok: true };
+  },
+  getCloseOut({ data, actor, params }) {
     const prices = pricesOf(data, params.id);
     const entries = ofJob(allEntries(data), params.id);
     return {
       ...prices,
-      extras: prices.lines.filter(({ kind }) => kind === 'extra'),
+      extras: prices.lines
+        .filter(({ kind }) => kind === 'extra')
+        .map((line) => ({ ...line, mine: line.createdBy === actor.id })),
       stages: minutesByStage(entries, nowInstant()),
       runningClocks: entries.filter(isOpen),
       contractSigned: ofJob(data.contracts, params.id).length > 0,

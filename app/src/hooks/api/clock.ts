@@ -72,3 +72,8 @@ export function useTimeEntries(jobId: string) {
   const byId = new Map([...stored, ...overtaken, ...own, ...ended].map((entry) => [entry.id, entry]));
   return { query, entries: [...byId.values()].sort((a, b) => Date.parse(a.start) - Date.parse(b.start)) };
 }
+
+export function useOwnEntries(jobId: string) {
+  const { user } = useMe();
+  return useTimeEntries(jobId).entries.filter(({ userId }) => userId === user.id);
+}

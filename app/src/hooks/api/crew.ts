@@ -41,7 +41,7 @@ export function useWorkSummary(id: string) {
   const stored = query.data;
   const queued = queuedExtras
     .filter((item) => !item.refusal && !stored.lines.some((line) => line.id === item.id))
-    .map((item) => ({ ...extraFields.parse(item.input.body), id: item.id, late: false, item }));
+    .map((item) => ({ ...extraFields.parse(item.input.body), id: item.id, late: false, mine: true, item }));
   const lines = [...stored.lines, ...queued];
   const data = {
     ...stored,
@@ -54,6 +54,7 @@ export function useWorkSummary(id: string) {
 }
 
 export type WorkSummary = NonNullable<ReturnType<typeof useWorkSummary>['data']>;
+export type Extra = WorkSummary['extras'][number];
 
 export function useAddExtra({ id: jobId, number: jobNumber }: Job) {
   const { now, outbox } = useAccount();
@@ -69,6 +70,20 @@ export function useAddExtra({ id: jobId, number: jobNumber }: Job) {
       route: 'addExtra',
       input,
     });
+  };
+}
+
+/** An extra that has not left the device is removed with no signal too. */
+export function useRemoveExtra(jobId: string) {
+  const outbox = useOutbox();
+  const write = useWrite('removeExtra');
+  const stored = useReply('getCloseOut', { params: { id: jobId } }).data?.extras;
+  return async (lineId: string) => {
+    const isUnsent = outbox.state.getState().items.some(({ id, delivered }) => id === lineId && !delivered);
+    // It is both unsent and stored if the reply was lost, and the outbox would then send it again.
+    if (isUnsent) await outbox.discard(lineId);
+    if (!isUnsent || stored?.some(({ id }) => id === lineId))
+      await write.mutateAsync({ params: { id: jobId, lineId } });
   };
 }
 

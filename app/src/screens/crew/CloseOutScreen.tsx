@@ -3,7 +3,7 @@ import type { Job } from '@walkboard/domain/api/records/job';
 import { isWorkable, minutesByStage } from '@walkboard/domain/clock';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, NeedsConnection } from '@/components/Banner';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card, FilledCard } from '@/components/Card';
 import { confirm } from '@/components/Dialog';
@@ -16,12 +16,13 @@ import { useTimeEntries } from '@/hooks/api/clock';
 import { useCloseOut, useWorkSummary, type WorkSummary } from '@/hooks/api/crew';
 import { useJob } from '@/hooks/api/jobs';
 import { useOutbox } from '@/hooks/api/outbox';
+import { useOnline } from '@/hooks/useAccount';
 import { useFormats, useNow, useToday } from '@/hooks/useFormats';
 import { Figure } from '../billing/Figures';
+import { CLOCK_ICONS } from './clockIcons';
 import { ExtrasCard } from './ExtrasCard';
 import { NotWorkable } from './NotWorkable';
 import { RunningClocksCard } from './RunningClocksCard';
-import { STAGE_ICONS } from './stageIcons';
 import { SummaryLine } from './SummaryLine';
 
 function StagesCard({ jobId }: { jobId: string }) {
@@ -33,7 +34,7 @@ function StagesCard({ jobId }: { jobId: string }) {
       {stages.map(({ kind, minutes }) => (
         <SummaryLine
           key={kind}
-          icon={STAGE_ICONS[kind]}
+          icon={CLOCK_ICONS[kind]}
           label={t(`crew.kind.${kind}`)}
           figure={formats.duration(minutes)}
         />
@@ -60,6 +61,7 @@ function CloseOut({ job, summary }: { job: Job; summary: WorkSummary }) {
   const navigation = useNavigation();
   const formats = useFormats();
   const today = useToday();
+  const online = useOnline();
   const closeOut = useCloseOut(job.id);
   const running = useTimeEntries(job.id).entries.filter(({ end }) => end === null);
   const isOpen = isWorkable(job.status);
@@ -90,7 +92,7 @@ function CloseOut({ job, summary }: { job: Job; summary: WorkSummary }) {
   );
   const footer = isOpen && (
     <>
-      {obstacle || <NeedsConnection />}
+      {obstacle}
       <Button
         size="large"
         icon="checkmark-circle-outline"
@@ -109,7 +111,10 @@ function CloseOut({ job, summary }: { job: Job; summary: WorkSummary }) {
     >
       <Page>
         {!isOpen && <NotWorkable job={job} />}
-        {closeOut.unsent.length > 0 && (
+        {isOpen && !online && (
+          <Banner tone="warning" icon="cloud-offline-outline" text={t('crew.closeOut.offline')} />
+        )}
+        {(hasRefused || (online && closeOut.unsent.length > 0)) && (
           <Banner
             tone={hasRefused ? 'danger' : 'warning'}
             icon="cloud-upload-outline"
@@ -118,9 +123,9 @@ function CloseOut({ job, summary }: { job: Job; summary: WorkSummary }) {
           />
         )}
         {running.length > 0 && <RunningClocksCard job={job} clocks={running} />}
-        <StagesCard jobId={job.id} />
-        <ExtrasCard jobId={job.id} evenIfNone />
         <Totals summary={summary} />
+        <ExtrasCard job={job} evenIfNone />
+        <StagesCard jobId={job.id} />
       </Page>
     </Screen>
   );

@@ -1,9 +1,11 @@
 import type { Assignment, Job } from '@walkboard/domain/api/records/job';
+import { crewsOf } from '@walkboard/domain/plan/plan';
 import { useTranslation } from 'react-i18next';
 import { Card, FilledCard, IconLine } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useDayName } from '@/hooks/useDayName';
 import { useFormats } from '@/hooks/useFormats';
 import { useDayLabel } from '../plan/useDayLabel';
 
@@ -32,7 +34,7 @@ function Crew({ assignment }: { assignment: Assignment }) {
 /** Who is on which truck, day by day. */
 export function CrewCards({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const dayName = useDayName();
   const dayLabel = useDayLabel();
   if (job.assignments.length === 0) return null;
   return (
@@ -40,14 +42,12 @@ export function CrewCards({ job }: { job: Job }) {
       {job.days.map((day) => (
         <Stack key={day.id} gap={8}>
           <Text variant="label">
-            {dayLabel(job, day)} · {formats.date(day.date)}
+            {dayLabel(job, day)} · {dayName(day.date)}
           </Text>
           {day.overnightOnTruck && <IconLine icon="moon-outline">{t('crew.overnight')}</IconLine>}
-          {job.assignments
-            .filter(({ jobDayId }) => jobDayId === day.id)
-            .map((assignment) => (
-              <Crew key={assignment.id} assignment={assignment} />
-            ))}
+          {crewsOf(job, day.id).map((assignment) => (
+            <Crew key={assignment.id} assignment={assignment} />
+          ))}
         </Stack>
       ))}
     </Card>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { StatusChip } from '@/components/Chip';
+import { isOutOfReach } from '@/api/ApiError';
 import { SectionTabs } from '@/components/Choices';
+import { EmptyState } from '@/components/EmptyState';
 import { Row, Stack } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -9,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useScreenAwake } from '@/device/useScreenAwake';
 import { useMyClock } from '@/hooks/api/clock';
 import { useJob } from '@/hooks/api/jobs';
+import { useGoHome } from '@/navigation/useGoHome';
 import { useLinkParams } from '@/navigation/useLinkParams';
 import { InventorySection } from '../inventory/InventorySection';
 import { NotesSection } from '../notes/NotesSection';
@@ -20,28 +22,46 @@ const SECTIONS = [
   { name: 'inventory', Section: InventorySection },
 ] as const;
 
-/** The job as its crew works it, on its own screen or in the right pane of My Jobs. */
-export function CrewJob({ jobId }: { jobId: string }) {
+/** The job as its crew works it, in the right pane of My Jobs or, `untitled`, under a header that names it. */
+export function CrewJob({ jobId, untitled }: { jobId: string; untitled?: boolean }) {
   const { t } = useTranslation();
   const [params, setParams] = useLinkParams<'section'>();
   const open = SECTIONS.find(({ name }) => name === params.section) ?? SECTIONS[0];
-  const { running } = useMyClock();
+  const goHome = useGoHome();
+  const query = useJob(jobId);
+  const clock = useMyClock();
+  const { running } = clock;
   useScreenAwake(running !== undefined);
+
+  if (running?.jobId === jobId && isOutOfReach(query.error)) {
+    const job = { id: jobId, number: running.jobNumber };
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t('crew.takenOff', job)}
+        hint={t('crew.takenOffHint')}
+        action={{
+          label: t('crew.stopClock'),
+          danger: true,
+          onPress: () => clock.tap(job, 'stop').then(goHome),
+        }}
+      />
+    );
+  }
   return (
-    <Loaded query={useJob(jobId)}>
+    <Loaded query={query}>
       {(job) => (
         <Stack role="region" aria-label={t('common.job', { number: job.number })} gap={0} grow>
-          <Row style={styles.banner}>
-            <Text role="heading" variant="heading" style={styles.number}>
-              {t('common.job', { number: job.number })}
-            </Text>
-            <Text grow lines={1}>
-              {job.customer.name}
-            </Text>
-            <StatusChip
-              status={job.status === 'booked' && running?.jobId === jobId ? 'in_progress' : job.status}
-            />
-          </Row>
+          {!untitled && (
+            <Row style={styles.banner}>
+              <Text role="heading" variant="heading" style={styles.number}>
+                {t('common.job', { number: job.number })}
+              </Text>
+              <Text grow lines={1}>
+                {job.customer.name}
+              </Text>
+            </Row>
+          )}
           <SectionTabs
             label={job.customer.name}
             options={SECTIONS.map(({ name }) => ({ value: name, label: t(`shell.jobSection.${name}`) }))}
@@ -57,9 +77,13 @@ export function CrewJob({ jobId }: { jobId: string }) {
 
 export function CrewJobScreen({ jobId }: { jobId: string }) {
   const { t } = useTranslation();
+  const job = useJob(jobId).data;
   return (
-    <Screen title={t('crew.title')}>
-      <CrewJob key={jobId} jobId={jobId} />
+    <Screen
+      title={job ? t('common.job', { number: job.number }) : t('crew.title')}
+      subtitle={job?.customer.name}
+    >
+      <CrewJob untitled key={jobId} jobId={jobId} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { crewStage } from '@walkboard/domain/clock';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
 import { useRunningClocks } from '@/hooks/api/clock';
-import { STAGE_ICONS } from './stageIcons';
+import { CLOCK_ICONS } from './clockIcons';
 
 /** What these people are doing on the job now. Nothing while none of their clocks runs there. */
 export function CrewStageChip({ jobId, userIds }: { jobId: string; userIds: string[] }) {
@@ -13,7 +13,7 @@ export function CrewStageChip({ jobId, userIds }: { jobId: string; userIds: stri
   return (
     <Chip
       tone={kind === 'break' ? 'warning' : 'info'}
-      icon={STAGE_ICONS[kind]}
+      icon={CLOCK_ICONS[kind]}
       label={t(`crew.kind.${kind}`)}
     />
   );

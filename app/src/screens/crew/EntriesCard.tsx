@@ -6,7 +6,7 @@ import type { IconName } from '@/components/Icon';
 import { Rule, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useFormats, useNow } from '@/hooks/useFormats';
-import { STAGE_ICONS } from './stageIcons';
+import { CLOCK_ICONS } from './clockIcons';
 import { LateChip, SummaryLine } from './SummaryLine';
 
 /** One person's time entries on a job, under their dates. */
@@ -22,7 +22,7 @@ export function EntriesCard({ title, icon, entries }: { title: string; icon: Ico
           <Stack key={entry.id} role="listitem" gap={8}>
             {dates[index] !== dates[index - 1] && <Text variant="label">{dates[index]}</Text>}
             <SummaryLine
-              icon={STAGE_ICONS[entry.kind]}
+              icon={CLOCK_ICONS[entry.kind]}
               label={t(`crew.kind.${entry.kind}`)}
               detail={formats.hours(entry.start, entry.end)}
               figure={formats.duration(minutesOf([entry], now))}

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Row, Rule } from '@/components/Layout';
 import { Page } from '@/components/Screen';
-import { useTimeEntries } from '@/hooks/api/clock';
-import { useCan, useMe } from '@/hooks/useAccount';
+import { useOwnEntries } from '@/hooks/api/clock';
+import { useCan } from '@/hooks/useAccount';
 import { AddressList } from '../jobs/AddressList';
 import { AddMediaButton } from '../media/AddMediaButton';
 import { PinnedNotes } from '../notes/PinnedNotes';
@@ -22,10 +22,9 @@ import { RunningClockBanner } from './RunningClockBanner';
 /** All that a crew needs on site, with the clock at the top and the camera always in reach. */
 export function OnSiteSection({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const { user } = useMe();
   const runsJob = useCan('jobs.run');
   const isOpen = isWorkable(job.status);
-  const entries = useTimeEntries(job.id).entries.filter(({ userId }) => userId === user.id);
+  const entries = useOwnEntries(job.id);
   return (
     <>
       <Page>
@@ -33,7 +32,7 @@ export function OnSiteSection({ job }: { job: Job }) {
         {isOpen ? <ClockPanel job={job} /> : <NotWorkable job={job} />}
         <RunningClockBanner exceptJobId={job.id} />
         {runsJob && isOpen && (
-          <Row gap={12} align="stretch">
+          <Row align="stretch">
             <ContractButton job={job} />
             <CloseOutButton job={job} />
           </Row>
@@ -43,15 +42,15 @@ export function OnSiteSection({ job }: { job: Job }) {
             <AddressList addresses={job.addresses} />
           </Card>
         )}
+        {runsJob && <ExtrasCard job={job} />}
         <MoveFacts job={job} />
         <CrewCards job={job} />
-        {runsJob && <ExtrasCard jobId={job.id} />}
         {entries.length > 0 && (
           <EntriesCard title={t('crew.yourTime')} icon="time-outline" entries={entries} />
         )}
       </Page>
       <Rule />
-      <Row gap={12} align="stretch" style={styles.foot}>
+      <Row align="stretch" style={styles.foot}>
         <AddMediaButton job={job} />
         {runsJob && (isOpen ? <AddExtraButton job={job} /> : <ContractButton job={job} />)}
       </Row>

@@ -5,13 +5,15 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useMyClock, useStopClockOf } from '@/hooks/api/clock';
-import { useMe } from '@/hooks/useAccount';
-import { useFormats } from '@/hooks/useFormats';
+import { useMe, useOnline } from '@/hooks/useAccount';
+import { CLOCK_ICONS } from './clockIcons';
+import { useSinceText } from './useSinceText';
 
 export function RunningClocksCard({ job, clocks }: { job: Job; clocks: TimeEntry[] }) {
   const { t } = useTranslation();
   const { user } = useMe();
-  const formats = useFormats();
+  const online = useOnline();
+  const sinceText = useSinceText();
   const ownClock = useMyClock();
   const stopOther = useStopClockOf();
 
@@ -20,7 +22,7 @@ export function RunningClocksCard({ job, clocks }: { job: Job; clocks: TimeEntry
       ? ownClock.tap(job, 'stop')
       : stopOther.mutateAsync({ params: { id: job.id, userId } });
 
-  const stopAll = clocks.length > 1 && (
+  const stopAll = online && clocks.length > 1 && (
     <Button
       kind="plain"
       danger
@@ -34,12 +36,13 @@ export function RunningClocksCard({ job, clocks }: { job: Job; clocks: TimeEntry
         <ListRow
           key={clock.userId}
           title={clock.userName}
-          subtitle={`${t(`crew.kind.${clock.kind}`)} · ${t('crew.since', { time: formats.time(clock.start) })}`}
+          subtitle={`${t(`crew.kind.${clock.kind}`)} · ${sinceText(clock.start)}`}
           actions={
             <Button
               kind="outlined"
               danger
-              icon="stop-outline"
+              icon={CLOCK_ICONS.stop}
+              disabled={!online && clock.userId !== user.id}
               label={t('crew.action.stop')}
               name={t('crew.closeOut.stopOf', { name: clock.userName })}
               onPress={() => stop(clock)}

@@ -57,7 +57,7 @@ export function WorkSection({ job }: { job: Job }) {
           <CloseOutButton job={job} />
         </Row>
       )}
-      {seesPrices && <ExtrasCard jobId={job.id} />}
+      {seesPrices && <ExtrasCard job={job} />}
       {entries.some(({ late }) => late) && <Banner tone="warning" text={t('crew.lateHint')} />}
       {[...groupBy(entries, ({ userId }) => userId)].map(([userId, own]) => (
         <EntriesCard key={userId} title={own[0]?.userName ?? ''} icon="person-outline" entries={own} />

@@ -1,13 +1,12 @@
 import type { ClockAction, EntryKind } from '@walkboard/domain/clock';
 import type { IconName } from '@/components/Icon';
+import { STAGE_ICONS } from '../plan/stageIcons';
 
-export const STAGE_ICONS: Record<ClockAction | EntryKind, IconName> = {
+export const CLOCK_ICONS: Record<ClockAction | EntryKind, IconName> = {
+  ...STAGE_ICONS,
   start: 'play-outline',
   work: 'time-outline',
-  loading: 'arrow-up-circle-outline',
-  driving: 'navigate-outline',
-  unloading: 'arrow-down-circle-outline',
   break: 'cafe-outline',
   resume: 'play-outline',
-  stop: 'stop-outline',
+  stop: 'stop-circle-outline',
 };
