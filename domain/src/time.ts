@@ -57,8 +57,24 @@ export function startOfWeek(date: PlainDate): PlainDate {
   return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
 }
 
+const lookUpOffset = (zone: string, at: number) => tzOffset(zone, new Date(at)) * MINUTE_MS;
+
+/** On phones Intl is plain JavaScript and a look-up is slow, while a week's calendar needs hundreds. */
+const midnightOffsets = new Map<string, number>();
+const MOST_KEPT_OFFSETS = 10_000;
+
+function midnightOffset(zone: string, utcDay: number): number {
+  if (midnightOffsets.size > MOST_KEPT_OFFSETS) midnightOffsets.clear();
+  const key = `${zone} ${utcDay}`;
+  const offset = midnightOffsets.get(key) ?? lookUpOffset(zone, utcDay * DAY_MS);
+  midnightOffsets.set(key, offset);
+  return offset;
+}
+
 function offsetMs(zone: string, at: number): number {
-  return tzOffset(zone, new Date(at)) * MINUTE_MS;
+  const utcDay = Math.floor(at / DAY_MS);
+  const offset = midnightOffset(zone, utcDay);
+  return offset === midnightOffset(zone, utcDay + 1) ? offset : lookUpOffset(zone, at);
 }
 
 /** What a calendar and a clock in `zone` show at this instant. */
