@@ -9,6 +9,19 @@ const SERVER = { regex: '^(@walkboard|(\\.\\./)+\\.\\.)/server/', message: 'Shar
 const APP = { regex: '^(@walkboard|(\\.\\./)+\\.\\.)/app/', message: 'Share code through domain.' };
 const API_HOOKS = 'Screens reach the server through hooks/api.';
 
+/** These pass the type check, Node and Chromium, and would first fail on a phone. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((member) => ({
+  ...member,
+  message: 'Hermes, which runs the app on phones, cannot be relied on for it.',
+}));
+
 const forbid = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
@@ -79,6 +92,11 @@ export default defineConfig(
       message: 'It does nothing in a browser. Use confirm().',
     },
   ),
+  {
+    files: ['{app,domain}/src/**'],
+    ignores: ['**/*.web.*', '**/*.test.ts'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
   {
     files: ['app/src/**'],
     ignores: ['app/src/constants/theme.ts'],

@@ -11,4 +11,16 @@ import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/locale-data/es.js';
 import '@formatjs/intl-datetimeformat/locale-data/es-US.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
-import 'partysocket/event-target-polyfill';
+
+// partysocket copies each message with this class, which React Native keeps to itself.
+if (!('MessageEvent' in globalThis)) {
+  class MessageEvent extends Event {
+    readonly data: unknown;
+
+    constructor(type: string, { data }: { data: unknown }) {
+      super(type);
+      this.data = data;
+    }
+  }
+  Object.assign(globalThis, { MessageEvent });
+}
