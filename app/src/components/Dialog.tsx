@@ -36,7 +36,7 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-/** iOS shows a modal only from inside the topmost one. So each modal holds a host, and the newest host shows the dialog. */
+/** Each sheet holds a host, and the newest host shows the dialog. */
 export function DialogHost() {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { TopLayer } from '@/device/TopLayer';
 import { useColors } from '@/hooks/useColors';
 
 interface Props {
@@ -15,14 +16,7 @@ interface Props {
 export function Overlay({ label, onClose, place, clear, children }: Props) {
   const colors = useColors();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <TopLayer label={label} onEscape={onClose}>
       <View
         style={[StyleSheet.absoluteFill, !clear && { backgroundColor: colors.scrim }]}
         onStartShouldSetResponder={() => true}
@@ -35,7 +29,7 @@ export function Overlay({ label, onClose, place, clear, children }: Props) {
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, styles[place]]}>
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </TopLayer>
   );
 }
 

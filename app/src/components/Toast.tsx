@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useColors';
 import { i18n } from '@/languages/i18n';
@@ -7,13 +9,31 @@ import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
+let latest: { toast: ToastShowParams; until: number } | undefined;
+
+function show(toast: ToastShowParams, visibilityTime: number) {
+  latest = { toast, until: Date.now() + visibilityTime };
+  Toast.show({ ...toast, visibilityTime, onHide: () => latest?.toast === toast && (latest = undefined) });
+}
+
+/** A toast goes to the newest host. When that closes with its sheet, the one below takes over. */
+function handOn() {
+  if (latest && latest.until > Date.now()) show(latest.toast, latest.until - Date.now());
+}
+
+function tell(toast: ToastShowParams, visibilityTime: number) {
+  show(toast, visibilityTime);
+  // A phone's screen reader does not speak an alert by itself.
+  AccessibilityInfo.announceForAccessibility([toast.text1, toast.text2].filter(Boolean).join('. '));
+}
+
 export function showSuccess(title: string, detail?: string): void {
-  Toast.show({ type: 'success', text1: title, text2: detail, visibilityTime: 2500 });
+  tell({ type: 'success', text1: title, text2: detail }, 2500);
 }
 
 export function showFailure(error: unknown): void {
   const detail = error instanceof Error ? error.message : String(error);
-  Toast.show({ type: 'error', text1: i18n.t('common.failed'), text2: detail, visibilityTime: 7000 });
+  tell({ type: 'error', text1: i18n.t('common.failed'), text2: detail }, 7000);
 }
 
 function ToastCard({ type, text1, text2, isVisible }: ToastConfigParams<unknown>) {
@@ -41,6 +61,7 @@ const card = (params: ToastConfigParams<unknown>) => <ToastCard {...params} />;
 
 /** Over the header, where it covers nothing that the person is working on. */
 export function ToastHost() {
+  useEffect(() => handOn, []);
   return <Toast config={{ success: card, error: card }} topOffset={useSafeAreaInsets().top + 6} />;
 }
 

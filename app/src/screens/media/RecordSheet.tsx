@@ -20,8 +20,7 @@ export function RecordSheet({ jobId, onClose }: { jobId: string; onClose: () => 
 
   async function start() {
     const { url, fileName } = await link.mutateAsync({ params: { id: jobId }, body: { includeOffice } });
-    await download(addressOf(url), fileName);
-    onClose();
+    await download(addressOf(url), fileName, onClose);
   }
 
   return (
