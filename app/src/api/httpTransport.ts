@@ -1,6 +1,7 @@
 import { SERVER_TIME_HEADER, urlOf, type Route } from '@walkboard/domain/api/route';
 import { routes } from '@walkboard/domain/api/routes';
 import axios from 'axios';
+import { AppState } from 'react-native';
 import { uploadFile } from '@/device/uploadFile';
 import type { ApiRequest, Transport } from '@/outside';
 
@@ -23,7 +24,14 @@ async function upload(url: string, file: string, { input, headers, signal, onPro
   );
   const stop = new AbortController();
   const abort = () => stop.abort();
-  let silence = setTimeout(abort, UPLOAD_SILENCE_MS);
+  let silence: ReturnType<typeof setTimeout> | undefined;
+  // iOS goes on sending while the app sleeps and hears no progress, so only silence in front counts.
+  function expectProgress() {
+    clearTimeout(silence);
+    silence = setTimeout(() => AppState.currentState !== 'background' && abort(), UPLOAD_SILENCE_MS);
+  }
+  expectProgress();
+  const appState = AppState.addEventListener('change', expectProgress);
   signal?.addEventListener('abort', abort);
   try {
     return await uploadFile({
@@ -33,13 +41,13 @@ async function upload(url: string, file: string, { input, headers, signal, onPro
       fields: Object.fromEntries(filled.map(([name, value]) => [name, String(value)])),
       signal: stop.signal,
       onProgress(sent) {
-        clearTimeout(silence);
-        silence = setTimeout(abort, UPLOAD_SILENCE_MS);
+        expectProgress();
         onProgress?.(sent);
       },
     });
   } finally {
     clearTimeout(silence);
+    appState.remove();
     signal?.removeEventListener('abort', abort);
   }
 }

@@ -26,6 +26,9 @@ export function WebPage({ url, title, ref, onMessage, onError }: WebPageProps) {
       onMessage={({ nativeEvent }) => onMessage(JSON.parse(nativeEvent.data))}
       onError={onError}
       onHttpError={onError}
+      // The system may end the page's process in the background. Only iOS can use the same view again.
+      onContentProcessDidTerminate={() => view.current?.reload()}
+      onRenderProcessGone={onError}
       onOpenWindow={({ nativeEvent }) => void Linking.openURL(nativeEvent.targetUrl)}
     />
   );

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function watchNetwork(apiUrl: string, listener: (connected: boolean) => void): () => void {
   // By default NetInfo probes a Google host.
@@ -6,5 +7,13 @@ export function watchNetwork(apiUrl: string, listener: (connected: boolean) => v
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: ({ status }) => Promise.resolve(status === 200),
   });
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  const stopHearing = NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  // iOS reports no change that happened while the app was in the background.
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
+  return () => {
+    stopHearing();
+    appState.remove();
+  };
 }

@@ -2,6 +2,7 @@ import { PHOTO_SIDE, takenAtOf } from '@walkboard/domain/media';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
+import { failedWith } from './nativeError';
 import type { MediaSource, PickedFile, ReadyFile } from './pickedFile';
 
 /** Keeps a recording in full HD under the limit. It is in no library, so a refused one would be gone. */
@@ -36,24 +37,34 @@ async function prepare(asset: Picker.ImagePickerAsset): Promise<ReadyFile> {
   return { uri, type, bytes: new File(uri).size, takenAt: takenAtOf(asset.exif ?? {}) };
 }
 
-export async function pickMedia(source: MediaSource): Promise<PickedFile[] | 'denied'> {
-  const fromLibrary = source === 'library';
-  const permission = fromLibrary
-    ? await Picker.requestMediaLibraryPermissionsAsync()
-    : await Picker.requestCameraPermissionsAsync();
-  if (!permission.granted) return 'denied';
-
-  const { assets } = fromLibrary
-    ? await Picker.launchImageLibraryAsync({
+function launch(source: MediaSource) {
+  return source === 'library'
+    ? Picker.launchImageLibraryAsync({
         ...COMPATIBLE,
         mediaTypes: ['images', 'videos'],
         allowsMultipleSelection: true,
         orderedSelection: true,
       })
-    : await Picker.launchCameraAsync({
+    : Picker.launchCameraAsync({
         ...COMPATIBLE,
         mediaTypes: [source === 'camera' ? 'images' : 'videos'],
         videoMaxDuration: LONGEST_RECORDING_SECONDS,
       });
-  return (assets ?? []).map((asset) => ({ name: asset.fileName ?? '', prepare: () => prepare(asset) }));
+}
+
+export async function pickMedia(source: MediaSource): Promise<PickedFile[] | 'denied'> {
+  const permission =
+    source === 'library'
+      ? await Picker.requestMediaLibraryPermissionsAsync()
+      : await Picker.requestCameraPermissionsAsync();
+  if (!permission.granted) return 'denied';
+
+  try {
+    const { assets } = await launch(source);
+    return (assets ?? []).map((asset) => ({ name: asset.fileName ?? '', prepare: () => prepare(asset) }));
+  } catch (error) {
+    // Before Android 10 the camera also asks for storage as it opens.
+    if (failedWith(error, 'ERR_USER_REJECTED_PERMISSIONS')) return 'denied';
+    throw error;
+  }
 }
