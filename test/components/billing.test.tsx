@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+import { press } from './phone';
 
 test('a payment saved as the signal drops is not queued, and what was typed stays', async () => {
   const server = memoryServer();

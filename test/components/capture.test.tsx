@@ -3,24 +3,12 @@ import { openSettings } from 'expo-linking';
 import * as Picker from 'expo-image-picker';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
+import { press } from './phone';
+import { addFiles, chooseSource } from './picker';
 
-let mockChoice;
 const mockResize = jest.fn();
 
-jest.mock('@expo/react-native-action-sheet', () => ({
-  ActionSheetProvider: ({ children }) => children,
-  useActionSheet: () => ({
-    showActionSheetWithOptions: ({ options }, answer) => answer(options.indexOf(mockChoice)),
-  }),
-}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-}));
 jest.mock('expo-image-manipulator', () => {
   const upright = {
     width: 3000,
@@ -47,26 +35,28 @@ async function openCrewJob(section = 'overview') {
   return { server, link, ...(await launch(server, { user, link })) };
 }
 
-async function press(name, choice) {
-  mockChoice = choice;
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('a denied camera is explained, with a way to Settings', async () => {
   await openCrewJob();
   Picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
-  await press('Photos', 'Take photo');
+  await chooseSource('Photos', 'Take photo');
   expect(await screen.findByText('Walkboard cannot use the camera')).toBeOnTheScreen();
   await press('Open Settings');
   await waitFor(() => expect(openSettings).toHaveBeenCalled());
+});
+
+test('storage that an older Android refuses as the camera opens is explained too', async () => {
+  await openCrewJob();
+  const refusal = Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  Picker.launchCameraAsync.mockRejectedValueOnce(refusal);
+  await chooseSource('Photos', 'Take photo');
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
 
 test('of two files from the library, the long video is refused with its size and the photo goes, resized', async () => {
   const { server } = await openCrewJob();
   const exif = { DateTimeOriginal: '2025:03:01 09:30:00', OffsetTimeOriginal: '-05:00' };
   const video = { type: 'video', uri: 'file:///cache/long.mp4', fileSize: null };
-  Picker.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [video, { ...PHOTO, exif }] });
-  await press('Photos', 'Choose from library');
+  await addFiles('Photos', 'Choose from library', [video, { ...PHOTO, exif }]);
 
   expect(await screen.findByText(/This video is 250 MB, and the limit is 200 MB/)).toBeOnTheScreen();
   await waitFor(() =>
@@ -78,8 +68,7 @@ test('of two files from the library, the long video is refused with its size and
 test('a draft and its photo outlast a restart, and then go as one note', async () => {
   const { server, link, device, unmount } = await openCrewJob('notes');
   fireEvent.changeText(await screen.findByLabelText('Crew note'), 'Scratch on the door');
-  Picker.launchCameraAsync.mockResolvedValueOnce({ assets: [PHOTO] });
-  await press('Attach photos or videos', 'Take photo');
+  await addFiles('Attach photos or videos', 'Take photo', [PHOTO]);
   await screen.findByRole('button', { name: 'Attachment 1: Photo' });
 
   unmount();

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
+import { press } from './phone';
 
 const mockWritten = new Map();
 const mockInject = jest.fn();
@@ -30,7 +31,6 @@ jest.mock('react-native-webview', () => ({
   },
 }));
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const padSays = (data) => fireEvent(screen.getByTestId('web view'), 'message', { nativeEvent: { data } });
 
 async function openCrewJob() {

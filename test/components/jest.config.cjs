@@ -14,7 +14,11 @@ function project(platform) {
     roots: ['<rootDir>/test/components'],
     testMatch: ['**/*.test.ts?(x)'],
     transform: { '\\.[jt]sx?$': ['babel-jest', babel] },
-    transformIgnorePatterns: preset.transformIgnorePatterns,
+    // FormatJS ships only as ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@formatjs|'),
+    ),
+    clearMocks: true,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/components/setup.ts'],
   };

@@ -3,8 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+import { press } from './phone';
 
 async function pick(name, instant) {
   await press(name);

@@ -3,9 +3,10 @@ import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
 
 const mockInject = jest.fn();
+const mockReload = jest.fn();
 jest.mock('react-native-webview', () => ({
   WebView({ ref, ...props }) {
-    require('react').useImperativeHandle(ref, () => ({ injectJavaScript: mockInject }));
+    require('react').useImperativeHandle(ref, () => ({ injectJavaScript: mockInject, reload: mockReload }));
     return require('react').createElement('WebView', props);
   },
 }));
@@ -45,6 +46,9 @@ test("the map's web view loads the server's page, and gets its points as data", 
   const postMessage = jest.fn();
   new Function('postMessage', mockInject.mock.lastCall[0])(postMessage);
   expect(postMessage.mock.calls[0][0].scene.points).toMatchObject([{ lat: 40.7, lng: -74, title: line }]);
+
+  fireEvent(view, 'contentProcessDidTerminate');
+  expect(mockReload).toHaveBeenCalled();
 
   fireEvent(view, 'error');
   expect(await screen.findByText(/The map is not available/)).toBeOnTheScreen();

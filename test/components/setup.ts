@@ -1,7 +1,12 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
+// React Query tells components of new data from a timer, which may fire between a test's steps.
+notifyManager.setNotifyFunction((notify) => act(notify));
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -15,6 +20,29 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US' }],
   getCalendars: () => [{ timeZone: 'America/New_York' }],
 }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+// The preset's AppState never changes.
+jest.mock('react-native/Libraries/AppState/AppState', () => {
+  const listeners = new Set();
+  const AppState = {
+    currentState: 'active',
+    addEventListener(type, listener) {
+      if (type === 'change') listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+    change(state) {
+      AppState.currentState = state;
+      [...listeners].forEach((listener) => listener(state));
+    },
+  };
+  return { __esModule: true, default: AppState };
+});
 jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn() }));
 jest.mock('react-native-webview', () => ({ __esModule: true, default: 'WebView', WebView: 'WebView' }));
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -22,5 +50,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-// FlashList draws nothing without a measured layout, and takes FlatList's properties.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+// Jest loads this from the compiled package, whose gesture callbacks Babel cannot make into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('./PlainList').PlainList }));

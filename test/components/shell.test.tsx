@@ -1,14 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
+import { press } from './phone';
 
 test('a pasted code signs in by itself, and the sign-in outlasts a restart with no signal', async () => {
   const server = memoryServer();
   server.data.addUser('dispatcher');
   const { device, unmount } = await launch(server);
   fireEvent.changeText(await screen.findByLabelText('Work email'), ' Dispatcher@Example.com ');
-  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
-  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), ` ${server.data.codes[0].code} `);
+  await press('Send code');
+  const input = await screen.findByLabelText('Sign-in code');
+  await act(async () => fireEvent.changeText(input, ` ${server.data.codes[0].code} `));
   expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
 
   unmount();
