@@ -21,6 +21,16 @@
       #root {
         display: flex;
       }
+      /* Two tones, so that it shows on any ground, and inside the control, where no card clips it. */
+      :focus-visible {
+        outline: 2px solid #0458ab;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #fff;
+      }
+      [data-place]:focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #112a4a;

@@ -4,16 +4,18 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DialogHost } from '@/components/Dialog';
+import { Broken, ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/Toast';
-import { FONT_FILES } from '@/constants/theme';
-import { matchSystemParts } from '@/device/page';
+import { FONT_FILES, PALETTES } from '@/constants/theme';
+import { hearChoiceKeys } from '@/device/keyboard';
+import { forgetOpenLink, matchSystemParts } from '@/device/page';
+import { GestureRoot } from '@/gestures/loading';
 import { AccountContext } from '@/hooks/useAccount';
-import { useColors } from '@/hooks/useColors';
+import { SchemeContext } from '@/hooks/useColors';
 import { RuntimeContext, usePreferences, useRuntime } from '@/hooks/useRuntime';
 import { i18n } from '@/languages/i18n';
 import { Navigation } from '@/navigation/Navigation';
@@ -21,10 +23,19 @@ import type { Outside } from '@/outside';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { createRuntime } from '@/stores/runtime';
 
+function startOver(retry: () => void) {
+  function goHome() {
+    forgetOpenLink();
+    retry();
+  }
+  return <Broken onGoHome={goHome} />;
+}
+
 function Root() {
   const { ready, account } = useStore(useRuntime().signIn.state);
   const { theme, language } = usePreferences();
-  const colors = useColors();
+  const system = useColorScheme();
+  const scheme = (theme === 'system' ? system : theme) === 'dark' ? 'dark' : 'light';
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // A browser swaps the font in when it arrives. A phone would keep the wrong one.
   const canShow = ready && (fontsLoaded || !!fontError || Platform.OS === 'web');
@@ -38,21 +49,27 @@ function Root() {
     if (canShow) SplashScreen.hide();
   }, [canShow]);
 
+  useEffect(() => hearChoiceKeys(), []);
+
   if (!canShow) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
-      {account ? (
-        <AccountContext key={account.token} value={account}>
-          <QueryClientProvider client={account.queryClient}>
-            <Navigation />
-            <DialogHost />
-          </QueryClientProvider>
-        </AccountContext>
-      ) : (
-        <SignInScreen />
-      )}
-      <ToastHost />
-    </GestureHandlerRootView>
+    <SchemeContext value={scheme}>
+      <GestureRoot style={{ flex: 1, backgroundColor: PALETTES[scheme].page }}>
+        <ErrorBoundary fallback={startOver}>
+          {account ? (
+            <AccountContext key={account.token} value={account}>
+              <QueryClientProvider client={account.queryClient}>
+                <Navigation />
+                <DialogHost />
+              </QueryClientProvider>
+            </AccountContext>
+          ) : (
+            <SignInScreen />
+          )}
+        </ErrorBoundary>
+        <ToastHost />
+      </GestureRoot>
+    </SchemeContext>
   );
 }
 

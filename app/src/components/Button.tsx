@@ -22,6 +22,8 @@ interface ButtonProps extends Action {
   pill?: boolean;
   /** Shares its row equally with other such buttons. */
   grow?: boolean;
+  /** Spins for work that did not begin with a press. */
+  busy?: boolean;
   /** What a screen reader says, where the label alone would not tell it from others. */
   name?: string;
 }
@@ -37,9 +39,11 @@ export function Button({
   size = 'regular',
   pill,
   grow,
+  busy: isKeptBusy = false,
 }: ButtonProps) {
   const colors = useColors();
-  const { run, busy } = useAction(onPress);
+  const { run, busy: isRunning } = useAction(onPress);
+  const busy = isRunning || isKeptBusy;
   const hue = danger ? 'danger' : 'accent';
   const ink = kind === 'filled' ? 'onAccent' : hue;
   const ground = {

@@ -21,30 +21,43 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Four or more wrap by halves, so that none is left alone on its line. */
+function halvesOf<Item>(items: readonly Item[]): (readonly Item[])[] {
+  const middle = Math.ceil(items.length / 2);
+  return items.length < 4 ? [items] : [items.slice(0, middle), items.slice(middle)];
+}
+
 /** A few choices, all in view. They wrap where a row is too narrow. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
+
+  function segment(option: Option<Value>) {
+    const chosen = option.value === value;
+    const ink = chosen ? 'onAccent' : 'accent';
+    return (
+      <Touchable
+        key={option.label}
+        role="radio"
+        aria-label={option.label}
+        aria-checked={chosen}
+        onPress={() => onChange(option.value)}
+        style={[styles.segment, chosen && styles.chosenSegment]}
+      >
+        {option.icon && <Icon name={option.icon} size={18} color={ink} />}
+        <Text variant="label" color={ink}>
+          {option.label}
+        </Text>
+      </Touchable>
+    );
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        const ink = chosen ? 'onAccent' : 'accent';
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosenSegment]}
-          >
-            {option.icon && <Icon name={option.icon} size={18} color={ink} />}
-            <Text variant="label" color={ink}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {halvesOf(options).map((half, index) => (
+        <View key={index} style={[styles.segments, { flexGrow: half.length }]}>
+          {half.map(segment)}
+        </View>
+      ))}
     </View>
   );
 }
@@ -92,7 +105,7 @@ export function SectionTabs<Value extends string>({ label, options, value, onCha
 }
 
 const useStyles = themedStyles((colors) => ({
-  segments: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  segments: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, maxWidth: '100%' },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -100,6 +113,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: TAP,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     borderWidth: 1,
     borderColor: colors.accent,

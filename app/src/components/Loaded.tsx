@@ -21,7 +21,7 @@ export type Loadable<Data> = Pick<UseQueryResult, 'error' | 'fetchStatus' | 'dat
 
 const SLOW_MS = 1500;
 
-/** Offline, the outermost data on a screen tells its age, and its parts do not repeat that. */
+/** The outermost data on a screen tells its age. A part tells its own only if renewing it failed. */
 const IsInsideLoaded = createContext(false);
 
 export function NoAccess() {
@@ -89,7 +89,7 @@ export function CacheAge({ query }: { query: Loadable<unknown> }) {
   const formats = useFormats();
   const isSlow = useIsSlow(query);
   const isPart = useContext(IsInsideLoaded);
-  const isWorthTelling = useOnline() ? query.error || isSlow : !isPart;
+  const isWorthTelling = useOnline() ? query.error || (isSlow && !isPart) : !isPart;
   if (!isWorthTelling || query.data === undefined || !query.dataUpdatedAt) return null;
   return (
     <Row justify="center" style={styles.age}>
@@ -108,17 +108,15 @@ export function CacheAge({ query }: { query: Loadable<unknown> }) {
 /** Shows a query's data once there is some, and until then its loading, failed or offline state. */
 export function Loaded<Data>({
   query,
-  showAge = true,
   children,
 }: {
   query: Loadable<Data>;
-  showAge?: boolean;
   children: (data: Data) => ReactNode;
 }) {
   if (query.data === undefined) return <NotLoaded query={query} />;
   return (
     <>
-      {showAge && <CacheAge query={query} />}
+      <CacheAge query={query} />
       <IsInsideLoaded value>{children(query.data)}</IsInsideLoaded>
     </>
   );

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/theme';
+import { useWheelBeside } from '@/device/useWheelBeside';
 import { themedStyles } from '@/hooks/useColors';
+import { useEscape } from '@/navigation/useEscape';
+import { useTitle } from '@/navigation/useTitle';
 import { IconButton, type Action } from './Button';
 import { Header } from './Header';
 import type { IconName } from './Icon';
@@ -29,21 +32,21 @@ export function Screen({ title, subtitle, action, footer, wide, forCustomer, chi
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const back = (
-    <IconButton
-      icon="arrow-back"
-      color="onHeader"
-      label={t('common.back')}
-      onPress={() => navigation.goBack()}
-    />
-  );
+  const goBack = () => navigation.goBack();
+  const column = useRef<View>(null);
+  useTitle(title, subtitle);
+  useEscape(goBack);
+  useWheelBeside(column);
+  const back = <IconButton icon="arrow-back" color="onHeader" label={t('common.back')} onPress={goBack} />;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Header leading={back} title={title} subtitle={subtitle} withoutMarks={forCustomer}>
         {action && <IconButton color="onHeader" {...action} />}
       </Header>
       <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.fill}>
-        <View style={[styles.fill, !wide && styles.column]}>{children}</View>
+        <View ref={column} style={[styles.fill, !wide && styles.column]}>
+          {children}
+        </View>
         {!!footer && (
           <View style={styles.foot}>
             <Stack gap={8} style={[styles.column, styles.footContent]}>

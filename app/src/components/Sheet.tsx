@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '@/constants/theme';
+import { returnFocus } from '@/device/keyboard';
 import { themedStyles } from '@/hooks/useColors';
 import { useLayout } from '@/hooks/useLayout';
 import { IconButton, type Action } from './Button';
@@ -30,6 +32,9 @@ export function Sheet({ title, onClose, flush, footer, children }: Props) {
   const styles = useStyles();
   const { isSplit } = useLayout();
   const insets = useSafeAreaInsets();
+  useEffect(() => returnFocus, []);
+  // A browser's Back can change the tab under an open sheet, which then waits with its own tab.
+  if (!useIsFocused()) return null;
   return (
     <Overlay label={title} place={isSplit ? 'center' : 'bottom'} onClose={onClose}>
       <View style={[styles.sheet, isSplit ? styles.floating : { paddingBottom: insets.bottom }]}>

@@ -1,22 +1,12 @@
-import { Pressable, Switch } from 'react-native';
+import { Pressable } from 'react-native';
 import { TAP } from '@/constants/theme';
-import { useColors } from '@/hooks/useColors';
+import { Switch, type SwitchProps } from '@/device/Switch';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-interface Props {
-  label: string;
-  hint?: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
-
-export function Toggle({ label, hint, value, onChange, disabled }: Props) {
-  const colors = useColors();
-  // The browser's switch has a property of its own for the knob while it is on.
-  const knob = { thumbColor: colors.white, activeThumbColor: colors.white };
+export function Toggle({ hint, ...control }: SwitchProps & { hint?: string }) {
+  const { label, value, onChange, disabled } = control;
   return (
     <Row gap={12}>
       <Pressable
@@ -29,14 +19,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: Props) {
         {!!hint && <Text variant="small">{hint}</Text>}
       </Pressable>
       {disabled && <Icon name="lock-closed-outline" size={16} color="quiet" />}
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        trackColor={{ false: colors.outline, true: colors.accent }}
-        {...knob}
-      />
+      <Switch {...control} />
     </Row>
   );
 }

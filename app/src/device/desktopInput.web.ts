@@ -1,7 +1,6 @@
 import type { DropListener } from './desktopInput';
+import { isUnderDialog } from './keyboard.web';
 import { pickedFileOf } from './pickMedia.web';
-
-const isUnderDialog = () => document.querySelector('[aria-modal="true"]') !== null;
 
 export function hearDroppedFiles({ onFiles, onHover }: DropListener): () => void {
   const listening = new AbortController();

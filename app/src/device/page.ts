@@ -8,3 +8,8 @@ export function matchSystemParts(theme: ThemeChoice, _language: string): void {
 
 /** A phone has no address bar to clear. */
 export function forgetOpenLink(): void {}
+
+/** A phone gives an app no say in being closed. */
+export function askBeforeUnload(): (() => void) | undefined {
+  return undefined;
+}

@@ -9,3 +9,10 @@ export function matchSystemParts(theme: ThemeChoice, language: string): void {
 export function forgetOpenLink(): void {
   history.replaceState(null, '', '/app/');
 }
+
+/** Has the browser ask before it reloads or closes the page, until the result is called. */
+export function askBeforeUnload(): () => void {
+  const ask = (event: Event) => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+}

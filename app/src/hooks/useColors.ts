@@ -1,12 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { useStore } from 'zustand';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { PALETTES, type Colors } from '@/constants/theme';
-import { useRuntime } from './useRuntime';
+
+/** Nearly every component reads the theme, so the app listens for changes once and hands it down. */
+export const SchemeContext = createContext<keyof typeof PALETTES>('light');
 
 export function useScheme(): keyof typeof PALETTES {
-  const choice = useStore(useRuntime().preferences.state, ({ theme }) => theme);
-  const system = useColorScheme();
-  return (choice === 'system' ? system : choice) === 'dark' ? 'dark' : 'light';
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Colors {

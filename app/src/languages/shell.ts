@@ -16,6 +16,10 @@ export const shell = texts({
     more: 'More',
     offline: 'Offline',
     pickJob: 'Pick a job to see it here',
+    notFound: 'There is no such page',
+    notFoundHint: 'The link may be mistyped or cut short.',
+    broken: 'This screen could not be shown',
+    brokenHint: 'What you saved is safe, and so is anything waiting to be sent.',
     jobSection: {
       overview: 'Overview',
       days: 'Days',
@@ -51,6 +55,10 @@ export const shell = texts({
     more: 'Más',
     offline: 'Sin conexión',
     pickJob: 'Elige un trabajo para verlo aquí',
+    notFound: 'Esta página no existe',
+    notFoundHint: 'Puede que el enlace esté mal escrito o incompleto.',
+    broken: 'No se pudo mostrar esta pantalla',
+    brokenHint: 'Lo que guardaste está a salvo, igual que lo pendiente de enviar.',
     jobSection: {
       overview: 'Resumen',
       days: 'Días',

@@ -1,9 +1,23 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrewJob } from '@/screens/crew/CrewJob';
-import { JobDetail } from '@/screens/jobs/JobDetail';
+import { JobDetail, type JobSection } from '@/screens/jobs/JobDetail';
 import { SplitView } from './SplitView';
+import { useLinkParams } from './useLinkParams';
 import { useOpenJob } from './useOpenJob';
+
+/** A link that was copied from a wide screen names a pane. Where there is none, its job opens on a screen. */
+function useJobWithoutPane(view: 'office' | 'crew') {
+  const [{ jobId, section }] = useLinkParams<'jobId' | 'section'>();
+  const { openJobId, openJob, closeJob } = useOpenJob(view);
+  const unseenId = useIsFocused() && !openJobId && jobId;
+  const show = useEffectEvent((id: string) => {
+    closeJob();
+    openJob(id, section as JobSection | undefined);
+  });
+  useEffect(() => void (unseenId && show(unseenId)), [unseenId]);
+}
 
 /** A tab whose right pane is the job that `useOpenJob` opened. With `wide`, it has the whole width until then. */
 export function JobSplit({
@@ -17,6 +31,7 @@ export function JobSplit({
 }) {
   const { t } = useTranslation();
   const { openJobId: id, closeJob } = useOpenJob(view);
+  useJobWithoutPane(view);
   const detail =
     id &&
     (view === 'crew' ? (

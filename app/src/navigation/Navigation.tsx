@@ -7,9 +7,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
+import { useGesturePartsAhead } from '@/gestures/loading';
 import { useColors, useScheme } from '@/hooks/useColors';
 import { useFetchAhead } from '@/offline/useFetchAhead';
-import { Guarded } from './Guarded';
+import { Guarded, NotFoundScreen } from './Guarded';
+import { Place } from './Place';
 import { SCREENS, type ScreenParams } from './screens';
 import { TABS } from './tabs';
 import { TabsScreen, type TabParams } from './TabsScreen';
@@ -17,6 +19,7 @@ import { useHomeOnLostRights } from './useHomeOnLostRights';
 
 type RootParams = Pick<ScreenParams, keyof ScreenParams> & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  NotFound: undefined;
 };
 
 const Stack = createNativeStackNavigator<RootParams>();
@@ -34,7 +37,7 @@ const linking: LinkingOptions<RootParams> = {
   config: {
     path: 'app',
     initialRouteName: 'Tabs',
-    screens: { ...pathsOf(SCREENS), Tabs: { screens: pathsOf(TABS) } },
+    screens: { ...pathsOf(SCREENS), Tabs: { screens: pathsOf(TABS) }, NotFound: '*' },
   },
 };
 
@@ -43,6 +46,7 @@ export function Navigation() {
   const dark = useScheme() === 'dark';
   const root = useNavigationContainerRef<RootParams>();
   useFetchAhead();
+  useGesturePartsAhead();
   useHomeOnLostRights(root);
 
   return (
@@ -57,13 +61,17 @@ export function Navigation() {
       }}
     >
       <StatusBar style="light" />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Place role="main">{children}</Place>}
+      >
         <Stack.Screen name="Tabs" component={TabsScreen} />
         {Object.entries(SCREENS).map(([name, entry]) => (
           <Stack.Screen key={name} name={name as keyof ScreenParams}>
             {() => <Guarded entry={entry} />}
           </Stack.Screen>
         ))}
+        <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
 import { themedStyles } from '@/hooks/useColors';
 import { useLayout } from '@/hooks/useLayout';
+import { Place } from './Place';
+import { useEscape } from './useEscape';
+import { useOpenJob } from './useOpenJob';
 
 interface Props {
   /** The list, calendar or map. */
   children: ReactNode;
-  /** What is picked, if anything is. */
+  /** What is picked, if anything is. With a key, it takes the keyboard's focus as it opens. */
   detail: ReactNode;
   /** Shown while nothing is picked. Without it, the left side takes the whole width until then. */
   placeholder?: EmptyStateProps;
@@ -16,7 +19,10 @@ interface Props {
 /** Two panes on a tablet or desktop. On a phone, only the left one. */
 export function SplitView({ children, detail, placeholder }: Props) {
   const styles = useStyles();
-  const right = useLayout().isSplit && (detail || (placeholder && <EmptyState {...placeholder} />));
+  const { openJobId, closeJob } = useOpenJob();
+  useEscape(() => openJobId && closeJob());
+  const picked = isValidElement(detail) && detail.key ? <Place key={detail.key}>{detail}</Place> : detail;
+  const right = useLayout().isSplit && (picked || (placeholder && <EmptyState {...placeholder} />));
   return (
     <View style={styles.panes}>
       <View style={right ? [styles.left, placeholder && styles.list] : styles.fill}>{children}</View>

@@ -7,6 +7,7 @@ import { useCan } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { Guarded } from './Guarded';
 import { HiddenWhenAway } from './HiddenWhenAway';
+import { paneHistory } from './paneHistory';
 import { TabBar } from './TabBar';
 import { TABS, type TabName } from './tabs';
 
@@ -28,6 +29,7 @@ export function TabsScreen() {
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
+      UNSTABLE_router={paneHistory}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
       layout={({ state, children }) => (

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { confirm } from '@/components/Dialog';
+import { askBeforeUnload } from '@/device/page';
 import { i18n } from '@/languages/i18n';
 
 export function confirmDiscard(): Promise<boolean> {
@@ -19,6 +20,7 @@ export function useLeaveGuard(hasChanges: boolean) {
   const saved = useRef(false);
   const goBack = () => navigation.goBack();
 
+  useEffect(() => (hasChanges ? askBeforeUnload() : undefined), [hasChanges]);
   usePreventRemove(hasChanges, ({ data }) => {
     if (saved.current) navigation.dispatch(data.action);
     else void confirmDiscard().then((yes) => yes && navigation.dispatch(data.action));

@@ -4,7 +4,8 @@ import { CommonActions, useNavigation, useRoute } from '@react-navigation/native
 export function useLinkParams<Name extends string>() {
   type Params = Partial<Record<Name, string>>;
   const navigation = useNavigation();
-  const params: Params = useRoute().params ?? {};
+  // A name that comes twice in a link is read as a list, and one with no value as null.
+  const texts = Object.entries(useRoute().params ?? {}).filter(([, value]) => typeof value === 'string');
   const setParams = (changes: Params) => navigation.dispatch(CommonActions.setParams(changes));
-  return [params, setParams] as const;
+  return [Object.fromEntries(texts) as Params, setParams] as const;
 }

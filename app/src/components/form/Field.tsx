@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS, RADIUS, TAP, type ColorName } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/useColors';
 import { Stack } from '../Layout';
@@ -53,6 +53,8 @@ export function Input({ label, style, ...props }: TextInputProps & { label: stri
   return (
     <TextInput
       aria-label={label}
+      // In a browser, Enter would otherwise take the focus away.
+      blurOnSubmit={Platform.select({ web: false })}
       placeholderTextColor={useColors().quiet}
       style={[styles.input, props.multiline && styles.multiline, style]}
       {...props}

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EnterSubmits } from '@/device/EnterSubmits';
+import { useAction } from '@/hooks/useAction';
 import { confirmDiscard, useLeaveGuard } from '@/navigation/useLeaveGuard';
 import { Banner, NeedsConnection } from '../Banner';
 import { Button } from '../Button';
@@ -19,25 +21,27 @@ interface FormProps<Parsed> {
   children: ReactNode;
 }
 
+type FootProps<Parsed> = Omit<FormProps<Parsed>, 'title' | 'children'>;
+
+/** One action for the Save button and the Enter key, so that the two never save at once. */
+function useSave<Parsed>({ form, onSave }: FootProps<Parsed>, onSaved: () => void) {
+  return useAction(async () => (await form.submit(onSave)) && onSaved());
+}
+
 function FormFoot<Parsed>({
   form,
-  onSave,
   saveLabel,
   queued,
+  save,
   onCancel,
-  onSaved,
-}: Omit<FormProps<Parsed>, 'title' | 'children'> & { onCancel: () => void; onSaved: () => void }) {
+}: FootProps<Parsed> & { save: ReturnType<typeof useSave>; onCancel: () => void }) {
   const { t } = useTranslation();
   return (
     <>
       {form.problem ? <Banner tone="danger" text={form.problem} /> : !queued && <NeedsConnection />}
       <Row gap={12} align="stretch">
         <Button grow kind="outlined" label={t('common.cancel')} onPress={onCancel} />
-        <Button
-          grow
-          label={saveLabel ?? t('common.save')}
-          onPress={async () => (await form.submit(onSave)) && onSaved()}
-        />
+        <Button grow label={saveLabel ?? t('common.save')} busy={save.busy} onPress={save.run} />
       </Row>
     </>
   );
@@ -52,13 +56,12 @@ export function FormScreen<Parsed>({
   ...foot
 }: FormProps<Parsed> & { subtitle?: string; onSaved?: () => void }) {
   const { cancel, leave } = useLeaveGuard(foot.form.isDirty);
+  const save = useSave(foot, () => leave(onSaved));
   return (
-    <Screen
-      title={title}
-      subtitle={subtitle}
-      footer={<FormFoot {...foot} onCancel={cancel} onSaved={() => leave(onSaved)} />}
-    >
-      <Page>{children}</Page>
+    <Screen title={title} subtitle={subtitle} footer={<FormFoot {...foot} save={save} onCancel={cancel} />}>
+      <Page>
+        <EnterSubmits onSubmit={save.run}>{children}</EnterSubmits>
+      </Page>
     </Screen>
   );
 }
@@ -70,11 +73,14 @@ export function FormSheet<Parsed>({
   children,
   ...foot
 }: FormProps<Parsed> & { onClose: () => void }) {
+  const save = useSave(foot, onClose);
+  // A browser's Back and reload reach past the sheet. Saving may itself lead off the screen.
+  useLeaveGuard(foot.form.isDirty && !save.busy);
   const cancel = () =>
     foot.form.isDirty ? void confirmDiscard().then((yes) => yes && onClose()) : onClose();
   return (
-    <Sheet title={title} onClose={cancel} footer={<FormFoot {...foot} onCancel={cancel} onSaved={onClose} />}>
-      {children}
+    <Sheet title={title} onClose={cancel} footer={<FormFoot {...foot} save={save} onCancel={cancel} />}>
+      <EnterSubmits onSubmit={save.run}>{children}</EnterSubmits>
     </Sheet>
   );
 }

@@ -24,7 +24,7 @@ export function EstimateSection({ job }: { job: Job }) {
   const close = () => setEditing(undefined);
   const add = { label: t('billing.addLine'), icon: 'add', onPress: () => setEditing({}) } as const;
   return (
-    <Loaded query={query} showAge={false}>
+    <Loaded query={query}>
       {(estimate) => (
         <Page>
           <RecalculateWarning estimate={estimate} onPress={query.refetch} />

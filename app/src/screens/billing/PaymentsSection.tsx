@@ -37,7 +37,7 @@ export function PaymentsSection({ job }: { job: Job }) {
         </Card>
       )}
       <NeedsConnection />
-      <Loaded query={query} showAge={false}>
+      <Loaded query={query}>
         {(payments) =>
           payments.length === 0 ? (
             <EmptyState

@@ -5,6 +5,8 @@ import { weekRows, type Block, type JobBlock } from '@walkboard/domain/calendar/
 import { isClosed } from '@walkboard/domain/status';
 import { addDays, startOfWeek } from '@walkboard/domain/time';
 import { useMemo, useState } from 'react';
+import { NotLoaded } from '@/components/Loaded';
+import { useGestureParts } from '@/gestures/loading';
 import { useWeek } from '@/hooks/api/calendar';
 import { useCan, useMe } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useFormats';
@@ -13,13 +15,13 @@ import { useLinkParams } from '@/navigation/useLinkParams';
 import { useOpenJob } from '@/navigation/useOpenJob';
 import { MoveSheet } from './MoveSheet';
 import { WeekBar } from './WeekBar';
-import { WeekGrid } from './WeekGrid';
 
 export function CalendarTab() {
   const navigation = useNavigation();
   const { timezone } = useMe().company;
   const mayDispatch = useCan('dispatch');
   const today = useToday();
+  const parts = useGestureParts();
   const { openJob, openJobId } = useOpenJob();
   const [params, setParams] = useLinkParams<'week' | 'rows'>();
   const [isPicking, setIsPicking] = useState(false);
@@ -55,17 +57,21 @@ export function CalendarTab() {
         onMode={(chosen) => setParams({ rows: chosen })}
         onPicking={setIsPicking}
       />
-      <WeekGrid
-        query={query}
-        rows={rows}
-        columns={columns}
-        today={today}
-        openJobId={openJobId}
-        movable={movable}
-        onTurn={turn}
-        onOpen={open}
-        onAskMove={setMoving}
-      />
+      {parts.data ? (
+        <parts.data.WeekGrid
+          query={query}
+          rows={rows}
+          columns={columns}
+          today={today}
+          openJobId={openJobId}
+          movable={movable}
+          onTurn={turn}
+          onOpen={open}
+          onAskMove={setMoving}
+        />
+      ) : (
+        <NotLoaded query={parts} />
+      )}
       {moving && rows && (
         <MoveSheet
           block={moving}

@@ -54,7 +54,7 @@ export function Deactivation({ name, upcoming, warning, onDeactivate }: Props) {
   return (
     <>
       <Card flush={work.length > 0} icon="calendar-outline" title={t('company.upcoming.title')}>
-        <Loaded query={upcoming} showAge={false}>
+        <Loaded query={upcoming}>
           {() =>
             work.length === 0 ? (
               <Text variant="small">{t('company.upcoming.none')}</Text>

@@ -61,7 +61,7 @@ export function DevicesCard({ userId, person }: { userId: string; person?: User 
 
   return (
     <Card flush icon="phone-portrait-outline" title={t('company.devices.title')}>
-      <Loaded query={useDevices(userId)} showAge={false}>
+      <Loaded query={useDevices(userId)}>
         {(devices) => (
           <>
             {devices.map((device) => (

@@ -81,7 +81,7 @@ export function ContractScreen({ jobId }: { jobId: string }) {
   return (
     <I18nextProvider i18n={texts}>
       <Screen forCustomer title={texts.t('crew.contract.title')} subtitle={company.name}>
-        <Loaded query={contract} showAge={false}>
+        <Loaded query={contract}>
           {(data) => (job.data ? <Contract job={job.data} contract={data} /> : <NotLoaded query={job} />)}
         </Loaded>
       </Screen>

@@ -57,7 +57,7 @@ export function CustomerDetail({ customerId }: { customerId: string }) {
   const jobs = useJobs({ customerId });
   const add = useJobActions().add({ customerId });
   return (
-    <Loaded query={useCustomer(customerId)} showAge={false}>
+    <Loaded query={useCustomer(customerId)}>
       {(customer) => (
         <Stack role="region" aria-label={customer.name} grow>
           <List

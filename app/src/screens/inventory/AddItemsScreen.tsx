@@ -86,7 +86,7 @@ export function AddItemsScreen({ jobId, room: firstRoom }: { jobId: string; room
         </>
       }
     >
-      <Loaded query={inventory} showAge={false}>
+      <Loaded query={inventory}>
         {(saved) => (
           <Stack gap={0} grow style={styles.body}>
             {!!room && (

@@ -64,7 +64,7 @@ export function InventorySection({ job }: { job: Job }) {
   );
 
   return (
-    <Loaded query={useInventory(job.id)} showAge={false}>
+    <Loaded query={useInventory(job.id)}>
       {(items) => (
         <Page>
           {items.length === 0 ? (

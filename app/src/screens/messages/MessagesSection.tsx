@@ -45,7 +45,7 @@ export function MessagesSection({ job }: { job: Job }) {
         {messages.hasNextPage && (
           <Button kind="plain" size="small" label={t('messages.earlier')} onPress={messages.fetchNextPage} />
         )}
-        <Loaded query={messages} showAge={false}>
+        <Loaded query={messages}>
           {(items) =>
             items.length === 0 ? (
               <EmptyState

@@ -8,13 +8,14 @@ import { Row } from '@/components/Layout';
 import { NotLoaded, type Loadable } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useGestureParts } from '@/gestures/loading';
 import { useJob } from '@/hooks/api/jobs';
 import { themedStyles } from '@/hooks/useColors';
 import { useLinkParams } from '@/navigation/useLinkParams';
+import { useTitle } from '@/navigation/useTitle';
 import type { ShownMedia } from '@/offline/pendingNotes';
 import { MediaActions } from './MediaActions';
 import { MediaFacts } from './MediaFacts';
-import { Slides } from './Slides';
 
 /** The next page loads when no more than this many files are left to swipe to. */
 const LOOK_AHEAD = 3;
@@ -31,6 +32,8 @@ export function Viewer({ jobId, mediaId, query }: Props) {
   const navigation = useNavigation();
   const [, setParams] = useLinkParams<'mediaId'>();
   const job = useJob(jobId).data;
+  const parts = useGestureParts();
+  useTitle(t('media.photos'));
   const { data: files = [], hasNextPage, fetchNextPage } = query;
   const index = files.findIndex(({ id }) => id === mediaId);
   const media = files[index];
@@ -39,13 +42,13 @@ export function Viewer({ jobId, mediaId, query }: Props) {
   const wantsMore = hasNextPage && isNearEnd && query.fetchStatus === 'idle' && !query.error;
   useEffect(() => void (wantsMore && fetchNextPage?.()), [wantsMore, fetchNextPage]);
 
-  if (!media) {
+  if (!media || !parts.data) {
     return (
       <Screen title={t('media.photos')}>
-        {query.data && !hasNextPage ? (
+        {!media && query.data && !hasNextPage ? (
           <EmptyState icon="images-outline" title={t('media.gone')} />
         ) : (
-          <NotLoaded query={query} />
+          <NotLoaded query={media ? parts : query} />
         )}
       </Screen>
     );
@@ -61,7 +64,12 @@ export function Viewer({ jobId, mediaId, query }: Props) {
         </Text>
         {job && <MediaActions job={job} media={media} onRemoved={close} />}
       </Row>
-      <Slides files={files} current={media} onShow={(id) => setParams({ mediaId: id })} onClose={close} />
+      <parts.data.Slides
+        files={files}
+        current={media}
+        onShow={(id) => setParams({ mediaId: id })}
+        onClose={close}
+      />
       <MediaFacts media={media} />
     </SafeAreaView>
   );
