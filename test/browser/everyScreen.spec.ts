@@ -1,0 +1,53 @@
+import AxeBuilder from '@axe-core/playwright';
+import { loadDemoOnce } from '../../dev/demo/load';
+import { loginOf } from '../../dev/demo/people';
+import { startTestServer } from '../support/testServer';
+import { everyLink, overflowsOn, recordsToShow, visit } from './everyScreen';
+import { expect, test, text } from './fixtures';
+
+/** Every screen is seen where it is tightest, in Spanish on a small phone, and on one of the wider devices. */
+const DEVICES = [
+  { size: 'small', colorScheme: 'light', locale: 'es-US', turn: 0 },
+  { size: 'small', colorScheme: 'dark', locale: 'es-US', turn: 1 },
+  { size: 'upright', colorScheme: 'dark', locale: 'en-US', turn: 0 },
+  { size: 'desktop', colorScheme: 'light', locale: 'en-US', turn: 1 },
+];
+
+/** The button of the pages that stand in for a screen that is missing or has failed. */
+const DEAD_END = /^(Go to start|Ir al inicio)$/;
+
+async function faultsOn(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  return [
+    ...(await text(page, DEAD_END).allInnerTexts()),
+    ...serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+    ...(await overflowsOn(page)).map((words) => `overflows: ${words}`),
+  ];
+}
+
+let demo;
+
+test.beforeAll(async () => {
+  demo = await startTestServer();
+  await loadDemoOnce(demo.db, demo.signIn);
+  demo.owner = await demo.signIn(loginOf('owner'));
+});
+
+test.afterAll(() => demo.discard());
+
+for (const { turn, ...device } of DEVICES) {
+  test(`every screen is accessible and fits: ${Object.values(device).join(', ')}`, async ({ open }) => {
+    test.slow();
+    const signIn = await open(null, '', { ...device, url: demo.url });
+    await visit(signIn, '');
+    expect.soft(await faultsOn(signIn), 'sign-in').toEqual([]);
+
+    const links = everyLink(await recordsToShow(demo.owner));
+    const page = await open(demo.owner, '', { ...device, url: demo.url });
+    for (const link of links.filter((_, index) => index % 2 === turn)) {
+      await visit(page, link);
+      expect.soft(await faultsOn(page), link).toEqual([]);
+    }
+  });
+}

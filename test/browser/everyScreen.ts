@@ -1,0 +1,65 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { day } from '../support/moves';
+import { expect } from './fixtures';
+
+/** One column of the app's tables. They import React Native, which Node cannot load, so it reads their source. */
+function columnOf(name, tables) {
+  const files = readdirSync('app/src', { recursive: true }).filter((file) => tables.test(file));
+  const source = files.map((file) => readFileSync(`app/src/${file}`, 'utf8')).join('\n');
+  const values = [...source.matchAll(new RegExp(`\\b${name}: '([^']+)'`, 'g'))].map(([, value]) => value);
+  expect(values.length).toBeGreaterThan(5);
+  return values;
+}
+
+/** The records that links name: one of today's jobs that has photos, its customer, a person and a truck. */
+export async function recordsToShow(owner) {
+  for (const job of (await owner.call('listJobs', { query: { date: day(0) } })).items) {
+    const [media] = (await owner.call('listMedia', { params: { id: job.id }, query: {} })).items;
+    const crew = job.assignments.find(({ truckId }) => truckId);
+    if (!media || !crew) continue;
+    const { truckId, userIds } = crew;
+    return { jobId: job.id, customerId: job.customer.id, mediaId: media.id, truckId, userId: userIds[0] };
+  }
+  throw new Error('The demo has no job today with a crew and photos.');
+}
+
+/** A link to every tab, screen, job section and company section that these records allow. */
+export function everyLink(records) {
+  const sectioned = (path) => {
+    if (path === 'jobs/:jobId') return columnOf('name', /JobDetail\.tsx$/).map((name) => `jobs?jobId=:jobId&section=${name}`);
+    return path === 'company/:section' ? columnOf('name', /company.sections\.ts$/).map((name) => `company/${name}`) : path;
+  };
+  return columnOf('path', /\b(screens|tabs)\.ts$/)
+    .flatMap(sectioned)
+    .map((path) => path.replace(/:(\w+)/g, (param, name) => records[name] ?? param));
+}
+
+export async function visit(page, link) {
+  await page.goto(link);
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)/ })).toHaveCount(0);
+  await page.evaluate(() => document.fonts.ready);
+}
+
+/** Texts and controls that reach past the side of something that holds them, other than one that scrolls sideways. */
+export function overflowsOn(page) {
+  return page.evaluate(() => {
+    function sticksOut(element) {
+      const { left, right } = element.getBoundingClientRect();
+      for (let holder = element.parentElement; holder; holder = holder.parentElement) {
+        const { overflowX, display, position } = getComputedStyle(holder);
+        if (overflowX === 'auto') return false;
+        const room = holder.getBoundingClientRect();
+        // Some controls reach a little into their holder's padding, to be large enough for a thumb.
+        const slack = overflowX === 'visible' ? 16 : 1;
+        if (display !== 'contents' && (left < room.left - slack || right > room.right + slack)) return true;
+        if (position === 'fixed') return false;
+      }
+      return false;
+    }
+    return [...document.querySelectorAll('[dir="auto"], button, input, textarea, [aria-checked]')]
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .filter(sticksOut)
+      .map((element) => element.ariaLabel ?? element.textContent);
+  });
+}
