@@ -17,7 +17,10 @@ const DEVICES = [
 const DEAD_END = /^(Go to start|Ir al inicio)$/;
 
 async function faultsOn(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], iframes: false })
+    .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   return [
     ...(await text(page, DEAD_END).allInnerTexts()),

@@ -26,8 +26,11 @@ export async function recordsToShow(owner) {
 /** A link to every tab, screen, job section and company section that these records allow. */
 export function everyLink(records) {
   const sectioned = (path) => {
-    if (path === 'jobs/:jobId') return columnOf('name', /JobDetail\.tsx$/).map((name) => `jobs?jobId=:jobId&section=${name}`);
-    return path === 'company/:section' ? columnOf('name', /company.sections\.ts$/).map((name) => `company/${name}`) : path;
+    if (path === 'jobs/:jobId')
+      return columnOf('name', /JobDetail\.tsx$/).map((name) => `jobs?jobId=:jobId&section=${name}`);
+    return path === 'company/:section'
+      ? columnOf('name', /company.sections\.ts$/).map((name) => `company/${name}`)
+      : path;
   };
   return columnOf('path', /\b(screens|tabs)\.ts$/)
     .flatMap(sectioned)

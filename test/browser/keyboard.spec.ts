@@ -8,7 +8,8 @@ const MOST_STOPS = 60;
 async function tabTo(control, key = 'Tab') {
   await expect(control).toBeVisible();
   const hasFocus = () => control.evaluate((element) => element === document.activeElement);
-  for (let stops = 0; stops < MOST_STOPS && !(await hasFocus()); stops++) await control.page().keyboard.press(key);
+  for (let stops = 0; stops < MOST_STOPS && !(await hasFocus()); stops++)
+    await control.page().keyboard.press(key);
   await expect(control).toBeFocused();
   await expect(control).toHaveCSS('outline-style', 'solid');
 }
@@ -55,10 +56,15 @@ test('the office books and dispatches a job with no mouse', async ({ company, op
   await expect(text(page, 'Crew saved')).toBeVisible();
 
   const { items } = await company.owner.call('listJobs', { query: {} });
-  expect(items).toMatchObject([{ status: 'booked', assignments: [{ truckName: 'Big Blue', userIds: [hal.id] }] }]);
+  expect(items).toMatchObject([
+    { status: 'booked', assignments: [{ truckName: 'Big Blue', userIds: [hal.id] }] },
+  ]);
 });
 
-test('the focus goes into screens, panes and sheets, and Escape brings it back', async ({ company, open }) => {
+test('the focus goes into screens, panes and sheets, and Escape brings it back', async ({
+  company,
+  open,
+}) => {
   await company.owner.call('createJob', { body: { id: randomUUID(), customer: { name: 'Ann First' } } });
   const page = await open(company.owner, 'jobs', { size: 'desktop' });
   const { keyboard } = page;

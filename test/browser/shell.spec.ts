@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { button, expect, input, tab, test, text } from './fixtures';
 
-const addLead = ({ owner }, name) => owner.call('createJob', { body: { id: randomUUID(), customer: { name } } });
+const addLead = ({ owner }, name) =>
+  owner.call('createJob', { body: { id: randomUUID(), customer: { name } } });
 const jobPane = (page) => page.getByRole('region', { name: /^Job #/ });
 
 test('a mistyped or hand-edited link leads somewhere', async ({ company, open }) => {
@@ -70,6 +71,21 @@ test("Back closes a split tab's job, and its link opens on a phone too", async (
   await expect(tab(page, 'Today')).toHaveAttribute('aria-selected', 'true');
 });
 
+test('a swipe or a double click presses nothing else', async ({ company, open }) => {
+  await addLead(company, 'Ann First');
+  const page = await open(company.owner, 'jobs');
+  await expect(page.getByText('Edit', { exact: true })).toBeAttached();
+  const { y } = await text(page, 'Ann First').boundingBox();
+  await page.mouse.move(300, y);
+  await page.mouse.down();
+  await page.mouse.move(150, y, { steps: 8 });
+  await page.mouse.up();
+
+  await button(page, 'New job').dblclick({ delay: 80 });
+  await expect(input(page, 'Customer name')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('the wheel scrolls a form from beside its column', async ({ company, open }) => {
   const page = await open(company.owner, 'job-form', { size: 'desktop' });
   await expect(input(page, 'Customer name')).toBeInViewport();
@@ -78,7 +94,10 @@ test('the wheel scrolls a form from beside its column', async ({ company, open }
   await expect(input(page, 'Customer name')).not.toBeInViewport();
 });
 
-test('the calendar, whose code loads later, recovers if the signal went before it came', async ({ company, open }) => {
+test('the calendar, whose code loads later, recovers if the signal went before it came', async ({
+  company,
+  open,
+}) => {
   await company.owner.call('createTruck', { body: { id: randomUUID(), name: 'Big Blue' } });
   const page = await open(company.owner, 'jobs', { serviceWorkers: 'block' });
   await page.route('**/parts-*.js', (route) => route.abort());

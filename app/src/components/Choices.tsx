@@ -71,33 +71,37 @@ export function SectionTabs<Value extends string>({ label, options, value, onCha
   const offset = offsets[value ?? ''] ?? 0;
   useEffect(() => void scroller.current?.scrollTo({ x: Math.max(0, offset - 120) }), [offset]);
 
-  const tabs = (
-    <View role="tablist" aria-label={label} style={[styles.tabs, isSplit && styles.wrapped]}>
-      {options.map((option) => (
-        <Touchable
-          key={option.value}
-          role="tab"
-          aria-selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsets((known) => ({ ...known, [option.value]: layout.x }))
-          }
-          style={[styles.tab, option.value === value && styles.openTab]}
-        >
-          <Text variant="label" color={option.value === value ? 'accent' : 'quiet'}>
-            {option.label}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+  const tab = (option: Option<Value>) => (
+    <Touchable
+      key={option.value}
+      role="tab"
+      aria-selected={option.value === value}
+      onPress={() => onChange(option.value)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setOffsets((known) => ({ ...known, [option.value]: layout.x }))
+      }
+      style={[styles.tab, isSplit && styles.tight, option.value === value && styles.openTab]}
+    >
+      <Text variant="label" color={option.value === value ? 'accent' : 'quiet'}>
+        {option.label}
+      </Text>
+    </Touchable>
   );
   return (
     <View style={styles.bar}>
       {isSplit ? (
-        tabs
+        <View role="tablist" aria-label={label} style={[styles.tabs, styles.wrapped]}>
+          {halvesOf(options).map((half, index) => (
+            <View key={index} style={styles.wrapped}>
+              {half.map(tab)}
+            </View>
+          ))}
+        </View>
       ) : (
         <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
-          {tabs}
+          <View role="tablist" aria-label={label} style={styles.tabs}>
+            {options.map(tab)}
+          </View>
         </ScrollView>
       )}
     </View>
@@ -122,7 +126,7 @@ const useStyles = themedStyles((colors) => ({
   chosenSegment: { backgroundColor: colors.accent },
   bar: { borderBottomWidth: 1, borderColor: colors.rule },
   tabs: { flexDirection: 'row', paddingHorizontal: 8 },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   tab: {
     minHeight: TAP,
     minWidth: TAP,
@@ -132,5 +136,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 3,
     borderColor: 'transparent',
   },
+  tight: { paddingHorizontal: 6 },
   openTab: { borderBottomColor: colors.accent },
 }));

@@ -17,6 +17,8 @@ interface Props {
   actions?: ReactNode;
   /** More lines under the subtitle. */
   children?: ReactNode;
+  /** Lines under all of that, as wide as the row allows. */
+  below?: ReactNode;
   onPress?: () => void;
   /** It is open in the other pane. */
   selected?: boolean;
@@ -33,6 +35,7 @@ export function ListRow({
   trailing,
   actions,
   children,
+  below,
   onPress,
   selected,
   checked,
@@ -43,27 +46,30 @@ export function ListRow({
   const choiceRole = single ? 'radio' : 'checkbox';
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} size={24} />)}
-      <View style={styles.lines}>
-        <Text variant="strong" color="title" lines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="small" lines={2}>
-            {subtitle}
+      <View style={styles.main}>
+        {leading ?? (icon && <Icon name={icon} size={24} />)}
+        <View style={styles.lines}>
+          <Text variant="strong" color="title" lines={2}>
+            {title}
           </Text>
+          {!!subtitle && (
+            <Text variant="small" lines={2}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+        {isChoice && (
+          <Icon
+            name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={checked ? 'accent' : 'outline'}
+          />
         )}
-        {children}
+        {onPress && !isChoice && !trailing && !actions && <Icon name="chevron-forward" color="outline" />}
       </View>
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
-      {isChoice && (
-        <Icon
-          name={checked ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          color={checked ? 'accent' : 'outline'}
-        />
-      )}
-      {onPress && !isChoice && !trailing && !actions && <Icon name="chevron-forward" color="outline" />}
+      {!!below && <View style={[styles.below, icon && styles.pastIcon]}>{below}</View>}
     </>
   );
   return (
@@ -90,13 +96,15 @@ const useStyles = themedStyles((colors) => ({
   selected: { backgroundColor: colors.card, boxShadow: `inset 4px 0 0 ${colors.accent}` },
   content: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
+    justifyContent: 'center',
+    gap: 2,
     minHeight: 56,
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
+  main: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  below: { gap: 2 },
+  pastIcon: { paddingLeft: 36 },
   lines: { flex: 1, gap: 2 },
   trailing: { alignItems: 'flex-end', gap: 4, maxWidth: '45%' },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: 8, marginLeft: -8 },

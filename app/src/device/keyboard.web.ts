@@ -27,6 +27,11 @@ export function enterPlace(place: View | null): (() => void) | undefined {
   const element: HTMLElement = place;
   element.dataset.place = '';
   element.tabIndex = -1;
+  // The second half of the double click that opened it is not meant for what is now under the pointer.
+  element.addEventListener('click', (event) => event.detail > 1 && event.stopPropagation(), {
+    capture: true,
+    once: true,
+  });
   if (!element.contains(document.activeElement)) element.focus({ preventScroll: true });
   return returnFocus;
 }
