@@ -35,7 +35,7 @@ export const conflictList = z.object({ conflicts: z.array(conflict) });
 export const forceable = {
   force: z.boolean().optional(),
   /** The keys of the conflicts that the person saw. With it, `force` covers no others. */
-  accepted: z.array(z.string().max(200)).max(5000).optional(),
+  accepted: z.array(field.anyText(200)).max(5000).optional(),
 };
 const forcing = z.object(forceable);
 export type Forcing = z.output<typeof forcing>;
@@ -101,7 +101,7 @@ export const planRoutes = defineRoutes({
     body: forcing.extend({
       assignments: z.array(assignmentFields.extend(creatable)).max(MOST_CREWS_A_DAY),
       /** The `crewsVersion` that the person started from. If the day's crews have changed since, the answer is 409 `stale_write`. */
-      basedOn: z.string().optional(),
+      basedOn: field.anyText(200_000).optional(),
     }),
     reply: pageOf(assignment),
   },

@@ -5,7 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
-import { answerError } from './errors';
+import { answerError, answerUnread } from './errors';
 
 /** A large upload on a weak signal may take an hour, so only silence ends a request. */
 const SILENCE_MS = 120_000;
@@ -28,6 +28,7 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
     connectionTimeout: SILENCE_MS,
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: answerError,
+    clientErrorHandler: answerUnread,
   });
   app.setErrorHandler(answerError);
   app.addHook('onResponse', (request, reply, done) => {

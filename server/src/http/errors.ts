@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { languageOf } from '@walkboard/domain/language';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { NoResultError } from 'kysely';
@@ -5,12 +7,28 @@ import pg from 'pg';
 import { isIdCollision } from '../scope';
 import { idInUse, Invalid, notFound, Refusal } from './refusal';
 
+const TOO_LARGE = new Refusal(413, 'too_large', {
+  en: 'This request is too large.',
+  es: 'La solicitud es demasiado grande.',
+});
+
+const NOT_HTTP = new Refusal(400, 'invalid', {
+  en: 'This request could not be read.',
+  es: 'No se pudo leer la solicitud.',
+});
+
+/** By Node's error codes. */
+const UNREAD_REQUESTS: Record<string, Refusal> = {
+  HPE_HEADER_OVERFLOW: TOO_LARGE,
+  ERR_HTTP_REQUEST_TIMEOUT: new Refusal(408, 'timeout', {
+    en: 'This request took too long to arrive.',
+    es: 'La solicitud tardó demasiado en llegar.',
+  }),
+};
+
 const FRAMEWORK_REFUSALS: Record<number, Refusal> = {
   404: notFound(),
-  413: new Refusal(413, 'too_large', {
-    en: 'This request is too large.',
-    es: 'La solicitud es demasiado grande.',
-  }),
+  413: TOO_LARGE,
   415: new Refusal(415, 'unsupported_type', {
     en: 'This route does not take that content type.',
     es: 'Esta ruta no acepta ese tipo de contenido.',
@@ -54,6 +72,16 @@ export function refusalFor(error: unknown): Refusal {
   if (statusCode < 500)
     return FRAMEWORK_REFUSALS[statusCode] ?? new Refusal(400, 'invalid', { en: message, es: message });
   return /^(ECONN|EPIPE)/.test(code) || /connect/i.test(message) ? UNAVAILABLE : FAULT;
+}
+
+/** For a request that Node cannot read, such as one with too long an address. It has no reply object. */
+export function answerUnread(error: { code: string }, socket: Socket): void {
+  const { status, code, message } = UNREAD_REQUESTS[error.code] ?? NOT_HTTP;
+  const body = JSON.stringify({ code, message });
+  const headers = `Connection: close\r\nContent-Type: application/json\r\nContent-Length: ${body.length}`;
+  if (socket.writable)
+    socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`);
+  socket.destroy();
 }
 
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {

@@ -2,7 +2,7 @@ import { field } from '@walkboard/domain/api/fields';
 import { problemsIn } from '@walkboard/domain/api/problems';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import { Invalid, notFound } from './refusal';
+import { Invalid, notFound, Refusal } from './refusal';
 
 const MOST_PROBLEMS = 20;
 
@@ -30,6 +30,12 @@ export function parseParams(request: FastifyRequest): Record<string, string> {
     return [name, id] as const;
   });
   return Object.fromEntries(entries);
+}
+
+/** Multipart is let in for the sake of uploads, and would pass here for an empty body. */
+export function jsonBody(request: FastifyRequest): unknown {
+  if (!request.isMultipart()) return request.body ?? {};
+  throw new Refusal(415, 'unsupported_type', { en: 'Send application/json.', es: 'Envía application/json.' });
 }
 
 /** `?status=` means the same as leaving it out. */

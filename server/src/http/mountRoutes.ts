@@ -6,7 +6,7 @@ import { signInIdOf } from '../auth/tokens';
 import { inTransaction } from '../scope';
 import type { Services } from '../services';
 import type { Handlers } from './handlers';
-import { filledQuery, parseInput, parseParams } from './input';
+import { filledQuery, jsonBody, parseInput, parseParams } from './input';
 import { forbidden } from './refusal';
 import { withUpload } from './upload';
 
@@ -34,7 +34,7 @@ async function run(
     reply,
     params: parseParams(request),
     query: route.query && parseInput(route.query, filledQuery(request)),
-    body: route.body && parseInput(route.body, request.body ?? {}),
+    body: route.body && parseInput(route.body, jsonBody(request)),
   };
   const { upload } = route;
   if (upload) {
