@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { assign, bookMove, day } from '../support/moves';
 import { serverForFile } from '../support/serverForFile';
 import { newEmail } from '../support/testServer';
+import { crewedMove, entriesOf, tap } from '../support/work';
 
 const server = await serverForFile();
 
@@ -266,4 +267,11 @@ test('deactivating takes a person or truck off the work that was listed, and lea
   await edit(owner, leaver, { active: true });
   expect(await upcoming('listUserUpcoming', leaver)).toEqual([]);
   expect((await assign(owner, jobs[1], [leaver])).userIds).toEqual([leaver.id]);
+});
+
+test('deactivating someone stops their clock, which they no longer can', async () => {
+  const { owner, helper, job } = await crewedMove(await server.newCompany());
+  await tap(helper, job, 'start');
+  await owner.call('updateUser', { params: { id: helper.id }, body: { active: false } });
+  expect(await entriesOf(owner, job)).toMatchObject([{ userId: helper.id, end: expect.any(String) }]);
 });

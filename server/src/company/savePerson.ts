@@ -6,6 +6,7 @@ import pg from 'pg';
 import { actingAs } from '../auth/acting';
 import { endAllSignIns } from '../auth/signIns';
 import { enqueue } from '../background/task';
+import { lastTapOf, stopClock } from '../crew/recordTap';
 import { editRecord, lockRecord, newRecord } from '../db/records';
 import { forbidden, invalid, Refusal } from '../http/refusal';
 import { announce } from '../live/events';
@@ -64,6 +65,12 @@ async function checkAnOwnerRemains({ db }: Scope): Promise<void> {
   });
 }
 
+async function takeOffWork(acting: Acting, userId: string): Promise<void> {
+  await releaseHolder(acting, { userId });
+  const clock = (await lastTapOf(acting, userId))?.clock;
+  if (clock) await stopClock(acting, clock.jobId, userId);
+}
+
 async function publish(acting: Acting, before: User | null, after: User): Promise<User> {
   for (const happening of personHappenings(before, after)) await logActivity(acting, happening);
   if (after.email && after.email !== before?.email)
@@ -99,6 +106,6 @@ export async function editPerson(
   );
   if (before.role === 'owner') await checkAnOwnerRemains(acting);
   if (!after.active || after.email !== before.email) await endAllSignIns(acting, id);
-  if (before.active && !after.active) await releaseHolder(acting, { userId: id });
+  if (before.active && !after.active) await takeOffWork(acting, id);
   return publish(acting, before, after);
 }

@@ -3,7 +3,7 @@ import type { clockRoutes } from '@walkboard/domain/api/clock';
 import { DONE } from '@walkboard/domain/api/fields';
 import { can } from '@walkboard/domain/permissions';
 import { isClosed } from '@walkboard/domain/status';
-import { instantOf, nowInstant } from '@walkboard/domain/time';
+import { instantOf } from '@walkboard/domain/time';
 import { compiledOnce } from '../db/compiledOnce';
 import { readPage } from '../db/paging';
 import { claimedTime, findRepeat } from '../db/records';
@@ -11,7 +11,7 @@ import type { Handlers } from '../http/handlers';
 import { deliverableJob, visibleJob } from '../jobs/access';
 import { announce } from '../live/events';
 import { checkMadeInTime } from './lateness';
-import { lastTapOf, lockClock, recordTap } from './recordTap';
+import { lastTapOf, lockClock, recordTap, stopClock } from './recordTap';
 import { selectEntries } from './timeEntries';
 
 const openEntries = compiledOnce((db) => selectEntries(db).where('end', 'is', null).orderBy('start'));
@@ -39,13 +39,8 @@ export const clockHandlers: Handlers<typeof clockRoutes> = {
   },
 
   async stopClockOf(call) {
-    const { id: jobId, userId } = call.params;
-    await visibleJob(call, jobId);
-    const { closedAt } = await lockClock(call, jobId, userId);
-    if (!closedAt && (await lastTapOf(call, userId))?.clock?.jobId === jobId) {
-      const stop = { id: randomUUID(), jobId, action: 'stop', at: nowInstant(), late: false } as const;
-      await recordTap(call, userId, stop, closedAt);
-    }
+    const job = await visibleJob(call, call.params.id);
+    await stopClock(call, job.id, call.params.userId);
     return DONE;
   },
 

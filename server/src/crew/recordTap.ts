@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { clockAfter, deriveEntries, positionOf, type Clock, type Tap } from '@walkboard/domain/clock';
-import type { Instant } from '@walkboard/domain/time';
+import { nowInstant, type Instant } from '@walkboard/domain/time';
 import { sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import { isAnyOf } from '../db/expressions';
@@ -118,4 +119,12 @@ export async function recordTap(acting: Acting, userId: string, tap: Tap, closed
 
   for (const jobId of closings.keys()) await announce(acting, 'clock', { jobId, alsoUserIds: [userId] });
   return row;
+}
+
+/** Stops another person's clock, if it is running on this job. */
+export async function stopClock(acting: Acting, jobId: string, userId: string): Promise<void> {
+  const { closedAt } = await lockClock(acting, jobId, userId);
+  if (closedAt || (await lastTapOf(acting, userId))?.clock?.jobId !== jobId) return;
+  const stop = { id: randomUUID(), jobId, action: 'stop', at: nowInstant(), late: false } as const;
+  await recordTap(acting, userId, stop, closedAt);
 }
