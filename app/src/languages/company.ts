@@ -86,6 +86,9 @@ export const company = texts({
       hasPeople: 'Add your people',
       hasJob: 'Create your first job',
       addMore: 'Tap to add another',
+      profile:
+        'Your first job locks the time zone ({{timezone}}) and currency ({{currency}}). Tax is {{tax}}%.',
+      review: 'Review',
     },
     setupHint: {
       hasTruck: 'Each gets a row in the calendar',
@@ -175,6 +178,9 @@ export const company = texts({
       hasPeople: 'Añade a tu personal',
       hasJob: 'Crea tu primer trabajo',
       addMore: 'Toca para añadir más',
+      profile:
+        'Tu primer trabajo fija la zona horaria ({{timezone}}) y la moneda ({{currency}}). El impuesto es del {{tax}} %.',
+      review: 'Revisar',
     },
     setupHint: {
       hasTruck: 'Cada camión tiene su fila en el calendario',

@@ -36,6 +36,7 @@ export const companyPeople = texts({
     ask: {
       role: "Change {{name}}'s role to {{role}}?",
       owner: 'An owner sees and changes everything, and can remove other owners.',
+      whoGains: 'This opens to whoever gets codes at {{contacts}}, and to every device signed in as them.',
       roleResets: 'Single permissions go back to those of the role.',
       ownRole: 'This is you: only another owner can undo it.',
       changeRole: 'Change role',
@@ -98,6 +99,8 @@ export const companyPeople = texts({
     ask: {
       role: '¿Cambiar el rol de {{name}} a {{role}}?',
       owner: 'Un propietario lo ve y lo cambia todo, y puede dar de baja a otros propietarios.',
+      whoGains:
+        'Tendrá acceso quien reciba códigos en {{contacts}}, y todo dispositivo con su sesión abierta.',
       roleResets: 'Sus permisos vuelven a ser los del rol.',
       ownRole: 'Eres tú: solo otro propietario podrá deshacerlo.',
       changeRole: 'Cambiar rol',

@@ -7,6 +7,7 @@ import { showSuccess } from '@/components/Toast';
 import { useEditTime } from '@/hooks/api/core';
 import { useCreatePerson, useUpdatePerson } from '@/hooks/api/people';
 import { useMe } from '@/hooks/useAccount';
+import { useFormats } from '@/hooks/useFormats';
 import { useNewId } from '@/hooks/useNewId';
 import { useSightText } from './useWording';
 
@@ -15,19 +16,28 @@ export function useSavePerson() {
   const { t } = useTranslation();
   const me = useMe().user;
   const id = useNewId();
+  const formats = useFormats();
   const sightText = useSightText();
   const editTime = useEditTime();
   const create = useCreatePerson();
   const update = useUpdatePerson();
 
-  function confirmRole(person: User, role: Role) {
+  function confirmRole(
+    person: User,
+    role: Role,
+    { email = person.email, phone = person.phone }: Partial<PersonFields>,
+  ) {
     if (!isOfficeRole(role) && !isOfficeRole(person.role)) return true;
     const isMe = person.id === me.id;
     const sight =
       role === 'owner' ? t('company.ask.owner') : sightText({ role, permissions: presetOf(role) });
+    // Managers set a crew member's contacts, so the owner sees them before they lead into the office.
+    const contacts = [email, phone && formats.phone(phone)].filter(Boolean).join(', ');
+    const whoGains =
+      email && !isOfficeRole(person.role) ? `\n\n${t('company.ask.whoGains', { contacts })}` : '';
     return confirm({
       title: t('company.ask.role', { name: person.name, role: t(`common.role.${role}`).toLowerCase() }),
-      message: `${sight} ${t(isMe ? 'company.ask.ownRole' : 'company.ask.roleResets')}`,
+      message: `${sight} ${t(isMe ? 'company.ask.ownRole' : 'company.ask.roleResets')}${whoGains}`,
       confirmLabel: t('company.ask.changeRole'),
       danger: isMe,
     });
@@ -49,7 +59,7 @@ export function useSavePerson() {
     },
 
     edit: async (person: User, changes: Partial<PersonFields>) => {
-      if (changes.role && !(await confirmRole(person, changes.role))) return false;
+      if (changes.role && !(await confirmRole(person, changes.role, changes))) return false;
       if (changes.email !== undefined && !(await confirmEmail(person, changes.email))) return false;
       const body = { ...changes, updatedAt: editTime(person) };
       return update.mutateAsync({ params: { id: person.id }, body });

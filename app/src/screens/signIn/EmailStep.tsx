@@ -2,6 +2,7 @@ import { routes, type Reply } from '@walkboard/domain/api/routes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { isRefusal } from '@/api/ApiError';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/fields';
@@ -36,7 +37,7 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (sent: Sen
         name="email"
         kind="email"
         label={t('signIn.email')}
-        hint={t('signIn.emailHint')}
+        hint={t(isRefusal(form.failure, 'unknown_email') ? 'signIn.unknownHint' : 'signIn.emailHint')}
         input={{ autoComplete: 'email', enterKeyHint: 'send', onSubmitEditing: send.run, style: styles.tall }}
       />
       <Button size="large" label={t('signIn.sendCode')} disabled={send.busy} onPress={send.run} />
