@@ -24,7 +24,8 @@ const inCompany = (allowed) => (caller) => {
 const onRecord = (allowed) => (caller) => (caller === 'otherOwner' ? 404 : inCompany(allowed)(caller));
 const onJob = (allowed) => (caller) =>
   OFF_THE_JOB.includes(caller) && allowed.includes(caller) ? 404 : onRecord(allowed)(caller);
-const onlyFor = (person) => (caller) => (NO_SIGN_IN.includes(caller) ? 401 : caller === person ? 'ok' : 404);
+const onlyFor = (person) => (caller) =>
+  [person, ...NO_SIGN_IN].includes(caller) ? inCompany([person])(caller) : 404;
 
 /** What the customer's own link opens. Whoever holds it reads the thread. */
 export const CUSTOMER_SIDE = list('getChatPage listChatMessages sendChatMessage');
@@ -54,14 +55,14 @@ const ROWS = [
                          getMediaThumbnail:office`],
   [onRecord(MODERATORS), `removeNote restoreNote restoreMedia`],
   [onJob([...MODERATORS, ...OFF_THE_JOB]), `updateMedia removeMedia`],
-  [onJob([...OWNER, ...OFF_THE_JOB]), `updateNote:owners`],
+  [onJob([...OWNER, ...OFF_THE_JOB]), `updateNote:owners removeExtra:owners`],
   [onRecord([]),        `removeNote:office`],
   [inCompany(FINANCE),  `getSummary listReceived listOwed`],
   [onRecord(FINANCE),   `getEstimate updateEstimate createEstimateLine updateEstimateLine removeEstimateLine
                          listPayments createPayment voidPayment`],
   [onRecord(list('owner manager')), `updateDay:price`],
   [onJob(PRICES),       `getContract getSignatureFile getCloseOut`],
-  [onJob(RUNNERS),      `signContract addExtra stopClockOf closeOut`],
+  [onJob(RUNNERS),      `signContract addExtra removeExtra stopClockOf closeOut`],
   [inCompany(MESSAGES), `listUnreadReplies`],
   [onRecord(MESSAGES),  `listMessages retryMessage markRepliesRead getThread setMessageMode createChatLink
                          revokeChatLink`],

@@ -22,11 +22,16 @@ function linked(name, { server }, caller, params) {
   return { params, query: { link: new URL(fileLink(maker, routes[name], params)).searchParams.get('link') } };
 }
 
-/** A crew note or file of the caller's own, or the owner's if they can make none. */
+/** A crew note, file or extra of the caller's own, or the owner's if they can make none. */
 async function own(name, { job, add }, caller, fields, file) {
   const input = on(job, { audience: 'crew', ...fields });
   const { status, body: made } = await caller.attempt(name, input, file);
   return status === 201 ? made : add(name, job, input.body, file);
+}
+
+async function extraOf(world, author) {
+  const { id } = await own('addExtra', world, author, { label: 'Tape', unitCents: 0 });
+  return { params: { id: world.job.id, lineId: id } };
 }
 
 async function newcomer({ add }) {
@@ -154,6 +159,8 @@ const INPUTS = {
   tapClock: onJob({ action: 'start' }),
   stopClockOf: (w) => ({ params: { id: w.job.id, userId: w.assignment.userIds[0] } }),
   addExtra: onJob({ label: 'Tape', unitCents: 0 }),
+  removeExtra: extraOf,
+  'removeExtra:owners': (w) => extraOf(w, w.owner),
   closeOut: (w) => on(w.signedJob),
   signContract: (w) => ({ ...on(w.signedJob, { signerName: 'Carla Customer' }), file: FILES.signature }),
   getSignatureFile: (w, caller) => linked('getSignatureFile', w, caller, { id: w.contract.id }),
