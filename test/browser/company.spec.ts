@@ -19,6 +19,7 @@ test("the checklist leads from an owner's first sign-in to a signed-in helper", 
   const page = await open(null);
   await signInThroughScreens(page, company.owner.user.email, server.mail.codeFor);
   await expect(text(page, '0 of 3')).toBeVisible();
+  await expect(text(page, 'Your first job locks the time zone (America/New York)')).toBeVisible();
 
   await row(page, 'Add a truck').click();
   await input(page, 'Name').fill('Big Blue');
@@ -83,6 +84,17 @@ test('letting someone go shows their work and signs them out, and they can come 
   await page.reload();
   await expect(text(page, 'Olive Owner deactivated José Medina.')).toBeVisible();
   await expect(text(page, /Successor|signed in/)).toHaveCount(0);
+});
+
+test('before a crew member gets an office role, the owner sees where their codes go', async ({
+  open,
+  company,
+}) => {
+  const helper = await company.hire('helper', { phone: '+12125550142' });
+  const page = await open(company.owner, `edit-person?userId=${helper.id}`);
+  await choose(page, 'Role', 'Manager');
+  await button(page, 'Save').click();
+  await expect(text(page, `codes at ${helper.user.email}, (212) 555-0142`)).toBeVisible();
 });
 
 test('a lost phone is signed out from Settings on another device', async ({ open, server, company }) => {

@@ -39,6 +39,7 @@ test('sign-in says why it cannot go on', async ({ open, server, company }) => {
   const page = await open(null);
   await askForCode(page, 'nobody@example.com');
   await expect(text(page, 'No account for this email')).toBeVisible();
+  await expect(text(page, 'ask your office to add this address')).toBeVisible();
 
   await page.context().setOffline(true);
   await askForCode(page, company.owner.user.email);
