@@ -1,22 +1,7 @@
 import type { Customer } from '@walkboard/domain/api/records/job';
-import type { ReactNode } from 'react';
-import { NotLoaded } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
+import { WithRecord, type WithRecordProps } from '@/components/WithRecord';
 import { useCustomer } from '@/hooks/api/customers';
 
-interface Props {
-  customerId: string;
-  title: string;
-  children: (customer: Customer) => ReactNode;
-}
-
-/** Stands in for a form's screen until its customer has loaded. */
-export function WithCustomer({ customerId, title, children }: Props) {
-  const query = useCustomer(customerId);
-  if (query.data) return children(query.data);
-  return (
-    <Screen title={title}>
-      <NotLoaded query={query} />
-    </Screen>
-  );
+export function WithCustomer({ customerId, ...screen }: WithRecordProps<Customer> & { customerId: string }) {
+  return <WithRecord query={useCustomer(customerId)} {...screen} />;
 }
