@@ -9,7 +9,7 @@ export async function addAbsences({ owner }: Demo): Promise<void> {
   const onHand = (query: Span) => owner.call('getAvailability', { query });
 
   const service = inDays(1, 2);
-  const idleTruck = (await onHand(service)).trucks.find(({ busy }) => busy.length === 0);
+  const idleTruck = (await onHand(service)).trucks.findLast(({ busy }) => busy.length === 0);
   if (idleTruck) await owner.call('createAbsence', { body: { truckId: idleTruck.id, ...service } });
 
   const daysOff = [

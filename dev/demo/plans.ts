@@ -28,6 +28,7 @@ const LONG_MOVES = new Map([
 const UNASSIGNED = [1, 5, 6];
 const CREWED_UNTIL = 9;
 const FORCED_CLASH = 2;
+const A_MOVER_SHORT = 5;
 
 const reread = ({ owner }: Demo, { id }: Job) => owner.call('getJob', { params: { id } });
 
@@ -78,7 +79,10 @@ function roster({ people, trucks }: Demo) {
     });
     const largeEnough = trucks.filter(({ capacityCuFt }) => (capacityCuFt ?? 0) >= (volumeCuFt ?? 0));
     const withNights = days.map((day, index) => ({ start: day.start, end: (days[index + 1] ?? day).end }));
-    const [truckId] = take(largeEnough.reverse(), withNights);
+    const [truckId] = take(
+      largeEnough.reverse().sort((a, b) => workOf(a).length - workOf(b).length),
+      withNights,
+    );
     return { truckId, userIds };
   };
 }
@@ -108,6 +112,7 @@ export async function addPlans(demo: Demo): Promise<void> {
 
     const job = await reread(demo, move);
     const crew = crewFor(job, [0, 1].includes(offset) && movesOn(offset)[0] === move);
+    if (offset === A_MOVER_SHORT) crew.userIds.pop();
     for (const { id } of job.days)
       await demo.owner.call('createAssignment', { body: { jobDayId: id, ...crew } });
   }
