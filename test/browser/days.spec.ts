@@ -32,7 +32,7 @@ test('a move becomes two days with a night on the truck, and one again', async (
   await button(page, 'Add day').click();
   await input(page, 'Start').fill('10:00');
   await input(page, 'Day price').fill('750');
-  await toggle(page, 'Same crew as the day before').click();
+  await expect(toggle(page, 'Same crew as the day before')).toBeChecked();
   await button(page, 'Save').click();
   await expect(text(page, 'Truck 1: loaded until Wed, Jun 7, 2090, 10:00 AM')).toBeVisible();
   await expect(text(page, '80 Lake Rd')).toBeVisible();
@@ -45,6 +45,35 @@ test('a move becomes two days with a night on the truck, and one again', async (
   await button(page, 'Remove Unloading, Wed, Jun 7, 2090').click();
   await button(page, 'Remove').click();
   await expect(button(page, 'Edit Move, Tue, Jun 6, 2090')).toBeVisible();
+});
+
+test('a truck that stays loaded gets its unloading day, and the job that counted on it another truck', async ({
+  server,
+  open,
+}) => {
+  const { yard, job } = await crewedMove(server);
+  const next = await yard.book({ date: WEDNESDAY });
+  await yard.assign(next, [], { truckId: yard.truck.id });
+  const spare = await yard.owner.call('createTruck', { body: { name: 'Spare', capacityCuFt: 9000 } });
+  await yard.change('updateJob', next, { volumeCuFt: 8000 });
+  const page = await open(yard.owner, `jobs/${job.id}`);
+  await button(page, 'Truck 1').click();
+  await button(page, 'Keep loaded overnight').click();
+  await button(page, 'Save').click();
+  await button(page, 'Save anyway').click();
+  await expect(text(page, 'Unloading · Wed, Jun 7')).toBeVisible();
+  expect(await yard.reread(job)).toMatchObject({
+    days: [{ overnightOnTruck: true }, { stage: 'unloading' }],
+    assignments: [{}, { truckName: 'Truck 1', userNames: ['Ana', 'Ben'] }],
+  });
+
+  await page.goto(`dispatch/${next.id}`);
+  await expect(text(page, '1 conflict')).toBeVisible();
+  await button(page, 'Suggest crew').click();
+  await expect(text(page, 'Not free, so taken off: Truck 1.')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Crew saved')).toBeVisible();
+  expect((await yard.reread(next)).assignments).toMatchObject([{ truckId: spare.id }]);
 });
 
 test('longer hours that clash ask first, and declining keeps what was typed', async ({ server, open }) => {

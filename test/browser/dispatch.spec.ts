@@ -61,6 +61,18 @@ test('acceptance check 5: a helper on another job shows as busy, and saving asks
   expect(await crewsOf(dispatcher, second)).toMatchObject([{ userIds: [hal.id] }]);
 });
 
+test("a driver's short Sunday night shows in the picker and on the crew", async ({ company, open }) => {
+  const { dispatcher, dan } = await yardOf(company);
+  const job = await bookMove(dispatcher, { date: '2037-06-01' });
+  await assign(dispatcher, await bookMove(dispatcher, { date: '2037-05-31', time: '19:30', estHours: 4 }), [
+    dan,
+  ]);
+  const page = await open(dispatcher, `dispatch/${job.id}`, { size: 'desktop' });
+  await expect(row(page, 'Dan Diaz')).toContainText(/Free.*0\sh.wk.*Only 9 h 30 min of rest/);
+  for (const name of ['Truck 1', 'Dan Diaz']) await row(page, name).click();
+  await expect(member(page, 'Dan Diaz')).toContainText('Only 9 h 30 min of rest');
+});
+
 test('from an open job, a truck and three people take six taps', async ({ company, open }) => {
   const { dispatcher, fay, dan, hal, large, job } = await yardOf(company);
   const page = await open(dispatcher, `jobs/${job.id}`);

@@ -35,7 +35,7 @@ const personOnHand = holder.extend({
   role: z.enum(ROLES),
   canDrive: z.boolean(),
   canLead: z.boolean(),
-  /** Assigned in the week, Monday to Sunday, in which the time asked about starts. */
+  /** Assigned in the week, Monday to Sunday, of the date `week`, or else in which the time asked about starts. */
   weekMinutes: z.number(),
 });
 export type PersonOnHand = z.output<typeof personOnHand>;
@@ -83,7 +83,7 @@ export const dispatchRoutes = defineRoutes({
     path: '/availability',
     summary: 'Every active person and truck by name, with what keeps each busy between two instants',
     access: 'jobs.viewAll',
-    query: spanOfAtMost(MOST_AVAILABILITY_DAYS),
+    query: spanOfAtMost(MOST_AVAILABILITY_DAYS).safeExtend({ week: field.date.optional() }),
     reply: availability,
     reads: ['jobs', 'absences', 'clock', 'people', 'trucks'],
   },

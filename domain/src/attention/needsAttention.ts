@@ -4,10 +4,11 @@ import { awaitsWork } from '../calendar/loads';
 import { staffingOf } from '../dispatch/staffing';
 import { groupBy } from '../groupBy';
 import { holderOf, isPlanned, standingClashes } from '../plan/clashes';
+import { driverOf } from '../plan/crewRoles';
 import { isClosed } from '../status';
 import { datesSpan, earlierOf, toWallClock, type Instant } from '../time';
 import { onDay, type Outlook, type OutlookDay } from './outlook';
-import { driverHours, tightGaps } from './workingHours';
+import { hoursAdvisories } from './workingHours';
 
 export const DAYS_AHEAD = 7;
 
@@ -71,13 +72,10 @@ function staffingItems({ days, trucks, now }: Context): AttentionItem[] {
 function hoursItems({ busy, now, zone, dayOf, nameOf }: Context): AttentionItem[] {
   const drives = (span: BusySpan) =>
     !!dayOf(span)?.assignments.some(
-      ({ id, truckId, driverId }) => id === span.assignmentId && truckId && driverId === span.userId,
+      (crew) => crew.id === span.assignmentId && driverOf(crew) === holderOf(span),
     );
-  const assigned = busy
-    .filter(({ kind }) => kind === 'assignment')
-    .sort((a, b) => a.start.localeCompare(b.start));
-  return [...groupBy(assigned, holderOf).values()]
-    .flatMap((work) => [...driverHours(work, drives, zone), ...tightGaps(work)])
+  return [...groupBy(busy, holderOf).values()]
+    .flatMap((spans) => hoursAdvisories(spans, drives, zone))
     .flatMap(({ kind, span, minutes }) => {
       const day = dayOf(span);
       if (!day || isClosed(day.status) || (kind === 'tightGap' ? span.start : span.end) <= now) return [];

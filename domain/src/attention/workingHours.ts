@@ -6,15 +6,15 @@ const LEAST_GAP_MINUTES = 30;
 const LONGEST_DAY_MINUTES = 14 * 60;
 const LEAST_REST_MINUTES = 10 * 60;
 
-interface HoursAdvisory {
+export interface HoursAdvisory {
   kind: 'shortRest' | 'longDay' | 'tightGap';
   /** The work to change. */
   span: BusySpan;
   minutes: number;
 }
 
-/** `work` is one person's or one truck's assignments, in order. Those that overlap are a clash instead. */
-export function tightGaps(work: readonly BusySpan[]): HoursAdvisory[] {
+/** Assignments that overlap are a clash instead. */
+function tightGaps(work: readonly BusySpan[]): HoursAdvisory[] {
   return work.flatMap((span, index) => {
     const before = work[index - 1];
     if (!before || before.jobId === span.jobId) return [];
@@ -24,7 +24,7 @@ export function tightGaps(work: readonly BusySpan[]): HoursAdvisory[] {
 }
 
 /** A person's day runs from their first start on a date to their last end. It counts if they drive in any of it. */
-export function driverHours(
+function driverHours(
   work: readonly BusySpan[],
   drives: (span: BusySpan) => boolean,
   zone: string,
@@ -44,4 +44,14 @@ export function driverHours(
     if (length > LONGEST_DAY_MINUTES) advisories.push({ kind: 'longDay', span: last, minutes: length });
   }
   return advisories;
+}
+
+/** What is too tight or too long among the assignments that keep one person or one truck `busy`. */
+export function hoursAdvisories(
+  busy: readonly BusySpan[],
+  drives: (span: BusySpan) => boolean,
+  zone: string,
+): HoursAdvisory[] {
+  const work = busy.filter(({ kind }) => kind === 'assignment').sort((a, b) => (a.start < b.start ? -1 : 1));
+  return [...driverHours(work, drives, zone), ...tightGaps(work)];
 }

@@ -6,14 +6,15 @@ import {
 } from '../api/dispatch';
 import type { BusySpan } from '../api/plan';
 import type { Assignment, Job, JobDay } from '../api/records/job';
+import { hoursAdvisories, type HoursAdvisory } from '../attention/workingHours';
 import { spansOfPlan } from '../plan/busy';
-import { conflictsOf, isPlanned } from '../plan/clashes';
-import { fillRoles } from '../plan/crewRoles';
+import { assignmentSpans, conflictsOf, isPlanned } from '../plan/clashes';
+import { driverOf, fillRoles } from '../plan/crewRoles';
 import { crewsOfDayBefore } from '../plan/crews';
 import { holdUntil } from '../plan/holds';
-import { crewsOf, type PlanAssignment } from '../plan/plan';
-import { datesSpan, daysBetween, earlierOf, laterOf, toWallClock, type Span } from '../time';
-import { staffingOf } from './staffing';
+import { crewsOf, dayBefore, type PlanAssignment } from '../plan/plan';
+import { addDays, datesSpan, daysBetween, earlierOf, laterOf, toWallClock, type Span } from '../time';
+import { needsTruck, staffingOf } from './staffing';
 
 /** One day of a job, with all the people and trucks that could work it. */
 export interface Board extends Availability {
@@ -34,12 +35,15 @@ export function isOn({ truckId, userIds }: Partial<Crew>, holderId: string): boo
   return truckId === holderId || Boolean(userIds?.includes(holderId));
 }
 
-/** The whole dates whose availability a board needs: those of the day, its crews, and its night on the truck. */
+/**
+ * The whole dates whose availability a board needs: those of the day, its crews and its night on the truck, and one
+ * on either side for a driver's rest.
+ */
 export function boardDates(job: Job, day: JobDay, crews: readonly Span[], zone: string): Span {
   const start = crews.map((crew) => crew.start).reduce(earlierOf, day.start);
   const end = crews.map((crew) => crew.end).reduce(laterOf, holdUntil(day, job.days, zone) ?? day.end);
-  const first = toWallClock(start, zone).date;
-  const dates = daysBetween(first, toWallClock(end, zone).date) + 1;
+  const first = addDays(toWallClock(start, zone).date, -1);
+  const dates = daysBetween(first, toWallClock(end, zone).date) + 2;
   return datesSpan(first, Math.min(dates, MOST_AVAILABILITY_DAYS), zone);
 }
 
@@ -48,15 +52,47 @@ export function busyElsewhere({ day }: Board, { busy }: OnHand): BusySpan[] {
   return busy.filter((span) => span.jobDayId !== day.id || !isPlanned(span));
 }
 
+function aloneOn(crew: Crew, holder: OnHand): Crew {
+  return isPerson(holder)
+    ? { ...crew, userIds: [holder.id], truckId: null }
+    : { ...crew, userIds: [], truckId: holder.id };
+}
+
 /** What the server would answer if they were put on this crew. A truck must be free for its night too. */
 export function obstaclesTo(board: Board, crew: Crew, holder: OnHand): BusySpan[] {
   const busy = busyElsewhere(board, holder);
   if (busy.length === 0) return [];
-  const alone = isPerson(holder)
-    ? { userIds: [holder.id], truckId: null }
-    : { userIds: [], truckId: holder.id };
-  const plan = { days: board.job.days, assignments: [{ ...crew, ...alone }] };
+  const plan = { days: board.job.days, assignments: [aloneOn(crew, holder)] };
   return conflictsOf(spansOfPlan(board.job, plan, board.zone), busy);
+}
+
+/** The advisories that putting them on this crew would add. On other jobs, only a driver by role is taken to drive. */
+export function advisoriesFor(board: Board, crew: Crew, holder: OnHand, drives: boolean): HoursAdvisory[] {
+  const busy = busyElsewhere(board, holder);
+  const own = assignmentSpans(board.job, aloneOn(crew, holder));
+  const drivesIn = (span: BusySpan) =>
+    own.includes(span) ? drives : isPerson(holder) && holder.role === 'driver';
+  const after = hoursAdvisories([...busy, ...own], drivesIn, board.zone);
+  const before = after.length > 0 ? hoursAdvisories(busy, drivesIn, board.zone) : [];
+  return after.filter(
+    ({ kind, span, minutes }) =>
+      !before.some((old) => old.kind === kind && old.span === span && old.minutes === minutes),
+  );
+}
+
+/** The clashes and advisories of the truck and the people that are on this crew. */
+export function troublesOf(board: Board, crew: Crew) {
+  const members = [...board.trucks, ...board.people].filter(({ id }) => isOn(crew, id));
+  return {
+    clashes: members.flatMap((holder) => obstaclesTo(board, crew, holder)),
+    advisories: members.flatMap((holder) => advisoriesFor(board, crew, holder, driverOf(crew) === holder.id)),
+  };
+}
+
+/** The trucks on which the goods spent the night before this day. */
+export function loadedTruckIds({ job, day }: Board): string[] {
+  if (!dayBefore(job.days, day)?.overnightOnTruck || !needsTruck(day)) return [];
+  return crewsOfDayBefore(job, day).flatMap(({ truckId }) => truckId ?? []);
 }
 
 /** The ids of the people and trucks on the job's day before this one. */

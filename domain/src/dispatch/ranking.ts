@@ -1,10 +1,12 @@
-import type { PersonOnHand, TruckOnHand } from '../api/dispatch';
 import type { BusySpan } from '../api/plan';
+import type { HoursAdvisory } from '../attention/workingHours';
 import { isOfficeRole } from '../permissions';
 import { assignmentSpans, holderOf } from '../plan/clashes';
+import { driverOf } from '../plan/crewRoles';
 import { crewsOf } from '../plan/plan';
 import { overlaps } from '../time';
 import {
+  advisoriesFor,
   isOn,
   isPerson,
   obstaclesTo,
@@ -14,6 +16,7 @@ import {
   type Crew,
   type OnHand,
 } from './board';
+import { needsTruck } from './staffing';
 
 type Misfit = 'cannotDrive' | 'cannotLead' | 'tooSmall';
 
@@ -25,6 +28,11 @@ export interface Candidate<Holder extends OnHand = OnHand> {
   misfits: Misfit[];
   /** Worked the job's day before this one. */
   isVeteran: boolean;
+}
+
+/** A candidate as a dispatcher sees them. */
+export interface Offer extends Candidate {
+  advisories: HoursAdvisory[];
 }
 
 /** What a place on a crew asks for. */
@@ -81,29 +89,44 @@ export function rankFor<Holder extends OnHand>(
   ]);
 }
 
+/** Among those who are free and fit alike, whoever would have hours too tight or too long goes last. */
+function offers(board: Board, crew: Crew, ranked: Candidate[], mayDrive: boolean): Offer[] {
+  const offered = ranked.map((each) => {
+    const drives = mayDrive && isPerson(each.holder) && each.holder.canDrive;
+    const isFree = each.obstacles.length === 0;
+    return { ...each, advisories: isFree ? advisoriesFor(board, crew, each.holder, drives) : [] };
+  });
+  return rankBy(offered, ({ obstacles, misfits, holder, isVeteran, advisories }) => [
+    obstacles.length > 0,
+    misfits.length,
+    !isVeteran,
+    isPerson(holder) && isOfficeRole(holder.role),
+    advisories.length > 0,
+  ]);
+}
+
 /** The rows of a picker. The day's stored crews lead, and no pick changes the order, so no row moves under a thumb. */
-export function pickList(board: Board, crew: Crew, holders: readonly OnHand[]): Candidate[] {
+export function pickList(board: Board, crew: Crew, holders: readonly OnHand[]): Offer[] {
   const stored = crewsOf(board.job, board.day.id);
   const ranked = rankFor(board, crew, holders, { volumeCuFt: board.job.volumeCuFt ?? 0 });
   // Where the job needs several trucks anyway, none of them is "too small".
   const hasFit = ranked.some(({ misfits }) => misfits.length === 0);
   const rows = hasFit ? ranked : ranked.map((each) => ({ ...each, misfits: [] }));
-  return rankBy(rows, ({ id }) => [!stored.some((each) => isOn(each, id))]);
+  return rankBy(offers(board, crew, rows, needsTruck(board.day)), ({ id }) => [
+    !stored.some((each) => isOn(each, id)),
+  ]);
 }
 
 /** Who or what could take the place of one person, or of the truck, on a stored crew. */
-export function replacementsFor(board: Board, crew: Crew, leavingId: string): Candidate[] {
+export function replacementsFor(board: Board, crew: Crew, leavingId: string): Offer[] {
   const others = crewsOf(board.job, board.day.id).filter(({ id }) => id !== crew.id);
-  const holders: (PersonOnHand | TruckOnHand)[] = leavingId === crew.truckId ? board.trucks : board.people;
+  const holders: OnHand[] = leavingId === crew.truckId ? board.trucks : board.people;
+  const [drive, lead] = [driverOf(crew) === leavingId, crew.leadId === leavingId];
   const ranked = rankFor(
     board,
     crew,
     holders.filter(({ id }) => !isOn(crew, id)),
-    {
-      drive: crew.truckId !== null && crew.driverId === leavingId,
-      lead: crew.leadId === leavingId,
-      volumeCuFt: volumeLeft(board, others),
-    },
+    { drive, lead, volumeCuFt: volumeLeft(board, others) },
   );
   // The day's other crews stay as they are, so they keep their people busy.
   const alongside = others
@@ -113,5 +136,13 @@ export function replacementsFor(board: Board, crew: Crew, leavingId: string): Ca
     ...each,
     obstacles: [...each.obstacles, ...alongside.filter((span) => holderOf(span) === each.id)],
   }));
-  return rankBy(candidates, ({ obstacles }) => [obstacles.length > 0]);
+  // The free foremen and drivers are kept for the next call from someone sick.
+  const isSpared = (holder: OnHand) =>
+    isPerson(holder) && !lead && (holder.canLead || (holder.canDrive && !drive));
+  return offers(
+    board,
+    crew,
+    rankBy(candidates, ({ holder }) => [isSpared(holder)]),
+    drive,
+  );
 }

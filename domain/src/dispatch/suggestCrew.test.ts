@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { hoursSpan, overlaps } from '../time';
-import { replacementsFor } from './ranking';
+import { pickList, replacementsFor } from './ranking';
 import { smallestFleet } from './smallestFleet';
 import { suggestCrew } from './suggestCrew';
 
@@ -167,11 +167,27 @@ describe('people', () => {
     ]);
   });
 
+  test('picks that are busy give way to free ones, and the crew keeps its size', () => {
+    const busy = [hours('12:00', '15:00')];
+    const picked = [crewOn(dayOn('day', '2027-03-02'), { truckId: 'taken', userIds: ['Fay', 'Bea', 'Hal'] })];
+    const people = [...STAFF, person('Bea', 'driver', { busy })];
+    const trucks = [...FLEET, truck('taken', 1000, ...busy)];
+    expect(suggest({ picked, people, trucks, moversCount: null, volumeCuFt: null })).toMatchObject({
+      crews: [{ id: 'on day', truckId: 'medium', userIds: ['Fay', 'Hal', 'Dan'], driverId: 'Dan' }],
+      takenOff: ['taken', 'Bea'],
+      unfilled: [],
+    });
+  });
+
   test('it says what it could not fill', () => {
     expect(
       suggest({ people: [person('Hal', 'helper')], trucks: [truck('small', 450)] }).unfilled.sort(),
     ).toEqual(['fewMovers', 'noDriver', 'noLead', 'overCapacity']);
-    expect(suggest({ people: [], trucks: [] })).toEqual({ crews: [], unfilled: ['noTruck', 'fewMovers'] });
+    expect(suggest({ people: [], trucks: [] })).toEqual({
+      crews: [],
+      takenOff: [],
+      unfilled: ['noTruck', 'fewMovers'],
+    });
   });
 });
 
@@ -200,6 +216,11 @@ describe('the day before', () => {
       crews: [{ truckId: null }],
       unfilled: ['loadedTruck'],
     });
+    const picked = [crewOn(setting.day, { truckId: 'large' })];
+    expect(suggest({ ...setting, trucks, picked })).toMatchObject({
+      crews: [{ truckId: 'large' }],
+      unfilled: ['loadedTruck'],
+    });
   });
 });
 
@@ -221,6 +242,34 @@ test('a driver is replaced by free drivers first, then by others who are free, a
     ['Hal', 'cannotDrive'],
     ['Ian', 'cannotDrive'],
     ['Bea'],
+  ]);
+});
+
+test('a helper is replaced by another helper before a foreman or a driver with fewer hours', () => {
+  const crew = crewOn(dayOn('day', '2027-03-02'), { userIds: ['Hal'] });
+  const people = [...STAFF.slice(0, 3), person('Ian', 'helper', { weekMinutes: 900 })];
+  const offered = replacementsFor(boardOf({ people, assignments: [crew] }), crew, 'Hal');
+  expect(offered.map(({ id }) => id)).toEqual(['Ian', 'Fay', 'Dan']);
+});
+
+test('a picker tells of the tight or long hours that a pick would bring about, and lists those people later', () => {
+  const people = [
+    person('tight', 'helper', { busy: [hours('13:15', '17:00')] }),
+    person('late night', 'driver', { busy: [hours('18:00', '01:00', '2027-03-01')] }),
+    person('long day', 'driver', { busy: [hours('18:00', '23:30')] }),
+    person('no driver', 'helper', { busy: [hours('18:00', '01:00', '2027-03-01')] }),
+    person('tired anyway', 'driver', { busy: [hours('05:00', '21:00', '2027-03-03')] }),
+  ];
+  const board = boardOf({ people });
+  const rows = pickList(board, crewOn(board.day, {}), people);
+  expect(
+    rows.map(({ id, advisories }) => [id, ...advisories.flatMap(({ kind, minutes }) => [kind, minutes])]),
+  ).toEqual([
+    ['no driver'],
+    ['tired anyway'],
+    ['tight', 'tightGap', 15],
+    ['late night', 'shortRest', 8 * 60],
+    ['long day', 'longDay', 14.5 * 60],
   ]);
 });
 

@@ -1,10 +1,19 @@
 import type { PersonOnHand, TruckOnHand } from '../api/dispatch';
 import { MOST_CREWS_A_DAY } from '../api/plan';
 import { isOfficeRole } from '../permissions';
+import { holderOf } from '../plan/clashes';
 import { crewsOfDayBefore, emptyCrew } from '../plan/crews';
-import { dayBefore } from '../plan/plan';
-import { isOn, staffingOn, volumeLeft, withRoles, type Board, type Crew } from './board';
-import { isBlank, seat, withCrew } from './draft';
+import {
+  isOn,
+  loadedTruckIds,
+  staffingOn,
+  troublesOf,
+  volumeLeft,
+  withRoles,
+  type Board,
+  type Crew,
+} from './board';
+import { isBlank, seat, takeOff, withCrew } from './draft';
 import { rankBy, rankFor, type Candidate } from './ranking';
 import { smallestFleet } from './smallestFleet';
 import { needsTruck, type Shortfall } from './staffing';
@@ -14,16 +23,32 @@ const MOVERS_TO_A_CREW = 2;
 
 export interface Suggestion {
   crews: Crew[];
+  /** The names of those who were picked already, and came off because they are busy. */
+  takenOff: string[];
   /** What nobody free could fill. `loadedTruck`: the truck that holds the goods overnight is busy. */
   unfilled: (Shortfall | 'loadedTruck')[];
 }
 
 const isPicked = (crews: readonly Crew[], id: string) => crews.some((crew) => isOn(crew, id));
 
-/** The trucks on which the goods spent the night before this day. */
-function loadedTruckIds({ job, day }: Board): string[] {
-  if (!dayBefore(job.days, day)?.overnightOnTruck || !needsTruck(day)) return [];
-  return crewsOfDayBefore(job, day).flatMap(({ truckId }) => truckId ?? []);
+/** The crews without whoever is busy. A truck stays if it holds the load, and otherwise gives way to a free one as large as is needed. */
+function withoutBusy(board: Board, picked: readonly Crew[]): Crew[] {
+  let crews = [...picked];
+  const loaded = loadedTruckIds(board);
+  for (const crew of picked) {
+    const busyIds = troublesOf(board, crew).clashes.map(holderOf);
+    let freed = busyIds.filter((id) => !loaded.includes(id)).reduce(takeOff, crew);
+    if (freed.truckId !== crew.truckId) {
+      const asLarge = board.trucks.find(({ id }) => id === crew.truckId)?.capacityCuFt ?? 0;
+      const volumeCuFt = board.job.volumeCuFt ? volumeLeft(board, withCrew(crews, freed)) : asLarge;
+      const standIn = rankFor(board, freed, board.trucks, { volumeCuFt }).find(
+        ({ id, obstacles }) => obstacles.length === 0 && !isPicked(crews, id),
+      );
+      if (standIn && loaded.length === 0) freed = { ...freed, truckId: standIn.id };
+    }
+    crews = withCrew(crews, freed);
+  }
+  return crews;
 }
 
 const largestFirst = (trucks: TruckOnHand[]) => rankBy(trucks, ({ capacityCuFt }) => [-(capacityCuFt ?? 0)]);
@@ -63,11 +88,14 @@ function addTrucks(board: Board, picked: Crew[], newCrew: () => Crew): Crew[] {
   return crews;
 }
 
-function addPeople(board: Board, picked: Crew[]): Crew[] {
+function addPeople(board: Board, picked: Crew[], leastMovers: number): Crew[] {
   let crews = picked;
   const before = crewsOfDayBefore(board.job, board.day);
   const veterans = new Set(before.flatMap(({ userIds = [] }) => userIds));
-  const wanted = board.job.moversCount || veterans.size || MOVERS_TO_A_CREW * crews.length;
+  const wanted = Math.max(
+    leastMovers,
+    board.job.moversCount || veterans.size || MOVERS_TO_A_CREW * crews.length,
+  );
   const seatsLeft = () => wanted - staffingOn(board, crews).movers;
   const rodeWith = ({ truckId }: Crew, userId: string) =>
     before.some((crew) => crew.truckId === truckId && isOn(crew, userId));
@@ -128,19 +156,24 @@ function addPeople(board: Board, picked: Crew[]): Crew[] {
 
 /**
  * Completes a day's crews: the smallest free trucks that hold the volume, a lead, a driver for each truck, and
- * helpers up to the job's number of movers. What is `picked` already stays, and nobody busy is added. Office staff
- * are the last resort, and only those who are on some crew that week.
+ * helpers up to the job's number of movers. What is `picked` already stays if it is free, and nobody busy is
+ * added. Office staff are the last resort, and only those who are on some crew that week.
  */
 export function suggestCrew(board: Board, picked: readonly Crew[], newId: () => string): Suggestion {
   const newCrew = () => ({ id: newId(), ...emptyCrew(board.day) });
-  const withTrucks = addTrucks(board, picked.length > 0 ? [...picked] : [newCrew()], newCrew);
-  const crews = addPeople(board, withTrucks)
+  const withTrucks = addTrucks(board, picked.length > 0 ? withoutBusy(board, picked) : [newCrew()], newCrew);
+  const crews = addPeople(board, withTrucks, staffingOn(board, picked).movers)
     .filter((crew) => !isBlank(crew))
     .map((crew) => withRoles(board, crew));
 
   const { movers, shortfalls } = staffingOn(board, crews);
   const unfilled = new Set<Suggestion['unfilled'][number]>(shortfalls);
   if (movers === 0) unfilled.add('fewMovers');
-  if (loadedTruckIds(board).some((id) => !isPicked(crews, id))) unfilled.add('loadedTruck').delete('noTruck');
-  return { crews, unfilled: [...unfilled] };
+  const busyIds = crews.flatMap((crew) => troublesOf(board, crew).clashes.map(holderOf));
+  if (loadedTruckIds(board).some((id) => !isPicked(crews, id) || busyIds.includes(id)))
+    unfilled.add('loadedTruck').delete('noTruck');
+  const takenOff = [...board.trucks, ...board.people]
+    .filter(({ id }) => isPicked(picked, id) && !isPicked(crews, id))
+    .map(({ name }) => name);
+  return { crews, takenOff, unfilled: [...unfilled] };
 }

@@ -4,7 +4,10 @@ import { addDays, type PlainDate } from '../time';
 import { newDayHours } from './moves';
 import { inOrder } from './plan';
 
-type Proposal = Pick<DayFields, 'date' | 'stage' | 'startTime' | 'endTime' | 'addressId'>;
+type Proposal = Pick<
+  DayFields,
+  'date' | 'stage' | 'startTime' | 'endTime' | 'addressId' | 'sameCrewAsDayBefore'
+>;
 
 /** Where a stage usually takes place. */
 export function usualAddressId({ addresses }: Pick<Job, 'addresses'>, stage: DayFields['stage']) {
@@ -14,7 +17,10 @@ export function usualAddressId({ addresses }: Pick<Job, 'addresses'>, stage: Day
   );
 }
 
-/** The day that most likely comes next: the following stage, on the following date, at the same hours. */
+/**
+ * The day that most likely comes next: the following stage, on the following date, at the same hours. A loaded
+ * truck comes back with its crew.
+ */
 export function proposeNextDay(
   job: Pick<Job, 'days' | 'addresses'>,
   today: PlainDate,
@@ -24,5 +30,12 @@ export function proposeNextDay(
   const date = last ? addDays(last.date, 1) : today;
   const stage = !last || last.stage === 'packing' ? 'loading' : 'unloading';
   const { startTime, endTime } = last ?? newDayHours({ date }, zone);
-  return { date, stage, startTime, endTime, addressId: usualAddressId(job, stage) };
+  return {
+    date,
+    stage,
+    startTime,
+    endTime,
+    addressId: usualAddressId(job, stage),
+    sameCrewAsDayBefore: last?.overnightOnTruck ?? false,
+  };
 }

@@ -1,7 +1,7 @@
 import type { Availability } from '@walkboard/domain/api/dispatch';
 import { groupBy } from '@walkboard/domain/groupBy';
 import { holderOf } from '@walkboard/domain/plan/clashes';
-import { datesSpan, startOfWeek, toWallClock, type Span } from '@walkboard/domain/time';
+import { datesSpan, startOfWeek, toWallClock, type PlainDate, type Span } from '@walkboard/domain/time';
 import { sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import { overlapsSpan } from '../db/expressions';
@@ -44,9 +44,12 @@ const readMinutes = compiledOnce((db, week: Span) => {
     .groupBy('userId');
 });
 
-export async function readAvailability(scope: Scope, span: Span): Promise<Availability> {
+export async function readAvailability(
+  scope: Scope,
+  span: Span & { week?: PlainDate },
+): Promise<Availability> {
   const { timezone } = scope.company;
-  const week = datesSpan(startOfWeek(toWallClock(span.start, timezone).date), 7, timezone);
+  const week = datesSpan(startOfWeek(span.week ?? toWallClock(span.start, timezone).date), 7, timezone);
   const [worked, spans, people, trucks] = await Promise.all([
     readMinutes(scope, week),
     readBusySpans(scope, span),

@@ -3,9 +3,7 @@ import { useEffect } from 'react';
 import { replyQuery } from '@/offline/routeQueries';
 import { useAccount, useCan } from '../useAccount';
 import { useReply, useWrite } from './core';
-
-/** A late start or an overrun comes about with no change event. */
-const AS_TIME_PASSES = { refetchInterval: 60_000 };
+import { AS_TIME_PASSES } from './dispatch';
 
 /** Also fetches the weeks on either side, so that a swipe lands on a full grid. */
 export function useWeek(from: PlainDate) {

@@ -1,14 +1,14 @@
 import type { Job } from '@walkboard/domain/api/records/job';
 import { isClosed } from '@walkboard/domain/status';
-import type { Span } from '@walkboard/domain/time';
+import type { PlainDate, Span } from '@walkboard/domain/time';
 import { useCan } from '../useAccount';
 import { usePages, useReply, useWrite } from './core';
 
-/** Nothing is written when a crew starts to run late, so no event tells of it. */
-const AS_TIME_PASSES = { refetchInterval: 60_000 };
+/** Nothing is written when a crew starts late or runs over, so no event tells of it. */
+export const AS_TIME_PASSES = { refetchInterval: 60_000 };
 
-export const useAvailability = (span: Span) =>
-  useReply('getAvailability', { query: span }, { ...AS_TIME_PASSES, keepPrevious: true });
+export const useAvailability = (span: Span, week: PlainDate) =>
+  useReply('getAvailability', { query: { ...span, week } }, { ...AS_TIME_PASSES, keepPrevious: true });
 
 export function useClashes(job: Job) {
   const enabled = useCan('jobs.viewAll') && job.assignments.length > 0 && !isClosed(job.status);

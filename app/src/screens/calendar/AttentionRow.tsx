@@ -6,10 +6,10 @@ import { Icon, type IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/theme';
-import { useDayName } from '@/hooks/useDayName';
 import { useFormats } from '@/hooks/useFormats';
 import { useOpenJob } from '@/navigation/useOpenJob';
 import { useBusyText } from '../plan/useBusyText';
+import { useSpanText } from '../plan/useSpanText';
 
 export const SEVERITY_TONES: Record<Severity, Tone> = {
   urgent: 'danger',
@@ -60,8 +60,7 @@ function useTroubles(item: AttentionItem): string[] {
 
 export function AttentionRow({ item }: { item: AttentionItem }) {
   const navigation = useNavigation();
-  const formats = useFormats();
-  const dayName = useDayName();
+  const spanText = useSpanText();
   const { openJob, openJobId } = useOpenJob();
   const { jobId, dayId } = item;
   const tone = SEVERITY_TONES[severityOf(item)];
@@ -77,7 +76,7 @@ export function AttentionRow({ item }: { item: AttentionItem }) {
     <ListRow
       leading={<Icon name={ICONS[item.kind]} size={24} color={tone} />}
       title={`#${item.jobNumber} · ${item.customerName}`}
-      subtitle={`${dayName(formats.dateOf(item.start))}, ${formats.hours(item.start, item.end)}`}
+      subtitle={spanText(item)}
       selected={item.kind === 'notStarted' && jobId === openJobId}
       onPress={openFix}
     >

@@ -2,9 +2,10 @@ import { blockMove } from '@walkboard/domain/calendar/blockMove';
 import type { CalendarRow, JobBlock } from '@walkboard/domain/calendar/rows';
 import type { PlainDate } from '@walkboard/domain/time';
 import { useTranslation } from 'react-i18next';
+import { confirm } from '@/components/Dialog';
 import { showSuccess } from '@/components/Toast';
 import { useMoveBlock } from '@/hooks/api/calendar';
-import { useFormats } from '@/hooks/useFormats';
+import { useFormats, useToday } from '@/hooks/useFormats';
 import { useConflicts } from '../plan/useConflicts';
 import { useGridWords } from './useGridWords';
 
@@ -14,11 +15,18 @@ export function useSaveMove() {
   const formats = useFormats();
   const { rowName } = useGridWords();
   const { saveChecked } = useConflicts();
+  const today = useToday();
   const write = useMoveBlock();
 
   return async (block: JobBlock, row: CalendarRow, date: PlainDate): Promise<boolean> => {
     const move = blockMove(block, row, date);
     if (!move) return false;
+    const intoPast = {
+      title: t('calendar.moveJob', { number: block.day.jobNumber }),
+      message: t('plan.reschedule.past'),
+      confirmLabel: t('calendar.moveAnyway'),
+    };
+    if (move.date && move.date < today && !(await confirm(intoPast))) return false;
     const saved = await saveChecked(
       (forcing) => write.mutateAsync({ params: { id: block.day.id }, body: { ...move, ...forcing } }),
       { confirmLabel: t('calendar.moveAnyway') },

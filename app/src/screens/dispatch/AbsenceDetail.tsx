@@ -13,10 +13,10 @@ import { Page, Screen } from '@/components/Screen';
 import { useEditTime } from '@/hooks/api/core';
 import { useAbsence, useDeleteAbsence, useUpdateAbsence } from '@/hooks/api/dispatch';
 import { useOpenJob } from '@/navigation/useOpenJob';
+import { useSpanText } from '../plan/useSpanText';
 import { AbsenceFields, useAbsenceForm } from './AbsenceFields';
 import { AbsenceRow } from './AbsenceRow';
 import { ReplaceSheet, type Vacancy } from './ReplaceSheet';
-import { useSpanText } from './useSpanText';
 
 const holderIdOf = ({ userId, truckId }: Absence) => userId ?? truckId ?? '';
 

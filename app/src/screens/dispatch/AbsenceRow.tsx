@@ -4,9 +4,9 @@ import { Avatar } from '@/components/Avatar';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import { useSpanText } from '../plan/useSpanText';
 import { reasonIcon } from './reasonIcon';
 import { useReasonText } from './useReasonText';
-import { useSpanText } from './useSpanText';
 
 /** Who is away, when and why. `children` are more chips. */
 export function AbsenceRow({

@@ -1,17 +1,23 @@
-import { busyElsewhere, isPerson, type Board, type Crew } from '@walkboard/domain/dispatch/board';
-import type { Candidate } from '@walkboard/domain/dispatch/ranking';
+import {
+  busyElsewhere,
+  isPerson,
+  loadedTruckIds,
+  type Board,
+  type Crew,
+} from '@walkboard/domain/dispatch/board';
+import type { Offer } from '@walkboard/domain/dispatch/ranking';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
-import { BusyChips } from './BusyChips';
 import { DayBar } from './DayBar';
+import { TroubleChips } from './TroubleChips';
 
 interface Props {
   board: Board;
   crew: Crew;
-  candidate: Candidate;
+  candidate: Offer;
   checked: boolean;
   single?: boolean;
   /** Their part in the form so far. */
@@ -22,8 +28,9 @@ interface Props {
 export function CandidateRow({ board, crew, candidate, place, ...choice }: Props) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { holder, obstacles, misfits, isVeteran } = candidate;
+  const { holder, obstacles, advisories, misfits, isVeteran } = candidate;
   const status = place || (obstacles.length === 0 && t('dispatch.row.free'));
+  const history = loadedTruckIds(board).includes(holder.id) ? 'holdsLoad' : 'dayBefore';
 
   function facts() {
     if (!isPerson(holder)) {
@@ -56,14 +63,14 @@ export function CandidateRow({ board, crew, candidate, place, ...choice }: Props
             {' · '}
           </>
         )}
-        {[...facts(), ...(isVeteran ? [t('dispatch.row.dayBefore')] : [])].join(' · ')}
+        {[...facts(), ...(isVeteran ? [t(`dispatch.row.${history}`)] : [])].join(' · ')}
         {misfits.map((misfit) => (
           <Text key={misfit} variant="label" color="warning">
             {` · ${t(`dispatch.row.${misfit}`)}`}
           </Text>
         ))}
       </Text>
-      <BusyChips spans={obstacles} />
+      <TroubleChips clashes={obstacles} advisories={advisories} />
       <DayBar board={board} wanted={crew} busy={busyElsewhere(board, holder)} obstacles={obstacles} />
     </ListRow>
   );

@@ -1,20 +1,18 @@
-import type { BusySpan } from '@walkboard/domain/api/plan';
 import type { NamedCrew } from '@walkboard/domain/dispatch/board';
 import { holderOf } from '@walkboard/domain/plan/clashes';
+import { driverOf } from '@walkboard/domain/plan/crewRoles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Action } from '@/components/Button';
 import { FilledCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Icon, type IconName } from '@/components/Icon';
 import { Row, Rule, Stack } from '@/components/Layout';
-import { MenuSheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { TAP } from '@/constants/theme';
 import { useHoursText } from '../plan/useHoursText';
-import { BusyChips } from './BusyChips';
+import { TroubleChips, type Troubles } from './TroubleChips';
 
 /** A crew's truck, or one of its people. */
 export interface Member {
@@ -23,13 +21,13 @@ export interface Member {
   isTruck: boolean;
 }
 
-interface Props {
+interface Props extends Partial<Troubles> {
   crew: NamedCrew;
   selected?: boolean;
-  /** What else holds its truck or people at the same time. */
-  clashes?: readonly BusySpan[];
-  /** What a tap on a member offers. */
-  actionsFor?: (member: Member) => Action[];
+  /** Its hours are shown over it already. */
+  hidesHours?: boolean;
+  /** What a tap on a member opens. */
+  menuFor?: (member: Member, onClose: () => void) => ReactNode;
   badgeFor?: (userId: string) => ReactNode;
   onChangeHours?: () => void;
   children?: ReactNode;
@@ -66,7 +64,9 @@ export function CrewCard({
   crew,
   selected,
   clashes = [],
-  actionsFor,
+  advisories = [],
+  hidesHours,
+  menuFor,
   badgeFor,
   onChangeHours,
   children,
@@ -76,8 +76,13 @@ export function CrewCard({
   const [menuOf, setMenuOf] = useState<Member>();
   const truck = crew.truckId ? { id: crew.truckId, name: crew.truckName ?? '', isTruck: true } : undefined;
   const people = crew.userIds.map((id, index) => ({ id, name: crew.userNames[index] ?? '', isTruck: false }));
-  const opening = (member?: Member) => actionsFor && member && (() => setMenuOf(member));
-  const clashesOf = (member?: Member) => clashes.filter((span) => holderOf(span) === member?.id);
+  const opening = (member?: Member) => menuFor && member && (() => setMenuOf(member));
+  const chipsOf = ({ id }: Member) => (
+    <TroubleChips
+      clashes={clashes.filter((span) => holderOf(span) === id)}
+      advisories={advisories.filter(({ span }) => holderOf(span) === id)}
+    />
+  );
 
   return (
     <FilledCard selected={selected}>
@@ -86,18 +91,20 @@ export function CrewCard({
           <Text variant="strong" color={truck ? 'title' : 'quiet'}>
             {truck?.name ?? t('dispatch.noTruck')}
           </Text>
-          <BusyChips spans={clashesOf(truck)} />
+          {truck && chipsOf(truck)}
         </Line>
-        <Line
-          icon="time-outline"
-          cue="create-outline"
-          label={`${t('dispatch.hours.change')}: ${hours}`}
-          onPress={onChangeHours}
-        >
-          <Text variant="small" color="text">
-            {hours}
-          </Text>
-        </Line>
+        {!hidesHours && (
+          <Line
+            icon="time-outline"
+            cue="create-outline"
+            label={`${t('dispatch.hours.change')}: ${hours}`}
+            onPress={onChangeHours}
+          >
+            <Text variant="small" color="text">
+              {hours}
+            </Text>
+          </Line>
+        )}
         <View style={styles.rule}>
           <Rule />
         </View>
@@ -106,10 +113,10 @@ export function CrewCard({
             <Row wrap style={styles.tags}>
               <Text>{person.name}</Text>
               {crew.leadId === person.id && <Chip tone="info" label={t('dispatch.lead')} />}
-              {truck && crew.driverId === person.id && <Chip tone="info" label={t('dispatch.driver')} />}
+              {driverOf(crew) === person.id && <Chip tone="info" label={t('dispatch.driver')} />}
               {badgeFor?.(person.id)}
             </Row>
-            <BusyChips spans={clashesOf(person)} />
+            {chipsOf(person)}
           </Line>
         ))}
         {people.length === 0 && (
@@ -119,9 +126,7 @@ export function CrewCard({
         )}
         {!!children && <View style={styles.actions}>{children}</View>}
       </View>
-      {menuOf && actionsFor && (
-        <MenuSheet title={menuOf.name} actions={actionsFor(menuOf)} onClose={() => setMenuOf(undefined)} />
-      )}
+      {menuOf && menuFor?.(menuOf, () => setMenuOf(undefined))}
     </FilledCard>
   );
 }

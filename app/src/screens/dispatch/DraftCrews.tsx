@@ -1,4 +1,4 @@
-import { isOn, obstaclesTo, settledCrews, type Board, type Crew } from '@walkboard/domain/dispatch/board';
+import { settledCrews, troublesOf, type Board, type Crew } from '@walkboard/domain/dispatch/board';
 import { isBlank, takeOff } from '@walkboard/domain/dispatch/draft';
 import type { Suggestion } from '@walkboard/domain/dispatch/suggestCrew';
 import { useState } from 'react';
@@ -7,6 +7,7 @@ import { Banner } from '@/components/Banner';
 import { Button, IconButton, type Action } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { Page } from '@/components/Screen';
+import { MenuSheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { CrewCard, type Member } from './CrewCard';
 import { HoursSheet } from './HoursSheet';
@@ -20,11 +21,15 @@ interface Props {
   onOpenPicker?: (kind: 'trucks' | 'people') => void;
 }
 
-function SuggestionNotice({ unfilled, hasClash }: Pick<Suggestion, 'unfilled'> & { hasClash: boolean }) {
+function SuggestionNotice({ takenOff, unfilled }: Suggestion) {
   const { t } = useTranslation();
-  const gaps = hasClash ? (['busyPick', ...unfilled] as const) : unfilled;
-  if (gaps.length === 0) return <Banner tone="good" text={t('dispatch.suggested')} />;
-  return <Banner tone="warning" text={gaps.map((gap) => t(`dispatch.unfilled.${gap}`)).join(' ')} />;
+  const sentences = [
+    ...(takenOff.length > 0 ? [t('dispatch.takenOff', { names: takenOff.join(', ') })] : []),
+    ...(unfilled.length > 0
+      ? unfilled.map((gap) => t(`dispatch.unfilled.${gap}`))
+      : [t('dispatch.suggested')]),
+  ];
+  return <Banner tone={unfilled.length > 0 ? 'warning' : 'good'} text={sentences.join(' ')} />;
 }
 
 /** The day as it would be saved, with each crew's hours, lead and driver to change. */
@@ -34,11 +39,9 @@ export function DraftCrews({ board, draft, onOpenPicker }: Props) {
   const crews = useCrewTitles()(settledCrews(board, draft.crews));
   const hoursOf = crews.find(({ id }) => id === hoursOfId);
   const hasPicks = !crews.every(isBlank);
-
-  const clashesOn = (crew: Crew) =>
-    [...board.trucks, ...board.people]
-      .filter(({ id }) => isOn(crew, id))
-      .flatMap((holder) => obstaclesTo(board, crew, holder));
+  const hasClash = crews.some((crew) => troublesOf(board, crew).clashes.length > 0);
+  // A clash that comes about after a suggestion outdates its notice.
+  const offersSwap = hasClash && !draft.suggestion?.unfilled.includes('loadedTruck');
 
   function actionsFor(crew: Crew, { id, isTruck }: Member): Action[] {
     const giveRole = (role: 'leadId' | 'driverId') => () =>
@@ -78,16 +81,17 @@ export function DraftCrews({ board, draft, onOpenPicker }: Props) {
 
   return (
     <Page>
-      {draft.unfilled && (
-        <SuggestionNotice unfilled={draft.unfilled} hasClash={crews.flatMap(clashesOn).length > 0} />
-      )}
+      {offersSwap && <Banner icon="flash-outline" text={t('dispatch.swapHint')} />}
+      {!offersSwap && draft.suggestion && <SuggestionNotice {...draft.suggestion} />}
       {crews.map((crew) => (
         <CrewCard
           key={crew.id}
           crew={crew}
           selected={crews.length > 1 && crew.id === draft.active.id}
-          clashes={clashesOn(crew)}
-          actionsFor={(member) => actionsFor(crew, member)}
+          {...troublesOf(board, crew)}
+          menuFor={(member, onClose) => (
+            <MenuSheet title={member.name} actions={actionsFor(crew, member)} onClose={onClose} />
+          )}
           onChangeHours={() => setHoursOfId(crew.id)}
         >
           {(onOpenPicker ?? crews.length > 1) && (

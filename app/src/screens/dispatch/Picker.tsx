@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { isOn, isPerson, settledCrews, type Board } from '@walkboard/domain/dispatch/board';
 import { pickList, type Candidate } from '@walkboard/domain/dispatch/ranking';
 import { isOfficeRole } from '@walkboard/domain/permissions';
+import { driverOf } from '@walkboard/domain/plan/crewRoles';
 import { emptyCrew } from '@walkboard/domain/plan/crews';
 import { matchesSearch } from '@walkboard/domain/text';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Segmented } from '@/components/Choices';
@@ -38,20 +39,28 @@ interface Props {
 }
 
 /** The company's trucks or people, each free or busy for the hours of the crew that is being filled. */
-export function Picker({ kind, titled, query, draft, onPick }: Props) {
+export function Picker(props: Props) {
+  const board = props.query.data;
+  return board ? <Offers {...props} board={board} /> : <NotLoaded query={props.query} />;
+}
+
+function Offers({ kind, titled, query, board, draft, onPick }: Props & { board: Board }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mayAdd = useCan('company.manage');
   const crewTitles = useCrewTitles();
   const [typed, setTyped] = useState('');
-  const board = query.data;
-  if (!board) return <NotLoaded query={query} />;
 
   const { active } = draft;
   const crews = crewTitles(settledCrews(board, draft.crews));
   // A second truck starts a crew of its own, at the day's hours.
-  const filling = kind === 'trucks' && active.truckId ? { ...active, ...emptyCrew(board.day) } : active;
-  const all = pickList(board, filling, board[kind]);
+  const { start, end } = kind === 'trucks' && active.truckId ? board.day : active;
+  const filling = useMemo(
+    () => ({ ...emptyCrew(board.day), id: active.id, start, end }),
+    [board.day, active.id, start, end],
+  );
+  // Only the hours count, so neither a pick nor a typed letter ranks 200 people again.
+  const all = useMemo(() => pickList(board, filling, board[kind]), [board, filling, kind]);
   const found = all.filter(({ holder }) =>
     matchesSearch(
       isPerson(holder) ? `${holder.name} ${t(`common.role.${holder.role}`)}` : holder.name,
@@ -78,7 +87,7 @@ export function Picker({ kind, titled, query, draft, onPick }: Props) {
     if (!own) return { checked: false, place: on[0] && t('dispatch.row.onCrew', { crew: on[0].title }) };
     const roles = [
       own.leadId === id && t('dispatch.row.leads'),
-      own.truckId && own.driverId === id && t('dispatch.row.drives'),
+      driverOf(own) === id && t('dispatch.row.drives'),
     ];
     return { checked: true, place: roles.filter(Boolean).join(' · ') };
   }

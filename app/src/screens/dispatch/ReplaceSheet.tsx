@@ -18,8 +18,7 @@ import { Text } from '@/components/Text';
 import { showSuccess } from '@/components/Toast';
 import { useJob } from '@/hooks/api/jobs';
 import { useOnline } from '@/hooks/useAccount';
-import { useDayName } from '@/hooks/useDayName';
-import { useFormats } from '@/hooks/useFormats';
+import { useSpanText } from '../plan/useSpanText';
 import { CandidateRow } from './CandidateRow';
 import { DayScale } from './DayBar';
 import { SEARCH_FROM } from './Picker';
@@ -50,8 +49,7 @@ function Replacements({
   onClose,
 }: Props & { job: Job; day: JobDay; crew: Assignment }) {
   const { t } = useTranslation();
-  const formats = useFormats();
-  const dayName = useDayName();
+  const spanText = useSpanText();
   const online = useOnline();
   const query = useBoard(job, day, [crew]);
   const { save, failure, isSaving } = useSaveCrews(job, day);
@@ -85,9 +83,7 @@ function Replacements({
   return (
     <Sheet flush title={t('dispatch.replace.title', { name })} footer={footer} onClose={onClose}>
       <Stack style={styles.top}>
-        <Text variant="small">
-          {`${t('common.job', { number: job.number })} · ${dayName(day.date)}, ${formats.hours(crew.start, crew.end)}`}
-        </Text>
+        <Text variant="small">{`${t('common.job', { number: job.number })} · ${spanText(crew)}`}</Text>
         {all.length >= SEARCH_FROM && <SearchBox value={typed} onChange={setTyped} />}
       </Stack>
       <Loaded query={query}>

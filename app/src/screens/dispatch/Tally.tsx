@@ -1,4 +1,4 @@
-import { staffingOn, type Board, type Crew } from '@walkboard/domain/dispatch/board';
+import { staffingOn, troublesOf, type Board, type Crew } from '@walkboard/domain/dispatch/board';
 import { needsTruck } from '@walkboard/domain/dispatch/staffing';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/Card';
@@ -15,7 +15,7 @@ function Count({ isShort, children }: { isShort: boolean; children: string }) {
   );
 }
 
-/** Movers against those needed, volume against capacity, and any role that nobody fills. */
+/** Movers against those needed, volume against capacity, any role that nobody fills, and any conflicts. */
 export function Tally({ board, crews }: { board: Board; crews: readonly Crew[] }) {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -24,6 +24,7 @@ export function Tally({ board, crews }: { board: Board; crews: readonly Crew[] }
   const unfilledRoles = (['noLead', 'noDriver'] as const).filter(
     (role) => movers > 0 && shortfalls.includes(role),
   );
+  const conflicts = crews.flatMap((crew) => troublesOf(board, crew).clashes).length;
   const sizes = { volume: formats.number(volumeCuFt ?? 0), capacity: formats.number(capacityCuFt ?? 0) };
 
   function spaceText() {
@@ -47,6 +48,11 @@ export function Tally({ board, crews }: { board: Board; crews: readonly Crew[] }
       )}
       {unfilledRoles.length > 0 && (
         <Count isShort>{unfilledRoles.map((role) => t(`dispatch.tally.${role}`)).join(' · ')}</Count>
+      )}
+      {conflicts > 0 && (
+        <IconLine icon="warning-outline" color="danger">
+          {t('plan.conflict.title', { count: conflicts })}
+        </IconLine>
       )}
     </>
   );

@@ -15,7 +15,7 @@ interface Edit {
   base: Crew[];
   crews: Crew[];
   /** Set from a suggestion until the next choice. */
-  unfilled?: Suggestion['unfilled'];
+  suggestion?: Suggestion;
 }
 
 const versionOf = (crews: readonly Crew[]) => crewsVersion(crews.filter((crew) => !isBlank(crew)));
@@ -40,8 +40,7 @@ export function useCrewDraft(job: Job, day: JobDay) {
   const active = current.crews.find(({ id }) => id === activeId) ?? current.crews[0] ?? firstCrew;
   const crews = withCrew(current.crews, active);
 
-  const change = (next: Crew[], unfilled?: Edit['unfilled']) =>
-    setKept({ ...current, crews: next, unfilled });
+  const change = (next: Crew[], suggestion?: Suggestion) => setKept({ ...current, crews: next, suggestion });
   const update = (crew: Crew) =>
     change(withCrew(crews, crew).filter((each) => each !== crew || !isBlank(crew) || crews.length === 1));
 
@@ -59,7 +58,7 @@ export function useCrewDraft(job: Job, day: JobDay) {
     isDirty,
     /** Someone else has saved this day since the choosing began. */
     isOutdated: isDirty && isBehind,
-    unfilled: current.unfilled,
+    suggestion: current.suggestion,
     activate: setActiveId,
     addCrew,
     discard: () => setKept(undefined),
@@ -84,7 +83,7 @@ export function useCrewDraft(job: Job, day: JobDay) {
 
     suggest: (board: Board) => {
       const suggestion = suggestCrew(board, crews, randomUUID);
-      change(suggestion.crews, suggestion.unfilled);
+      change(suggestion.crews, suggestion);
     },
   };
 }

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Job, JobDay } from '@walkboard/domain/api/records/job';
 import { crewsOf } from '@walkboard/domain/plan/plan';
 import { isClosed } from '@walkboard/domain/status';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Card, IconLine } from '@/components/Card';
 import { useCan } from '@/hooks/useAccount';
 import { useDayName } from '@/hooks/useDayName';
@@ -24,13 +26,23 @@ export function CrewCards({ job }: { job: Job }) {
   const dayLabel = useDayLabel();
   const canEdit = useCan('jobs.edit');
   const [isDating, setDating] = useState(false);
+  const navigation = useNavigation();
+  const reschedule = useCan('dispatch') && !isClosed(job.status) && (
+    <Button
+      kind="plain"
+      size="small"
+      label={t('plan.reschedule.title')}
+      onPress={() => navigation.navigate('Reschedule', { jobId: job.id })}
+    />
+  );
   return (
     <>
-      {job.days.map((day) => (
+      {job.days.map((day, index) => (
         <Card
           key={day.id}
           icon={job.days.length > 1 ? STAGE_ICONS[day.stage] : 'calendar-outline'}
           title={`${dayLabel(job, day)} · ${dayName(day.date)}`}
+          action={index === 0 && reschedule}
         >
           {!crewShowsHours(job, day) && <IconLine icon="time-outline">{hoursText(day)}</IconLine>}
           <DayCrews job={job} day={day} />

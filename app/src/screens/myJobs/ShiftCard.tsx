@@ -1,4 +1,5 @@
 import type { Assignment, Job } from '@walkboard/domain/api/records/job';
+import { driverOf } from '@walkboard/domain/plan/crewRoles';
 import { useTranslation } from 'react-i18next';
 import { FilledCard, IconLine } from '@/components/Card';
 import { Chip, StatusChip } from '@/components/Chip';
@@ -21,7 +22,8 @@ export function ShiftCard({ job, assignment, withDate, selected, onPress }: Prop
   const { t } = useTranslation();
   const { user } = useMe();
   const formats = useFormats();
-  const { start, end, leadId, driverId, userIds, userNames, truckName } = assignment;
+  const { start, end, leadId, userIds, userNames, truckName } = assignment;
+  const driverId = driverOf(assignment);
 
   const day = job.days.find(({ id }) => id === assignment.jobDayId);
   const usualAddress = day?.stage === 'unloading' ? job.addresses.at(-1) : job.addresses[0];

@@ -75,7 +75,7 @@ export function DayCard({ job, day, editable }: Props & { editable: boolean }) {
           </IconLine>
         )}
       </Stack>
-      <DayCrews job={job} day={day} />
+      <DayCrews underHours job={job} day={day} />
     </Card>
   );
 }

@@ -9,11 +9,12 @@ import { Field } from '@/components/form/Field';
 import { ChoiceField, DateTimeField, SwitchField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormFrames';
 import { NumberField } from '@/components/form/NumberField';
-import { Row, Stack } from '@/components/Layout';
+import { Stack } from '@/components/Layout';
 import { Toggle } from '@/components/Toggle';
 import { useCan } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
 import { DayCrews } from '../dispatch/DayCrews';
+import { HoursFields } from '../dispatch/HoursFields';
 import { crewNames } from './crewNames';
 import { useDayForm } from './useDayForm';
 import { useHoursText } from './useHoursText';
@@ -56,10 +57,7 @@ export function DayForm({ title, job, day }: { title: string; job: Job; day?: Jo
       </Field>
       <DateTimeField control={control} name="date" mode="date" label={t('plan.editor.date')} />
       <Stack gap={8}>
-        <Row gap={12} align="flex-start">
-          <DateTimeField grow control={control} name="startTime" mode="time" label={t('plan.editor.start')} />
-          <DateTimeField grow control={control} name="endTime" mode="time" label={t('plan.editor.end')} />
-        </Row>
+        <HoursFields control={control} start="startTime" end="endTime" />
         {hours && hours.start < hours.end && <IconLine icon="time-outline">{hoursText(hours)}</IconLine>}
         {movesCrew && <IconLine icon="people-outline">{t('plan.editor.crewFollows')}</IconLine>}
       </Stack>

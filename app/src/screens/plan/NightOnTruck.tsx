@@ -1,5 +1,6 @@
 import type { Job, JobDay } from '@walkboard/domain/api/records/job';
 import { crewsOf, dayAfter } from '@walkboard/domain/plan/plan';
+import { isClosed } from '@walkboard/domain/status';
 import { daysBetween, type Instant } from '@walkboard/domain/time';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/Card';
@@ -31,9 +32,9 @@ export function NightOnTruck({ job, day, until }: { job: Job; day: JobDay; until
           ? t('plan.night.until', { trucks: loaded.join(', '), time: formats.dateTime(until) })
           : t('plan.night.noTruck')}
       </Text>
-      {leftBehind.length > 0 && (
+      {(!next || leftBehind.length > 0) && !isClosed(job.status) && (
         <IconLine icon="warning-outline" color="warning">
-          {t('plan.night.leftBehind', { trucks: leftBehind.join(', ') })}
+          {next ? t('plan.night.leftBehind', { trucks: leftBehind.join(', ') }) : t('plan.night.noUnloading')}
         </IconLine>
       )}
     </Stack>

@@ -4,6 +4,7 @@ import { addDays, type PlainDate } from '@walkboard/domain/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { IconLine } from '@/components/Card';
 import { Segmented } from '@/components/Choices';
 import { DateTimeField, SwitchField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormFrames';
@@ -11,7 +12,7 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { Stack } from '@/components/Layout';
 import { showSuccess } from '@/components/Toast';
 import { useRescheduleJob } from '@/hooks/api/plan';
-import { useFormats } from '@/hooks/useFormats';
+import { useFormats, useToday } from '@/hooks/useFormats';
 import { crewNames } from './crewNames';
 import { ReschedulePreview } from './ReschedulePreview';
 import { useConflicts } from './useConflicts';
@@ -26,6 +27,7 @@ const USUAL_MOVES = [
 function RescheduleForm({ job, firstDate }: { job: Job; firstDate: PlainDate }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const today = useToday();
   const reschedule = useRescheduleJob();
   const { saveChecked } = useConflicts();
   const form = useAppForm(rescheduleFields, { date: firstDate, keepCrew: true });
@@ -52,6 +54,9 @@ function RescheduleForm({ job, firstDate }: { job: Job; firstDate: PlainDate }) 
       form={form}
       onSave={save}
     >
+      <IconLine icon="calendar-outline">
+        {t('plan.reschedule.now', { date: formats.date(firstDate) })}
+      </IconLine>
       <Stack gap={8}>
         <DateTimeField
           control={control}
@@ -64,7 +69,7 @@ function RescheduleForm({ job, firstDate }: { job: Job; firstDate: PlainDate }) 
           options={USUAL_MOVES.map(([name, dates]) => ({
             value: addDays(firstDate, dates),
             label: t(`plan.reschedule.${name}`),
-          }))}
+          })).filter(({ value }) => value >= today)}
           value={date}
           onChange={(chosen) => form.setValue('date', chosen, { shouldDirty: true, shouldValidate: true })}
         />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api/ApiError';
 import { confirm } from '@/components/Dialog';
 import { ConflictList } from './ConflictList';
-import { useBusyText } from './useBusyText';
 
 interface CheckOptions {
   /** Of the confirming button; "Assign anyway" if not given. */
@@ -36,5 +35,5 @@ export function useConflicts() {
     }
   }
 
-  return { busyText: useBusyText(), saveChecked };
+  return { saveChecked };
 }

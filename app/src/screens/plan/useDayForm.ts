@@ -28,7 +28,9 @@ export function useDayForm(job: Job, day: JobDay | undefined) {
   const { saveChecked } = useConflicts();
 
   const id = day?.id ?? newId;
-  const { date, stage, startTime, endTime, addressId } = day ?? proposeNextDay(job, today, timezone);
+  const { date, stage, startTime, endTime, addressId, sameCrewAsDayBefore } = day
+    ? { ...day, sameCrewAsDayBefore: false }
+    : proposeNextDay(job, today, timezone);
   const form = useAppForm(dayFields, {
     date,
     stage,
@@ -37,7 +39,7 @@ export function useDayForm(job: Job, day: JobDay | undefined) {
     addressId,
     overnightOnTruck: day?.overnightOnTruck ?? false,
     priceCents: day?.priceCents ?? null,
-    sameCrewAsDayBefore: false,
+    sameCrewAsDayBefore,
   });
 
   const values = useWatch({ control: form.control });
