@@ -82,6 +82,16 @@ test('a mouse drags a block to another truck and day, and a clash asks first', a
   await expect(block(row(page, 'Truck 10'), '.*Clash$')).toHaveCount(2);
 });
 
+test('a drop on a date that is past asks first', async ({ company, open }) => {
+  const { owner } = await smallFirm(company);
+  await bookMove(owner, { date: '2020-06-01' });
+  const page = await open(owner, 'calendar?week=2020-06-01', { size: 'desktop' });
+  await dragTo(page, block(page, '#1'), 'Truck 10', 'Wed');
+  await expect(page.getByRole('dialog')).toContainText('This date is in the past.');
+  await button(page, 'Move anyway').click();
+  await expect(block(row(page, 'Truck 10'), '#1.*Wed')).toBeVisible();
+});
+
 test('on a tablet, a finger lifts a block by resting on it', async ({ company, open }) => {
   const { owner } = await plannedFirm(company);
   const page = await open(owner, `${WEEK}&rows=people`, { size: 'tablet', hasTouch: true });

@@ -9,8 +9,11 @@ import { Touchable } from '@/components/Touchable';
 import { RADIUS, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useFormats } from '@/hooks/useFormats';
-import { CELL_TEXT, type Grid } from './grid';
+import { CELL_TEXT, type Grid, type GridMetrics } from './grid';
 import { useGridWords } from './useGridWords';
+
+/** In a narrower cell, the number of people would cut the hours short. */
+const HEAD_COUNT_FROM = 124;
 
 const STATUS_ICONS: Partial<Record<JobStatus, IconName>> = {
   lead: 'hourglass-outline',
@@ -37,7 +40,15 @@ function lookOf(block: Block): { tone: Tone; icon?: IconName } {
   };
 }
 
-export function BlockFace({ block, isRoomy, isOpen }: { block: Block; isRoomy: boolean; isOpen: boolean }) {
+export function BlockFace({
+  block,
+  metrics,
+  isOpen,
+}: {
+  block: Block;
+  metrics: GridMetrics;
+  isOpen: boolean;
+}) {
   const { t } = useTranslation();
   const colors = useColors();
   const { blockName, cellHours } = useGridWords();
@@ -49,7 +60,7 @@ export function BlockFace({ block, isRoomy, isOpen }: { block: Block; isRoomy: b
   const tint = colors[`${tone}Tint`];
   const ground = { backgroundColor: tint, borderColor: isOpen ? colors[tone] : tint };
 
-  if (!isRoomy) {
+  if (!metrics.isRoomy) {
     return (
       <View style={[styles.face, styles.narrow, ground]}>
         {mark}
@@ -83,7 +94,7 @@ export function BlockFace({ block, isRoomy, isOpen }: { block: Block; isRoomy: b
         <Text {...CELL_TEXT} variant="caption" grow>
           {hours.whole}
         </Text>
-        {'day' in block && block.crew && (
+        {'day' in block && block.crew && metrics.cellWidth >= HEAD_COUNT_FROM && (
           <>
             <Icon name="people-outline" size={12} color="quiet" />
             <Text {...CELL_TEXT} variant="caption">
@@ -122,7 +133,7 @@ export function BlockView({ block, grid }: { block: Block; grid: Grid }) {
         onPress={() => grid.followsGesture() || grid.onOpen(block)}
         onLongPress={grid.onLongPress && (() => grid.followsGesture() || grid.onLongPress?.(block))}
       >
-        <BlockFace block={block} isRoomy={grid.isRoomy} isOpen={jobId === grid.openJobId} />
+        <BlockFace block={block} metrics={grid} isOpen={jobId === grid.openJobId} />
       </Touchable>
     </View>
   );

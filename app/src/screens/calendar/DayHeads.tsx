@@ -12,7 +12,12 @@ import { themedStyles } from '@/hooks/useColors';
 import { useFormats } from '@/hooks/useFormats';
 import { CELL_TEXT, type Grid } from './grid';
 
-function LoadMark({ of, load }: { of: 'trucks' | 'movers'; load: Load }) {
+const ICON_WIDTH = 17;
+const DIGIT_WIDTH = 7.5;
+
+const figures = ({ needed, onHand }: Load) => `${needed}/${onHand}`;
+
+function LoadMark({ of, load, hasIcon }: { of: 'trucks' | 'movers'; load: Load; hasIcon: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isShort = load.needed > load.onHand;
@@ -24,9 +29,9 @@ function LoadMark({ of, load }: { of: 'trucks' | 'movers'; load: Load }) {
       aria-label={t(`calendar.load.${of}`, { ...load })}
       style={[styles.load, isShort && styles.short]}
     >
-      <Icon name={of === 'trucks' ? 'bus-outline' : 'people-outline'} size={12} color={color} />
+      {hasIcon && <Icon name={of === 'trucks' ? 'bus-outline' : 'people-outline'} size={12} color={color} />}
       <Text {...CELL_TEXT} variant={isShort ? 'tag' : 'caption'} color={color}>
-        {load.needed}/{load.onHand}
+        {figures(load)}
       </Text>
     </View>
   );
@@ -38,11 +43,17 @@ export function DayHeads({ week, columns, grid }: { week: Week | undefined; colu
   const styles = useStyles();
   const formats = useFormats();
   const loads = useMemo(() => week && weekLoads(week, columns), [week, columns]);
+  const hasIcons = !loads?.some(
+    ({ movers }) => ICON_WIDTH + DIGIT_WIDTH * figures(movers).length > grid.cellWidth,
+  );
   const [{ start } = { start: '' }] = columns;
   const zoneLabel = formats.time(start).replace(formats.bareTime(start), '').trim();
   const legend = (
     <Text variant="caption" align={grid.isRoomy ? undefined : 'center'}>
-      {[t('calendar.legend'), zoneLabel && t('calendar.zone', { zone: zoneLabel })]
+      {[
+        t(hasIcons ? 'calendar.legend' : 'calendar.legendWithoutIcons'),
+        zoneLabel && t('calendar.zone', { zone: zoneLabel }),
+      ]
         .filter(Boolean)
         .join(' · ')}
     </Text>
@@ -66,8 +77,8 @@ export function DayHeads({ week, columns, grid }: { week: Week | undefined; colu
                 </Text>
               </View>
               <View style={[styles.loads, grid.isRoomy && styles.inLine]}>
-                {load && <LoadMark of="trucks" load={load.trucks} />}
-                {load && <LoadMark of="movers" load={load.movers} />}
+                {load && <LoadMark of="trucks" load={load.trucks} hasIcon={hasIcons} />}
+                {load && <LoadMark of="movers" load={load.movers} hasIcon={hasIcons} />}
               </View>
             </Stack>
           );
@@ -87,11 +98,9 @@ const useStyles = themedStyles((colors) => ({
   loads: { alignItems: 'center', rowGap: 1, maxWidth: '100%' },
   load: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 2,
-    maxWidth: '100%',
     paddingHorizontal: 2,
     borderRadius: 4,
   },

@@ -11,7 +11,7 @@ import { Stack } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useMe, useOnline } from '@/hooks/useAccount';
-import { useFormats } from '@/hooks/useFormats';
+import { useFormats, useToday } from '@/hooks/useFormats';
 import { useGridWords } from './useGridWords';
 import { useSaveMove } from './useSaveMove';
 
@@ -30,6 +30,7 @@ export function MoveSheet({ block, rows, mode, onMoved, onClose }: Props) {
   const online = useOnline();
   const formats = useFormats();
   const { rowName, blockName, cellHours } = useGridWords();
+  const today = useToday();
   const saveMove = useSaveMove();
   const [date, setDate] = useState(block.date);
   const [rowId, setRowId] = useState(block.rowId);
@@ -78,10 +79,12 @@ export function MoveSheet({ block, rows, mode, onMoved, onClose }: Props) {
             label={t('calendar.day')}
             value={date}
             onChange={setDate}
-            options={row.cells.map(({ date: value }) => ({
-              value,
-              label: `${formats.datePart(value, { weekday: 'short' })} ${formats.datePart(value, { day: 'numeric' })}`,
-            }))}
+            options={row.cells
+              .filter((cell) => cell.date >= today || cell.date === block.date)
+              .map(({ date: value }) => ({
+                value,
+                label: `${formats.datePart(value, { weekday: 'short' })} ${formats.datePart(value, { day: 'numeric' })}`,
+              }))}
           />
         </Stack>
       )}

@@ -48,6 +48,7 @@ export function WeekGrid({ query, rows, columns, movable, onTurn, onAskMove, ...
   const grid: Grid = {
     ...shared,
     ...metrics,
+    target: drag.target,
     followsGesture: gestures.followsGesture,
     onTouch: (block) => touch(movable(block)),
     onLongPress: canDrag ? undefined : (block) => onAskMove(movable(block)),
@@ -66,13 +67,7 @@ export function WeekGrid({ query, rows, columns, movable, onTurn, onAskMove, ...
             <List
               ref={list}
               query={{ ...query, data: rows }}
-              renderItem={(row) => (
-                <WeekRow
-                  row={row}
-                  grid={grid}
-                  targetDate={drag.target?.row.id === row.id ? drag.target.date : undefined}
-                />
-              )}
+              renderItem={(row) => <WeekRow row={row} grid={grid} />}
               empty={{ icon: 'calendar-outline', title: '' }}
             />
           </Animated.View>
@@ -82,7 +77,7 @@ export function WeekGrid({ query, rows, columns, movable, onTurn, onAskMove, ...
             aria-hidden
             style={[styles.ghost, { width: metrics.cellWidth }, gestures.ghostStyle]}
           >
-            <BlockFace block={drag.block} isRoomy={metrics.isRoomy} isOpen />
+            <BlockFace block={drag.block} metrics={metrics} isOpen />
           </Animated.View>
         )}
       </View>

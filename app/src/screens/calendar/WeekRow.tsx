@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CalendarRow } from '@walkboard/domain/calendar/rows';
-import type { PlainDate } from '@walkboard/domain/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -68,9 +68,9 @@ function RowName({ row, grid }: { row: CalendarRow; grid: Grid }) {
   );
 }
 
-/** `targetDate` is the cell that a dragged block is over. */
-export function WeekRow({ row, grid, targetDate }: { row: CalendarRow; grid: Grid; targetDate?: PlainDate }) {
+export function WeekRow({ row, grid }: { row: CalendarRow; grid: Grid }) {
   const styles = useStyles();
+  const targetDate = useStore(grid.target, ({ rowId, date }) => (rowId === row.id ? date : undefined));
   return (
     <View
       role="group"

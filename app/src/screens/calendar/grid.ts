@@ -1,6 +1,7 @@
 import { DAYS_IN_A_WEEK } from '@walkboard/domain/calendar/columns';
 import type { Block } from '@walkboard/domain/calendar/rows';
 import type { PlainDate } from '@walkboard/domain/time';
+import type { StoreApi } from 'zustand/vanilla';
 
 const NAME_WIDTH = 132;
 const ROOMY_FROM = 740;
@@ -14,9 +15,16 @@ export function gridMetrics(width: number) {
 
 export type GridMetrics = ReturnType<typeof gridMetrics>;
 
+/** The cell that a dragged block is over. */
+export interface DropTarget {
+  rowId?: string;
+  date?: PlainDate;
+}
+
 /** What every row and block of the grid shares. */
 export interface Grid extends GridMetrics {
   today: PlainDate;
+  target: StoreApi<DropTarget>;
   openJobId: string | undefined;
   onOpen: (block: Block) => void;
   onLongPress: ((block: Block) => void) | undefined;

@@ -1,10 +1,10 @@
 import { blockMove } from '@walkboard/domain/calendar/blockMove';
 import type { CalendarRow, JobBlock } from '@walkboard/domain/calendar/rows';
-import type { PlainDate } from '@walkboard/domain/time';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { createStore } from 'zustand/vanilla';
 import type { ListRef } from '@/components/List';
 import { showFailure } from '@/components/Toast';
-import type { GridMetrics } from './grid';
+import type { DropTarget, GridMetrics } from './grid';
 import { useSaveMove } from './useSaveMove';
 
 /** This close to the list's top or foot, a dragged block scrolls it. */
@@ -23,7 +23,8 @@ export function useBlockDrag(
   const touched = useRef<JobBlock>(undefined);
   const pointer = useRef<{ x: number; y: number }>(undefined);
   const [block, setBlock] = useState<JobBlock>();
-  const [target, setTarget] = useState<{ row: CalendarRow; date: PlainDate }>();
+  // Not state: as a block crosses the grid, only the cells that it leaves and enters are drawn again.
+  const [target] = useState(() => createStore<DropTarget>(() => ({})));
 
   const listTop = () => gridHeight - (list.current?.getWindowSize().height ?? 0);
 
@@ -46,7 +47,7 @@ export function useBlockDrag(
   function onAim(x: number, y: number) {
     pointer.current = { x, y };
     const next = targetAt(x, y);
-    setTarget((last) => (last?.row === next?.row && last?.date === next?.date ? last : next));
+    target.setState({ rowId: next?.row.id, date: next?.date });
   }
 
   const scrollAtEdge = useEffectEvent(() => {
@@ -70,7 +71,7 @@ export function useBlockDrag(
     // The next drag may have begun while this one was being saved.
     if (pointer.current) return;
     setBlock(undefined);
-    setTarget(undefined);
+    target.setState({ rowId: undefined });
   }
 
   function onDrop(x: number, y: number, wasReleased: boolean) {

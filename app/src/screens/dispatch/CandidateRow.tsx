@@ -6,6 +6,7 @@ import {
   type Crew,
 } from '@walkboard/domain/dispatch/board';
 import type { Offer } from '@walkboard/domain/dispatch/ranking';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
@@ -18,14 +19,12 @@ interface Props {
   board: Board;
   crew: Crew;
   candidate: Offer;
-  checked: boolean;
-  single?: boolean;
   /** Their part in the form so far. */
   place?: string;
-  onPress: () => void;
 }
 
-export function CandidateRow({ board, crew, candidate, place, ...choice }: Props) {
+/** A pick changes this for one row or two, so the others are not drawn again. */
+const Standing = memo(function Standing({ board, crew, candidate, place }: Props) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { holder, obstacles, advisories, misfits, isVeteran } = candidate;
@@ -49,11 +48,7 @@ export function CandidateRow({ board, crew, candidate, place, ...choice }: Props
   }
 
   return (
-    <ListRow
-      {...choice}
-      title={holder.name}
-      leading={isPerson(holder) ? <Avatar name={holder.name} /> : <Avatar icon="bus-outline" />}
-    >
+    <>
       <Text variant="small">
         {!!status && (
           <>
@@ -72,6 +67,26 @@ export function CandidateRow({ board, crew, candidate, place, ...choice }: Props
       </Text>
       <TroubleChips clashes={obstacles} advisories={advisories} />
       <DayBar board={board} wanted={crew} busy={busyElsewhere(board, holder)} obstacles={obstacles} />
+    </>
+  );
+});
+
+export function CandidateRow({
+  checked,
+  single,
+  onPress,
+  ...standing
+}: Props & { checked: boolean; single?: boolean; onPress: () => void }) {
+  const { holder } = standing.candidate;
+  return (
+    <ListRow
+      checked={checked}
+      single={single}
+      title={holder.name}
+      leading={isPerson(holder) ? <Avatar name={holder.name} /> : <Avatar icon="bus-outline" />}
+      onPress={onPress}
+    >
+      <Standing {...standing} />
     </ListRow>
   );
 }
