@@ -57,6 +57,19 @@ test('an absence that hits an assignment is a clash until the person is replaced
   expect(await itemsOf(owner)).toEqual([]);
 });
 
+test('of two jobs that want one truck, the one whose load it does not hold gives way', async () => {
+  const { owner, two } = await newFirm();
+  const [loaded, other] = [await bookMove(owner), await bookMove(owner, { date: day(1), time: '08:00' })];
+  for (const job of [loaded, other]) await assign(owner, job, [], { truckId: two.id });
+  await owner.call('updateDay', { params: { id: loaded.days[0].id }, body: { overnightOnTruck: true } });
+  await owner.call('createDay', {
+    params: { id: loaded.id },
+    body: { date: day(1), stage: 'unloading', startTime: '09:00', sameCrewAsDayBefore: true, force: true },
+  });
+  const clashes = (await itemsOf(owner)).filter(({ kind }) => kind === 'clash');
+  expect(clashes).toMatchObject([{ jobId: other.id, names: ['Truck 2'], other: { jobId: loaded.id } }]);
+});
+
 test.each([
   ['06:00-12:00 12:30-20:00', '06:00-10:00', []],
   ['06:00-12:00 12:29-20:00', '06:00-10:00', [{ kind: 'tightGap', jobNumber: 2, minutes: 29 }]],

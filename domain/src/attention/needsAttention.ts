@@ -38,12 +38,23 @@ function notStarted({ days, now, zone }: Context): AttentionItem[] {
 }
 
 function clashItems({ busy, now, dayOf, nameOf }: Context): AttentionItem[] {
+  const nights = busy.filter(({ kind }) => kind === 'overnight');
+  const holdsLoad = ({ jobId, truckId, start }: BusySpan) =>
+    nights.some((night) => night.jobId === jobId && night.truckId === truckId && night.start <= start);
+  /** How hard it is to change. No other truck can stand in for the one that holds a job's load. */
+  function firmness(span: BusySpan) {
+    if (!isPlanned(span)) return 2;
+    return holdsLoad(span) ? 1 : 0;
+  }
+  const told = new Set<string>();
   return standingClashes(busy).flatMap(([earlier, later]) => {
-    // Of two assignments the later gives way; against anything else, the assignment does.
-    const laterYields = later.kind === 'assignment' || (isPlanned(later) && earlier.kind !== 'assignment');
-    const [own, other] = laterYields ? [later, earlier] : [earlier, later];
+    const [own, other] = firmness(later) <= firmness(earlier) ? [later, earlier] : [earlier, later];
     const day = dayOf(own);
     if (!day || earlierOf(own.end, other.end) <= now) return [];
+    // A truck's night and the unloading that follows it are one trouble for the job that wants the truck.
+    const trouble = [own.assignmentId, holderOf(own), other.absenceId ?? other.jobId].join();
+    if (told.has(trouble)) return [];
+    told.add(trouble);
     const what = `${other.kind}/${other.absenceId ?? other.jobDayId}`;
     return {
       ...onDay(day, what),
