@@ -27,7 +27,7 @@ test('a crew hears live of being added, moved and taken off, and the office sees
   company,
   open,
 }) => {
-  const { owner, helper } = await smallFirm(company);
+  const { owner, helper, two } = await smallFirm(company);
   const job = await bookMove(owner, { date: day(1) });
   const [phone, desk] = [await open(helper), await open(owner, `jobs/${job.id}`)];
   await expect(text(phone, 'No jobs for you')).toBeVisible();
@@ -42,6 +42,9 @@ test('a crew hears live of being added, moved and taken off, and the office sees
   await expect(text(phone, '#1 has changed')).toBeVisible();
   await button(phone, 'Got it: #1').click();
   await expect(button(phone, 'Got it: #1')).toHaveCount(0);
+
+  await owner.call('updateAssignment', { params: { id: crew.id }, body: { truckId: two.id } });
+  await expect(phone.getByRole('button', { name: '#1 has changed' })).toContainText('Truck 2');
 
   await owner.call('deleteAssignment', { params: { id: crew.id } });
   await expect(text(phone, 'You are off #1')).toBeVisible();

@@ -45,7 +45,7 @@ export function MyJobsTab() {
         query={{ ...query, data }}
         header={
           <>
-            <Notices notices={query.data?.notices ?? []} onOpen={openJob} />
+            <Notices notices={query.data?.notices ?? []} jobs={query.data?.jobs ?? []} onOpen={openJob} />
             {!!clockJobId && (
               <Stack style={styles.banner}>
                 <RunningClockBanner />

@@ -1,4 +1,5 @@
 import type { Notice } from '@walkboard/domain/api/myJobs';
+import type { Job } from '@walkboard/domain/api/records/job';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, TAP, type Tone } from '@/constants/theme';
 import { useAnswerNotice } from '@/hooks/api/myJobs';
-import { useOnline } from '@/hooks/useAccount';
+import { useMe, useOnline } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
 import { useDayName } from '@/hooks/useDayName';
 import { useFormats } from '@/hooks/useFormats';
@@ -24,15 +25,24 @@ const LOOKS: Record<Notice['kind'], { tone: Tone; icon: IconName }> = {
   removed: { tone: 'danger', icon: 'remove-circle-outline' },
 };
 
-type Open = (jobId: string) => void;
+interface Props {
+  /** The person's own. */
+  jobs: Job[];
+  onOpen: (jobId: string) => void;
+}
 
-function NoticeCard({ notice, onOpen }: { notice: Notice; onOpen: Open }) {
+function NoticeCard({ notice, jobs, onOpen }: Props & { notice: Notice }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const dayName = useDayName();
   const answer = useAnswerNotice();
   const { id, kind, jobId, jobNumber, date, start, end, formerDate } = notice;
   const { tone, icon } = LOOKS[kind];
+  const { user } = useMe();
+  // The truck may be all that has changed.
+  const truckName = jobs
+    .find((job) => job.id === jobId)
+    ?.assignments.find((crew) => crew.start === start && crew.userIds.includes(user.id))?.truckName;
 
   const words = (
     <>
@@ -42,6 +52,11 @@ function NoticeCard({ notice, onOpen }: { notice: Notice; onOpen: Open }) {
       <Text variant="small" color="text">
         {start && end ? `${dayName(date)}, ${formats.hours(start, end)}` : dayName(date)}
       </Text>
+      {kind === 'moved' && !!truckName && (
+        <Text variant="small" color="text">
+          {truckName}
+        </Text>
+      )}
       {!!formerDate && <Text variant="small">{t('myJobs.was', { date: formats.date(formerDate) })}</Text>}
     </>
   );
@@ -67,14 +82,14 @@ function NoticeCard({ notice, onOpen }: { notice: Notice; onOpen: Open }) {
 }
 
 /** The changes that the person has not yet answered, soonest first. */
-export function Notices({ notices, onOpen }: { notices: Notice[]; onOpen: Open }) {
+export function Notices({ notices, ...props }: Props & { notices: Notice[] }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? notices : notices.slice(0, SHOWN_AT_FIRST);
   return (
     <Stack aria-live="polite" gap={8} style={notices.length > 0 && styles.notices}>
       {shown.map((notice) => (
-        <NoticeCard key={notice.id} notice={notice} onOpen={onOpen} />
+        <NoticeCard key={notice.id} notice={notice} {...props} />
       ))}
       {shown.length < notices.length && (
         <Button
