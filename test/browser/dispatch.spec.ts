@@ -132,6 +132,29 @@ test('from Today, a sick driver is marked absent and replaced in at most seven t
   ]);
 });
 
+test("on a move's second day, its Overview offers today's crew and not yesterday's", async ({
+  company,
+  open,
+}) => {
+  const { dispatcher, dan } = await yardOf(company);
+  const job = await bookMove(dispatcher, { date: day(-1) });
+  await assign(dispatcher, job, [dan]);
+  await dispatcher.call('createDay', {
+    params: { id: job.id },
+    body: { date: day(), stage: 'unloading', sameCrewAsDayBefore: true },
+  });
+  await company.owner.call('updateUser', { params: { id: dan.id }, body: { phone: '347 555 0117' } });
+  const page = await open(dispatcher, `jobs/${job.id}`);
+  await expect(text(page, 'Unloading · Today')).toBeVisible();
+  await expect(member(page, 'Dan Diaz')).toHaveCount(1);
+
+  await tab(page, 'Days').click();
+  await member(page, 'Dan Diaz').first().click();
+  await expect(button(page, 'Call (347) 555-0117')).toBeEnabled();
+  await button(page, 'Mark absent').click();
+  await expect(input(page, 'From')).toHaveValue(day());
+});
+
 test('two dispatchers see one truck free; the second to save sees it busy and is asked', async ({
   company,
   open,

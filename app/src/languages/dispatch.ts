@@ -30,6 +30,7 @@ export const dispatch = texts({
     markAbsent: 'Mark absent',
     markInShop: 'Mark as in the shop',
     call: 'Call {{phone}}',
+    noPhone: 'No phone number',
     keepLoaded: 'Keep loaded overnight',
     keptLoaded: 'The load stays on the truck',
     planUnloading: 'Now plan when it comes off.',
@@ -75,6 +76,7 @@ export const dispatch = texts({
       capacity: 'Room for {{capacity}} cu ft',
       noLead: 'No lead',
       noDriver: 'No driver',
+      tightHours: 'Tight hours',
     },
     hours: {
       title: 'Crew hours',
@@ -169,6 +171,7 @@ export const dispatch = texts({
     markAbsent: 'Marcar ausente',
     markInShop: 'Marcar en el taller',
     call: 'Llamar {{phone}}',
+    noPhone: 'Sin teléfono',
     keepLoaded: 'Dejar cargado de noche',
     keptLoaded: 'La carga se queda en el camión',
     planUnloading: 'Ahora planifica la descarga.',
@@ -214,6 +217,7 @@ export const dispatch = texts({
       capacity: 'Caben {{capacity}} pies³',
       noLead: 'Sin responsable',
       noDriver: 'Sin conductor',
+      tightHours: 'Horario ajustado',
     },
     hours: {
       title: 'Horario del equipo',

@@ -16,7 +16,7 @@ import {
 import { isBlank, seat, takeOff, withCrew } from './draft';
 import { rankBy, rankFor, type Candidate } from './ranking';
 import { smallestFleet } from './smallestFleet';
-import { needsTruck, type Shortfall } from './staffing';
+import type { Shortfall } from './staffing';
 
 /** For a job that does not say how many movers it needs. */
 const MOVERS_TO_A_CREW = 2;
@@ -31,7 +31,7 @@ export interface Suggestion {
 
 const isPicked = (crews: readonly Crew[], id: string) => crews.some((crew) => isOn(crew, id));
 
-/** The crews without whoever is busy. A truck stays if it holds the load, and otherwise gives way to a free one as large as is needed. */
+/** The crews without whoever is busy. A busy truck gives way to a free one, unless it holds the load. */
 function withoutBusy(board: Board, picked: readonly Crew[]): Crew[] {
   let crews = [...picked];
   const loaded = loadedTruckIds(board);

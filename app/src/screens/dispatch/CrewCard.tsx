@@ -134,7 +134,7 @@ export function CrewCard({
 const styles = StyleSheet.create({
   lines: { marginVertical: -8 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
-  tappable: { minHeight: TAP },
+  tappable: { minHeight: TAP, paddingVertical: 8 },
   rule: { paddingVertical: 4 },
   // Brings a round button's icon in line with those of the rows.
   actions: { paddingVertical: 8, marginRight: -12 },

@@ -10,7 +10,7 @@ import { useEditTime } from '@/hooks/api/core';
 import { usePeople } from '@/hooks/api/people';
 import { useUpdateDay } from '@/hooks/api/plan';
 import { useCan } from '@/hooks/useAccount';
-import { useFormats } from '@/hooks/useFormats';
+import { useFormats, useToday } from '@/hooks/useFormats';
 import { useConflicts } from '../plan/useConflicts';
 import type { Member } from './CrewCard';
 
@@ -49,11 +49,17 @@ export function MemberMenu({ job, day, member: { id, name, isTruck }, onReplace,
   const formats = useFormats();
   const keepLoaded = useKeepLoaded(job, day);
   const mayKeepLoaded = useCan('jobs.edit') && isTruck && !day.overnightOnTruck;
+  // Someone who calls in sick is away today, whichever of the job's days they were found on.
+  const today = useToday();
+  const date = day.date > today ? day.date : today;
   const phone = usePeople().data?.find((person) => person.id === id)?.phone;
 
   const actions: (Action | false)[] = [
     !isTruck && {
-      label: t('dispatch.call', { phone: phone ? formats.phone(phone) : '' }),
+      label:
+        phone === null
+          ? t('dispatch.noPhone')
+          : t('dispatch.call', { phone: phone ? formats.phone(phone) : '' }),
       icon: 'call-outline',
       disabled: !phone,
       onPress: () => openURL(`tel:${phone}`),
@@ -61,7 +67,7 @@ export function MemberMenu({ job, day, member: { id, name, isTruck }, onReplace,
     {
       label: t(isTruck ? 'dispatch.markInShop' : 'dispatch.markAbsent'),
       icon: isTruck ? 'construct-outline' : 'medkit-outline',
-      onPress: () => navigation.navigate('Absence', { [isTruck ? 'truckId' : 'userId']: id, date: day.date }),
+      onPress: () => navigation.navigate('Absence', { [isTruck ? 'truckId' : 'userId']: id, date }),
     },
     mayKeepLoaded && { label: t('dispatch.keepLoaded'), icon: 'moon-outline', onPress: keepLoaded },
     { label: t('dispatch.replace.action'), icon: 'swap-horizontal-outline', onPress: onReplace },

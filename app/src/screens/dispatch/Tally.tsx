@@ -15,7 +15,7 @@ function Count({ isShort, children }: { isShort: boolean; children: string }) {
   );
 }
 
-/** Movers against those needed, volume against capacity, any role that nobody fills, and any conflicts. */
+/** Movers against those needed, volume against capacity, and whatever else is amiss. */
 export function Tally({ board, crews }: { board: Board; crews: readonly Crew[] }) {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -24,7 +24,11 @@ export function Tally({ board, crews }: { board: Board; crews: readonly Crew[] }
   const unfilledRoles = (['noLead', 'noDriver'] as const).filter(
     (role) => movers > 0 && shortfalls.includes(role),
   );
-  const conflicts = crews.flatMap((crew) => troublesOf(board, crew).clashes).length;
+  const troubles = crews.map((crew) => troublesOf(board, crew));
+  const conflicts = troubles.flatMap(({ clashes }) => clashes).length;
+  const warnings = troubles.some(({ advisories }) => advisories.length > 0)
+    ? [...unfilledRoles, 'tightHours' as const]
+    : unfilledRoles;
   const sizes = { volume: formats.number(volumeCuFt ?? 0), capacity: formats.number(capacityCuFt ?? 0) };
 
   function spaceText() {
@@ -46,8 +50,8 @@ export function Tally({ board, crews }: { board: Board; crews: readonly Crew[] }
           {spaceText()}
         </Count>
       )}
-      {unfilledRoles.length > 0 && (
-        <Count isShort>{unfilledRoles.map((role) => t(`dispatch.tally.${role}`)).join(' · ')}</Count>
+      {warnings.length > 0 && (
+        <Count isShort>{warnings.map((warning) => t(`dispatch.tally.${warning}`)).join(' · ')}</Count>
       )}
       {conflicts > 0 && (
         <IconLine icon="warning-outline" color="danger">

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { Card, IconLine } from '@/components/Card';
 import { useCan } from '@/hooks/useAccount';
 import { useDayName } from '@/hooks/useDayName';
+import { useNow, useToday } from '@/hooks/useFormats';
 import { DayCrews } from '../dispatch/DayCrews';
 import { STAGE_ICONS } from '../plan/stageIcons';
 import { useDayLabel } from '../plan/useDayLabel';
@@ -18,7 +19,7 @@ import { ArrivalSheet } from './form/ArrivalSheet';
 const crewShowsHours = (job: Job, day: JobDay) =>
   crewsOf(job, day.id).some(({ start, end }) => start === day.start && end === day.end);
 
-/** Each day with its trucks and people, or the way to a first day. */
+/** Each day still to be worked, with its trucks and people, or the way to a first day. */
 export function CrewCards({ job }: { job: Job }) {
   const { t } = useTranslation();
   const hoursText = useHoursText();
@@ -26,6 +27,10 @@ export function CrewCards({ job }: { job: Job }) {
   const dayLabel = useDayLabel();
   const canEdit = useCan('jobs.edit');
   const [isDating, setDating] = useState(false);
+  const now = useNow();
+  const today = useToday();
+  // With yesterday's crew on top, a hurried hand would replace someone on the wrong day.
+  const coming = job.days.filter(({ date, end }) => date >= today || end > now);
   const navigation = useNavigation();
   const reschedule = useCan('dispatch') && !isClosed(job.status) && (
     <Button
@@ -37,7 +42,7 @@ export function CrewCards({ job }: { job: Job }) {
   );
   return (
     <>
-      {job.days.map((day, index) => (
+      {(coming.length > 0 && !isClosed(job.status) ? coming : job.days).map((day, index) => (
         <Card
           key={day.id}
           icon={job.days.length > 1 ? STAGE_ICONS[day.stage] : 'calendar-outline'}
