@@ -22,11 +22,18 @@ import type { Db } from './connection';
 
 type FilteredQuery = SelectQueryNode | UpdateQueryNode | DeleteQueryNode;
 
+/** These hold no query, and are most of every query's nodes, so they are not copied. */
+const LEAVES = new Set<OperationNode['kind']>(['ReferenceNode', 'ColumnNode', 'TableNode', 'ValueNode', 'OperatorNode']);
+
 class CompanyFilter extends OperationNodeTransformer {
   private readonly withNames = new Set<string>();
 
   constructor(private readonly companyId: unknown) {
     super();
+  }
+
+  override transformNode<Node extends OperationNode | undefined>(node: Node): Node {
+    return node && LEAVES.has(node.kind) ? node : super.transformNode(node);
   }
 
   protected override transformSelectQuery(node: SelectQueryNode) {

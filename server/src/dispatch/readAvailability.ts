@@ -34,10 +34,13 @@ const readMinutes = compiledOnce((db, week: Span) => {
     .select(sql`case when status = 'cancelled' then start else "closedAt" end`.as('at'))
     .where('jobs.id', '=', sql.ref<string>('assignments.jobId'));
   const worked = sql`least("end", ${releasedAt}, ${week.end}) - greatest(start, ${week.start})`;
-  const shifts = db
+  const crews = db
     .selectFrom('assignments')
-    .select([sql<string>`unnest("userIds")`.as('userId'), sql`date_part('epoch', ${worked})`.as('seconds')])
-    .where(overlapsSpan('assignments', week));
+    .select(['userIds', sql`date_part('epoch', ${worked})`.as('seconds')])
+    .where(overlapsSpan('assignments', week))
+    // With an offset, the time is worked out once for a crew, and not for each of its people.
+    .offset(sql.lit(0));
+  const shifts = db.selectFrom(crews.as('crews')).select([sql<string>`unnest("userIds")`.as('userId'), 'seconds']);
   return db
     .selectFrom(shifts.as('shifts'))
     .select(['userId', sql<number>`(sum(greatest(seconds, 0)) / 60)::int`.as('minutes')])

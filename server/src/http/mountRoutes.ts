@@ -1,6 +1,7 @@
 import { SERVER_TIME_HEADER, type Route, type RouteTable } from '@walkboard/domain/api/route';
 import { can } from '@walkboard/domain/permissions';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { actingAs } from '../auth/acting';
 import { signInIdOf } from '../auth/tokens';
 import { inTransaction } from '../scope';
@@ -57,6 +58,7 @@ export function mountRoutes<Table extends RouteTable>(
   for (const [name, route] of Object.entries(table)) {
     if (!route.access?.length) throw new Error(`The route ${name} does not declare who may call it.`);
     const handler = handlers[name] as unknown as AnyHandler;
+    const schema = typeof route.reply === 'string' ? undefined : z.compile(route.reply);
     app.route({
       method: route.method,
       url: route.path,
@@ -67,7 +69,7 @@ export function mountRoutes<Table extends RouteTable>(
           .headers({ 'cache-control': 'no-store', [SERVER_TIME_HEADER]: Date.now() });
         if (typeof route.reply === 'string') reply.type(route.reply);
         const answer = await run(route, handler, services, request, reply);
-        return typeof route.reply === 'string' ? answer : route.reply.parse(answer);
+        return schema ? schema.parse(answer) : answer;
       },
     });
   }
