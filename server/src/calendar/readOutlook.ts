@@ -9,13 +9,12 @@ import type { Scope } from '../scope';
 
 const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', PlainDate>) => {
   // A day lasts at most 24 hours, but its crews and its night on the truck can reach much further.
-  const dated = db
-    .selectFrom('job_days')
-    .select('id')
-    .where('date', '>=', args.eve)
-    .where('date', '<=', args.lastDate)
-    .where('end', '>', args.start);
-  const worked = db.selectFrom('assignments').select('jobDayId').where(overlapsSpan('assignments', args));
+  const isDated = sql<boolean>`date between ${args.eve} and ${args.lastDate} and "end" > ${args.start}`;
+  const dated = db.selectFrom('job_days').select('id').where(isDated);
+  const worked = db
+    .selectFrom('assignments')
+    .select('jobDayId as id')
+    .where(overlapsSpan('assignments', args));
   const loaded = db
     .selectFrom('job_days')
     .select('id')
@@ -30,16 +29,16 @@ const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', Plain
       'day.jobId',
       'date',
       'stage',
+      'day.start',
+      'day.end',
+      'arrivalStart',
+      'arrivalEnd',
       'number as jobNumber',
       'status',
       'moversCount',
       'volumeCuFt',
     ])
     .select((eb) => [
-      iso(eb.ref('day.start')).as('start'),
-      iso(eb.ref('day.end')).as('end'),
-      iso(eb.ref('arrivalStart')).as('arrivalStart'),
-      iso(eb.ref('arrivalEnd')).as('arrivalEnd'),
       eb
         .selectFrom('customers')
         .select('name')
@@ -65,7 +64,7 @@ const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', Plain
           .whereRef('jobDayId', '=', 'day.id'),
       ).as('assignments'),
     ])
-    .where(sql<boolean>`day.id = any(array${dated} || array${worked} || array${loaded})`)
+    .where(sql<boolean>`(${isDated} or day.id = any(array${worked.unionAll(loaded).except(dated)}))`)
     .where('status', '<>', 'cancelled')
     .orderBy('day.start')
     .orderBy('number');

@@ -2,6 +2,7 @@ import type { companyRoutes } from '@walkboard/domain/api/company';
 import { activityEntry, kindsIn, PROFILE_FIELDS } from '@walkboard/domain/api/records/activity';
 import { activityAsSeenBy, companyAsSeenBy } from '@walkboard/domain/companyView';
 import { compiledOnce } from '../db/compiledOnce';
+import { listedBy } from '../db/expressions';
 import { readPage } from '../db/paging';
 import { editTime } from '../db/records';
 import type { Handlers } from '../http/handlers';
@@ -15,7 +16,13 @@ const readSetup = compiledOnce((db) =>
   db.selectNoFrom((eb) => [
     eb.exists(eb.selectFrom('trucks').select('id')).as('hasTruck'),
     eb.exists(eb.selectFrom('users').select('id').offset(1)).as('hasPeople'),
-    eb.selectFrom('jobs').select('number').orderBy('number').limit(1).as('firstJob'),
+    eb
+      .selectFrom('jobs')
+      .select('number')
+      .where(listedBy('number'))
+      .orderBy('number')
+      .limit(1)
+      .as('firstJob'),
   ]),
 );
 

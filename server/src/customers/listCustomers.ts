@@ -5,9 +5,8 @@ import { normalPhone } from '@walkboard/domain/phone';
 import { searchWords } from '@walkboard/domain/search';
 import { compiledOnce } from '../db/compiledOnce';
 import { isAnyOf } from '../db/expressions';
-import { readPage } from '../db/paging';
+import { holdsWords, readMatches } from '../db/readMatches';
 import type { Call } from '../http/handlers';
-import { readMatches } from '../jobs/readMatches';
 import { selectCustomers } from './customers';
 
 type Listing = Call<typeof customerRoutes.listCustomers>;
@@ -23,9 +22,15 @@ function findIds({ db, company, query }: Listing): Promise<Page<{ id: string }>>
     const stored = normalPhone(phone, company.country) ?? '';
     rows = rows.where((eb) => eb('phone', '=', stored).or('email', '=', email));
   }
-  const paging = { cursor, by: ['searchText' as const, 'id' as const], direction: 'asc' as const };
   const words = searchWords(q, company.country);
-  return words.length > 0 ? readMatches(db, { ...paging, rows, words }) : readPage(rows, paging);
+  return readMatches(db, {
+    rows,
+    words,
+    matches: holdsWords(words),
+    cursor,
+    by: ['searchText', 'id'],
+    direction: 'asc',
+  });
 }
 
 export async function listCustomers(call: Listing): Promise<Page<Customer>> {

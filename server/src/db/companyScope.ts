@@ -23,7 +23,13 @@ import type { Db } from './connection';
 type FilteredQuery = SelectQueryNode | UpdateQueryNode | DeleteQueryNode;
 
 /** These hold no query, and are most of every query's nodes, so they are not copied. */
-const LEAVES = new Set<OperationNode['kind']>(['ReferenceNode', 'ColumnNode', 'TableNode', 'ValueNode', 'OperatorNode']);
+const LEAVES = new Set<OperationNode['kind']>([
+  'ReferenceNode',
+  'ColumnNode',
+  'TableNode',
+  'ValueNode',
+  'OperatorNode',
+]);
 
 class CompanyFilter extends OperationNodeTransformer {
   private readonly withNames = new Set<string>();

@@ -27,12 +27,17 @@ function readInstant(text: string): Instant {
   return date ? `${date}T${time}.${fraction.padEnd(3, '0')}Z` : instantOf(text);
 }
 
+/** The library's reader goes a character at a time, for the sake of quotes that no id needs. */
+const readIds = (text: string) => (text === '{}' ? [] : text.slice(1, -1).split(','));
+const UUID_ARRAY: number = 2951;
+
 const { builtins } = pg.types;
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.TIMESTAMPTZ, readInstant);
+types.setTypeParser(UUID_ARRAY, readIds);
 
 /** Names each distinct statement, so that PostgreSQL plans it once per connection and not on every call. */
 function preparing(pool: pg.Pool): PostgresPool {

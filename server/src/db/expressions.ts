@@ -11,6 +11,14 @@ export function isAnyOf(column: string, values: readonly string[]) {
   return sql<SqlBool>`${sql.ref(column)} = any(${values})`;
 }
 
+/**
+ * True of every row. The index of a company's long list serves only queries that compare the list's column,
+ * so a query that merely orders by the column needs this.
+ */
+export function listedBy(column: string) {
+  return sql<SqlBool>`${sql.ref(column)} <= ${sql.ref(column)}`;
+}
+
 /** Rows whose [start, end) overlaps the span, written so that their range index is used. */
 export function overlapsSpan(table: 'assignments' | 'absences', span: Span) {
   return sql<SqlBool>`tstzrange(${sql.ref(`${table}.start`)}, ${sql.ref(`${table}.end`)}) && tstzrange(${span.start}, ${span.end})`;

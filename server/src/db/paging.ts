@@ -22,7 +22,7 @@ export async function readPage<Schema, From extends keyof Schema, Item>(
     cursor,
     by,
     direction = 'asc',
-  }: { cursor?: string; by: StringReference<Schema, From>[]; direction?: 'asc' | 'desc' },
+  }: { cursor?: string; by: readonly StringReference<Schema, From>[]; direction?: 'asc' | 'desc' },
 ): Promise<Page<Item>> {
   let page = by.reduce((ordered, column) => ordered.orderBy(sql.ref(column), direction), query);
   if (cursor) {

@@ -40,7 +40,9 @@ const readMinutes = compiledOnce((db, week: Span) => {
     .where(overlapsSpan('assignments', week))
     // With an offset, the time is worked out once for a crew, and not for each of its people.
     .offset(sql.lit(0));
-  const shifts = db.selectFrom(crews.as('crews')).select([sql<string>`unnest("userIds")`.as('userId'), 'seconds']);
+  const shifts = db
+    .selectFrom(crews.as('crews'))
+    .select([sql<string>`unnest("userIds")`.as('userId'), 'seconds']);
   return db
     .selectFrom(shifts.as('shifts'))
     .select(['userId', sql<number>`(sum(greatest(seconds, 0)) / 60)::int`.as('minutes')])

@@ -1,27 +1,24 @@
 import { can } from '@walkboard/domain/permissions';
 import type { Instant } from '@walkboard/domain/time';
-import { expressionBuilder, sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
-import type { Row, Tables } from '../db/tables';
+import type { Db } from '../db/connection';
+import type { Row } from '../db/tables';
 import { notFound } from '../http/refusal';
 import type { Acting, Scope } from '../scope';
 
-/** A condition: this person is on the crew of the job whose id is in `jobIdColumn`. */
-export function isOnJob(userId: string, jobIdColumn = 'jobs.id') {
-  const eb = expressionBuilder<Tables>();
-  return eb.exists(
-    eb
-      .selectFrom('crew_stints')
-      .select('crew_stints.jobId')
-      .where('crew_stints.jobId', '=', sql.ref<string>(jobIdColumn))
-      .where('crew_stints.userId', '=', userId)
-      .where('crew_stints.removedAt', 'is', null),
-  );
+/** The places that this person holds on crews. */
+export function stintsOf(db: Db, userId: string) {
+  return db.selectFrom('crew_stints').where('userId', '=', userId).where('removedAt', 'is', null);
 }
 
-const readJobRow = compiledOnce((db, { jobId, userId }: { jobId: string; userId: string }) =>
-  db.selectFrom('jobs').selectAll().select(isOnJob(userId).as('onCrew')).where('id', '=', jobId),
-);
+const readJobRow = compiledOnce((db, { jobId, userId }: { jobId: string; userId: string }) => {
+  const onJob = stintsOf(db, userId).select('jobId').where('jobId', '=', jobId);
+  return db
+    .selectFrom('jobs')
+    .selectAll()
+    .select((eb) => eb.exists(onJob).as('onCrew'))
+    .where('id', '=', jobId);
+});
 
 async function findJob(acting: Acting, jobId: string) {
   const [job] = await readJobRow(acting, { jobId, userId: acting.actor.id });

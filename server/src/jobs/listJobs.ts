@@ -9,10 +9,10 @@ import { compiledOnce } from '../db/compiledOnce';
 import type { Db } from '../db/connection';
 import { isAnyOf } from '../db/expressions';
 import { readPage } from '../db/paging';
+import { holdsWords, readMatches } from '../db/readMatches';
 import type { Call } from '../http/handlers';
-import { isOnJob } from './access';
+import { stintsOf } from './access';
 import { selectJobs } from './readJobs';
-import { readMatches } from './readMatches';
 
 type Listing = Call<typeof jobRoutes.listJobs>;
 
@@ -23,6 +23,10 @@ const WITHOUT_CONTACTS = sql<string>`split_part("searchText", chr(10), 1)`;
 function hasDayOn(db: Db, date: string) {
   const days = db.selectFrom('job_days').select('jobId').where('date', '=', date);
   return sql<boolean>`jobs.id = any (array${days})`;
+}
+
+function numbersWorkedBy(db: Db, userId: string) {
+  return stintsOf(db, userId).select('jobNumber').distinct().orderBy('jobNumber', 'desc').as('worked');
 }
 
 const jobsOnDate = compiledOnce((db, { date }: { date: string }) =>
@@ -39,20 +43,21 @@ const jobsByIds = compiledOnce((db, { ids }: { ids: string[] }) =>
 function findIds({ db, actor, company, query }: Listing): Promise<Page<{ id: string }>> {
   const { cursor, date, status, customerId, q = '' } = query;
   const isOffice = can(actor, 'jobs.viewAll');
-  let jobs = db.selectFrom('jobs').select('id');
-  if (!isOffice) jobs = jobs.where(isOnJob(actor.id));
+  let jobs = db
+    .selectFrom('jobs')
+    .select('id')
+    .$if(!isOffice, (all) => all.innerJoin(numbersWorkedBy(db, actor.id), 'worked.jobNumber', 'number'));
   if (status) jobs = jobs.where('status', '=', status);
   if (customerId) jobs = jobs.where('customerId', '=', customerId);
   if (date) jobs = jobs.where(hasDayOn(db, date));
 
-  const paging = { cursor, by: ['number' as const], direction: 'desc' as const };
+  const paging = { cursor, by: ['number'], direction: 'desc' } as const;
   const words = searchWords(q, company.country);
   const named = searchedJobNumber(q);
-  if (words.length === 0) return readPage(jobs.select('number'), paging);
   if (named?.isCertain) return readPage(jobs.select('number').where('number', '=', named.number), paging);
 
   const rows = jobs.select(['searchText', 'number']);
-  const search = { ...paging, words, text: isOffice ? undefined : WITHOUT_CONTACTS };
+  const search = { ...paging, words, matches: holdsWords(words, isOffice ? undefined : WITHOUT_CONTACTS) };
   if (!named) return readMatches(db, { ...search, rows });
   return readMatches(db, {
     ...search,

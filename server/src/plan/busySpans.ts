@@ -34,17 +34,13 @@ const noReason = sql`null::text`.as('reason');
 const noSince = sql`null::timestamptz`.as('since');
 const CREW = ['crew.id', 'crew.truckId', 'crew.jobId', 'crew.jobDayId'] as const;
 
-/*
- * Planning this query costs several times more than running it. With each argument inside a subquery, PostgreSQL
- * sees nothing to gain from planning again. Its joins are lateral, with an offset that keeps them so: the one
- * plan then looks rows up by index, whatever it guesses of their number.
- */
 const during = (from: string, to: string, { start, end }: Span) =>
-  sql<SqlBool>`tstzrange(${sql.ref(from)}, ${sql.ref(to)}) && (select tstzrange(${start}, ${end}))`;
+  sql<SqlBool>`tstzrange(${sql.ref(from)}, ${sql.ref(to)}) && tstzrange(${start}, ${end})`;
 
 const holdsAnyOf = ({ everyone, userIds, truckIds }: Args) =>
-  sql<SqlBool>`((select ${everyone}::boolean) or "userIds" || "truckId" && (select ${userIds}::uuid[] || ${truckIds}::uuid[]))`;
+  sql<SqlBool>`(${everyone}::boolean or "userIds" || "truckId" && (select ${userIds}::uuid[] || ${truckIds}::uuid[]))`;
 
+/** The joins are lateral, with an offset that keeps them so: rows are then looked up by index, however many. */
 const crewsWhere = (db: Db, column: 'jobId' | 'jobDayId', equals: string) =>
   db
     .selectFrom('assignments')
@@ -84,7 +80,7 @@ const clockedIn = (db: Db, { withClocks }: Args) =>
     .crossJoinLateral(crewsWhere(db, 'jobId', 'time_entries.jobId'))
     .select([kind('clock'), ...CREW, sql`array["userId"]`.as('userIds'), 'crew.start', 'crew.end'])
     .select([noReason, 'time_entries.start as since'])
-    .where(sql<SqlBool>`(select ${withClocks}::boolean) and "userId" = any("userIds")`)
+    .where(sql<SqlBool>`${withClocks}::boolean and "userId" = any("userIds")`)
     .where('time_entries.end', 'is', null)
     .$castTo<BusyRow>();
 
@@ -107,11 +103,15 @@ const readRows = compiledOnce((db, args: Args) => {
     .select(['number', 'status', 'closedAt'])
     .where('id', '=', sql.ref<string>('busy.jobId'))
     .offset(sql.lit(0));
-  return db
-    .selectFrom(busy.as('busy'))
-    .leftJoinLateral(job.as('job'), (join) => join.onTrue())
-    .selectAll()
-    .$castTo<BusyRow>();
+  return (
+    db
+      .selectFrom(busy.as('busy'))
+      .leftJoinLateral(job.as('job'), (join) => join.onTrue())
+      .selectAll()
+      // Callers sort the spans, which is far quicker when they are nearly in order.
+      .orderBy('start')
+      .$castTo<BusyRow>()
+  );
 });
 
 const jobOf = ({ jobId, number, status, closedAt }: BusyRow) => ({ id: jobId, number, status, closedAt });

@@ -16,6 +16,7 @@ export interface DispatchTables {
   /** Written by a trigger on assignments. */
   crew_stints: CompanyColumn & {
     jobId: string;
+    jobNumber: number;
     assignmentId: string;
     userId: string;
     addedAt: Instant;
