@@ -2,6 +2,8 @@ import { contractTextFields, type ContractText } from '@walkboard/domain/api/con
 import { CONTRACT_PLACEHOLDERS, DEFAULT_CONTRACT } from '@walkboard/domain/contract';
 import { LANGUAGES } from '@walkboard/domain/language';
 import { writePlaceholders } from '@walkboard/domain/placeholders';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -14,17 +16,25 @@ import { useEditTime } from '@/hooks/api/core';
 import { useContractText, useUpdateContractText } from '@/hooks/api/crew';
 import { confirmDiscard } from '@/navigation/useLeaveGuard';
 
+const isDefault = (body: string) => Object.values(DEFAULT_CONTRACT).includes(body);
+
 function ContractTextForm({ stored }: { stored: ContractText }) {
   const { t } = useTranslation();
   const editTime = useEditTime();
   const update = useUpdateContractText();
   const form = useAppForm(contractTextFields, { body: stored.body, language: stored.language });
+  const { control, getValues, setValue } = form;
+  const language = useWatch({ control, name: 'language' });
+
+  // A company's own words stay as they are, but the default follows the language.
+  useEffect(() => {
+    if (isDefault(getValues('body'))) setValue('body', DEFAULT_CONTRACT[language], { shouldDirty: true });
+  }, [language, getValues, setValue]);
 
   async function startFromDefault() {
-    const { body, language } = form.getValues();
-    const isTyped = ![stored.body, ...Object.values(DEFAULT_CONTRACT)].includes(body);
-    if (isTyped && !(await confirmDiscard())) return;
-    form.setValue('body', DEFAULT_CONTRACT[language], { shouldDirty: true, shouldValidate: true });
+    const body = getValues('body');
+    if (body !== stored.body && !isDefault(body) && !(await confirmDiscard())) return;
+    setValue('body', DEFAULT_CONTRACT[language], { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -37,14 +47,14 @@ function ContractTextForm({ stored }: { stored: ContractText }) {
     >
       <ChoiceField
         inline
-        control={form.control}
+        control={control}
         name="language"
         label={t('crew.text.language')}
         hint={t('crew.text.languageHint')}
         options={LANGUAGES.map((value) => ({ value, label: t(`crew.text.languages.${value}`) }))}
       />
       <TextField
-        control={form.control}
+        control={control}
         name="body"
         kind="multiline"
         label={t('crew.text.body')}
