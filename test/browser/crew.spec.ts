@@ -262,6 +262,26 @@ test('close-out stops running clocks, and asks before the last day whether the m
   await expect(text(page, /^Closed out/)).toBeVisible();
 });
 
+test('a clock stopped at close-out stays stopped while the list of entries lags behind', async ({
+  company,
+  open,
+}) => {
+  const { foreman, job } = await crewedMove(company);
+  await Promise.all([tap(foreman, job, 'start'), sign(foreman, job)]);
+  const page = await open(foreman, `jobs/${job.id}/close-out`, { serviceWorkers: 'block' });
+  const stop = button(page, 'Stop the clock of The foreman');
+  await expect(stop).toBeVisible();
+  await page.route('**/time-entries*', () => undefined);
+  await stop.click();
+  await page.waitForFunction(() =>
+    Object.entries(localStorage).some(
+      ([key, kept]) => key.includes('getMyClock') && kept.includes('"clock":null'),
+    ),
+  );
+  await expect(stop).toBeHidden();
+  await expect(button(page, 'Complete job')).toBeEnabled();
+});
+
 test('a finger on the pad does not scroll the page, and a change to the text asks for a new signature', async ({
   company,
   open,
@@ -297,7 +317,10 @@ test('the office edits the text and prints the signed contract; a dispatcher see
 }) => {
   const { owner, foreman, job, params } = await crewedMove(company);
   const page = await open(owner, 'contract-text', { size: 'desktop' });
+  await page.getByRole('radio', { name: 'Spanish' }).click();
+  await expect(input(page, 'Text')).toHaveValue(/^Contrato de mudanza/);
   await input(page, 'Text').fill('<b>{customer}</b> pays {total}');
+  await page.getByRole('radio', { name: 'English' }).click();
   await button(page, 'Save').click();
   await expect(input(page, 'Text')).toBeHidden();
   await foreman.call('addExtra', { params, body: { label: 'Piano', unitCents: 20_000 } });

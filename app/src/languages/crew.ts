@@ -31,7 +31,7 @@ export const crew = texts({
     lateHint:
       'What is marked “Received late” reached the office after the job was closed. It is counted here.',
     worked: 'Time worked',
-    workedHere: 'Worked on this job',
+    workedHere: 'On this job',
     yourTime: 'Your time',
     noTime: 'No time recorded yet',
     noTimeHint: "Each person's hours appear here once they start their clock in My Jobs.",
@@ -88,7 +88,6 @@ export const crew = texts({
       tax: 'Tax',
       total: 'Final total',
       offline: 'Completing the job needs a signal. Until then, everything is kept on this device.',
-      unsent: 'What is still on this device is sent first.',
       unsentBlock: 'Taps, extras or a signature for this job could not be sent. See Pending.',
       refused: 'The server refused something for this job. It is not counted here.',
       earlyTitle: 'Is the whole move done?',
@@ -203,7 +202,6 @@ export const crew = texts({
       total: 'Total final',
       offline:
         'Para completar el trabajo hace falta señal. Mientras tanto, todo se guarda en este dispositivo.',
-      unsent: 'Primero se envía lo que queda en este dispositivo.',
       unsentBlock:
         'No se pudieron enviar marcas de reloj, extras o una firma de este trabajo. Revisa Pendientes.',
       refused: 'El servidor rechazó algo de este trabajo. Aquí no se cuenta.',

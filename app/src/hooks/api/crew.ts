@@ -108,7 +108,7 @@ export function useCloseOut(id: string) {
   const isAwaited = (item: OutboxItem) =>
     item.jobId === id && !item.delivered && AWAITED_BY_CLOSE_OUT.includes(item.kind);
   return {
-    unsent: useUnsent().filter(isAwaited),
+    hasRefused: useUnsent().some((item) => isAwaited(item) && item.refusal),
 
     /** Sends the job's taps, extras and signature first. Photos and videos follow in their own time. */
     async complete() {

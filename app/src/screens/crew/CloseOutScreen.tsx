@@ -65,7 +65,6 @@ function CloseOut({ job, summary }: { job: Job; summary: WorkSummary }) {
   const closeOut = useCloseOut(job.id);
   const running = useTimeEntries(job.id).entries.filter(({ end }) => end === null);
   const isOpen = isWorkable(job.status);
-  const hasRefused = closeOut.unsent.some(({ refusal }) => refusal);
 
   async function complete() {
     const lastDate = job.days.at(-1)?.date ?? today;
@@ -114,11 +113,11 @@ function CloseOut({ job, summary }: { job: Job; summary: WorkSummary }) {
         {isOpen && !online && (
           <Banner tone="warning" icon="cloud-offline-outline" text={t('crew.closeOut.offline')} />
         )}
-        {(hasRefused || (online && closeOut.unsent.length > 0)) && (
+        {closeOut.hasRefused && (
           <Banner
-            tone={hasRefused ? 'danger' : 'warning'}
+            tone="danger"
             icon="cloud-upload-outline"
-            text={t(hasRefused ? 'crew.closeOut.refused' : 'crew.closeOut.unsent')}
+            text={t('crew.closeOut.refused')}
             action={{ label: t('pending.title'), onPress: () => navigation.navigate('Pending') }}
           />
         )}

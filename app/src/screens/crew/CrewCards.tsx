@@ -45,6 +45,7 @@ export function CrewCards({ job }: { job: Job }) {
             {dayLabel(job, day)} · {dayName(day.date)}
           </Text>
           {day.overnightOnTruck && <IconLine icon="moon-outline">{t('crew.overnight')}</IconLine>}
+          {crewsOf(job, day.id).length === 0 && <Text variant="small">{t('jobs.noCrew')}</Text>}
           {crewsOf(job, day.id).map((assignment) => (
             <Crew key={assignment.id} assignment={assignment} />
           ))}

@@ -15,6 +15,10 @@ export function EntriesCard({ title, icon, entries }: { title: string; icon: Ico
   const formats = useFormats();
   const now = useNow();
   const dates = entries.map(({ start }) => formats.date(formats.dateOf(start)));
+  const hoursOf = ({ start, end }: Entry) =>
+    end && formats.dateOf(end) !== formats.dateOf(start)
+      ? `${formats.time(start)} – ${formats.dateTime(end)}`
+      : formats.hours(start, end);
   return (
     <Card title={title} icon={icon}>
       <Stack role="list" aria-label={title}>
@@ -24,7 +28,7 @@ export function EntriesCard({ title, icon, entries }: { title: string; icon: Ico
             <SummaryLine
               icon={CLOCK_ICONS[entry.kind]}
               label={t(`crew.kind.${entry.kind}`)}
-              detail={formats.hours(entry.start, entry.end)}
+              detail={hoursOf(entry)}
               figure={formats.duration(minutesOf([entry], now))}
             >
               {!entry.end && <Chip tone="info" icon="play" label={t('crew.running')} />}

@@ -25,12 +25,16 @@ export function OnSiteSection({ job }: { job: Job }) {
   const runsJob = useCan('jobs.run');
   const isOpen = isWorkable(job.status);
   const entries = useOwnEntries(job.id);
+  const ownTime = entries.length > 0 && (
+    <EntriesCard title={t('crew.yourTime')} icon="time-outline" entries={entries} />
+  );
   return (
     <>
       <Page>
         <PinnedNotes job={job} />
         {isOpen ? <ClockPanel job={job} /> : <NotWorkable job={job} />}
         <RunningClockBanner exceptJobId={job.id} />
+        {!isOpen && ownTime}
         {runsJob && isOpen && (
           <Row align="stretch">
             <ContractButton job={job} />
@@ -45,9 +49,7 @@ export function OnSiteSection({ job }: { job: Job }) {
         {runsJob && <ExtrasCard job={job} />}
         <MoveFacts job={job} />
         <CrewCards job={job} />
-        {entries.length > 0 && (
-          <EntriesCard title={t('crew.yourTime')} icon="time-outline" entries={entries} />
-        )}
+        {isOpen && ownTime}
       </Page>
       <Rule />
       <Row align="stretch" style={styles.foot}>
