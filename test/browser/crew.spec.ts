@@ -124,6 +124,8 @@ test('a whole move runs offline, and the office gets the times of the taps and t
   await page.context().setOffline(false);
   await button(page, 'Complete job').click();
   await expect(text(page, /^Closed out/)).toBeVisible();
+  await button(page, 'Close-out').click();
+  await expect(line(page, 'Final total: $625.00')).toBeVisible();
 
   const minutesAt = (instant) => Math.abs(Math.round(minutesBetween(morning, instant)));
   expect(

@@ -34,13 +34,13 @@ export function OnSiteSection({ job }: { job: Job }) {
         <PinnedNotes job={job} />
         {isOpen ? <ClockPanel job={job} /> : <NotWorkable job={job} />}
         <RunningClockBanner exceptJobId={job.id} />
-        {!isOpen && ownTime}
-        {runsJob && isOpen && (
+        {runsJob && (
           <Row align="stretch">
             <ContractButton job={job} />
-            <CloseOutButton job={job} />
+            {(isOpen || job.status === 'completed') && <CloseOutButton job={job} />}
           </Row>
         )}
+        {!isOpen && ownTime}
         {job.addresses.length > 0 && (
           <Card flush title={t('jobs.address.title')} icon="map-outline">
             <AddressList addresses={job.addresses} />
@@ -54,7 +54,7 @@ export function OnSiteSection({ job }: { job: Job }) {
       <Rule />
       <Row align="stretch" style={styles.foot}>
         <AddMediaButton job={job} />
-        {runsJob && (isOpen ? <AddExtraButton job={job} /> : <ContractButton job={job} />)}
+        {runsJob && isOpen && <AddExtraButton job={job} />}
       </Row>
     </>
   );
