@@ -80,7 +80,7 @@ export const plan = texts({
   },
   es: {
     busy: {
-      assignment: 'Ocupado: trabajo #{{number}}, {{time}}',
+      assignment: 'Ocupado: #{{number}}, {{time}}',
       overnight: 'Cargado de noche: trabajo #{{number}}, hasta el {{time}}',
       overrun: 'Con retraso: trabajo #{{number}}, fin previsto {{time}}',
       allDay: 'todo el día',
