@@ -20,6 +20,17 @@ export function searchWords(typed: string, country: string): string[] {
   return [...new Set(words)].filter(Boolean).slice(0, MOST_WORDS);
 }
 
+const STREET_KIND = /^(street|avenue|road|rd|drive|boulevard|blvd|parkway|pkwy|highway|hwy)\.?$/i;
+const ALSO_A_SURNAME = /^(north|south|east|west|lane|ln|court|ct|place)\.?$/i;
+
+/** People say "214 West 85th Street" and write "214 W 85th St", so such words need not match. */
+export function jobSearchWords(typed: string, country: string): string[] {
+  const words = searchWords(typed, country);
+  const isAddress = words.some((word) => /^\d/.test(word));
+  const kept = words.filter((word) => !STREET_KIND.test(word) && !(isAddress && ALSO_A_SURNAME.test(word)));
+  return kept.length > 0 ? kept : words;
+}
+
 /** "#12" can only mean job 12. A bare "12" may also be part of an address or a phone. */
 export function searchedJobNumber(typed: string): { number: number; isCertain: boolean } | null {
   const [, mark, digits] = /^((?:job|trabajo)?\s*#?)\s*([1-9]\d{0,8})$/i.exec(typed.trim()) ?? [];

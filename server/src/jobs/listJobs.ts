@@ -3,7 +3,7 @@ import type { jobRoutes } from '@walkboard/domain/api/jobs';
 import type { Job } from '@walkboard/domain/api/records/job';
 import { jobAsSeenBy } from '@walkboard/domain/jobView';
 import { can } from '@walkboard/domain/permissions';
-import { searchedJobNumber, searchWords } from '@walkboard/domain/search';
+import { searchedJobNumber, jobSearchWords } from '@walkboard/domain/search';
 import { sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Db } from '../db/connection';
@@ -52,7 +52,7 @@ function findIds({ db, actor, company, query }: Listing): Promise<Page<{ id: str
   if (date) jobs = jobs.where(hasDayOn(db, date));
 
   const paging = { cursor, by: ['number'], direction: 'desc' } as const;
-  const words = searchWords(q, company.country);
+  const words = jobSearchWords(q, company.country);
   const named = searchedJobNumber(q);
   if (named?.isCertain) return readPage(jobs.select('number').where('number', '=', named.number), paging);
 
