@@ -1,6 +1,7 @@
 import { pricedMove } from '../support/money';
 import { day } from '../support/moves';
 import { button, expect, input, tab, test, text } from './fixtures';
+import { saveAndLoseReply } from './loseReply';
 
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 
@@ -125,13 +126,9 @@ test('a double tap, and a try after a lost reply, each record one payment', asyn
   await expect(figure(page, 'Due: $400.00')).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
 
-  const loseReply = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/payments', (route) =>
-    route.request().method() === 'POST' ? loseReply(route) : route.continue(),
-  );
-  await pay(page, '50');
-  await expect(text(page, 'Cannot reach the server')).toBeVisible();
-  await page.unrouteAll({ behavior: 'wait' });
+  await button(page, 'Add payment').click();
+  await input(page, 'Amount').fill('50');
+  await saveAndLoseReply(page);
   await input(page, 'Amount').fill('60');
   await button(page, 'Save').click();
   await expect(text(page, 'Your first try arrived: $50.00')).toBeVisible();

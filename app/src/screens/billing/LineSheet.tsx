@@ -12,6 +12,7 @@ import { Row } from '@/components/Layout';
 import { useCreateLine, useUpdateLine } from '@/hooks/api/billing';
 import { useEditTime } from '@/hooks/api/core';
 import { useNewId } from '@/hooks/useNewId';
+import { useRepeatableCreate } from '@/hooks/useRepeatableCreate';
 import { i18n } from '@/languages/i18n';
 import { Figure } from './Figures';
 import { useLineRemoval } from './useLineRemoval';
@@ -48,6 +49,7 @@ export function LineSheet({
   const editTime = useEditTime();
   const create = useCreateLine();
   const update = useUpdateLine();
+  const createOrEdit = useRepeatableCreate();
   const remove = useLineRemoval();
   const form = useAppForm(
     typedLine,
@@ -59,7 +61,11 @@ export function LineSheet({
   const price = typedPrice.safeParse(typed).data;
 
   function save(values: LineFields) {
-    if (!line) return create.mutateAsync({ params: { id: jobId }, body: { ...values, id } });
+    if (!line) {
+      return createOrEdit(create.mutateAsync({ params: { id: jobId }, body: { ...values, id } }), () =>
+        update.mutateAsync({ params: { id }, body: values }),
+      );
+    }
     // A new kind can change the name and the price's sign although their fields were not touched.
     const label = values.label === line.label ? undefined : values.label;
     const unitCents = values.unitCents === line.unitCents ? undefined : values.unitCents;

@@ -10,6 +10,7 @@ import { useCreateCustomer, useUpdateCustomer } from '@/hooks/api/customers';
 import { useFormats } from '@/hooks/useFormats';
 import { useLayout } from '@/hooks/useLayout';
 import { useNewId } from '@/hooks/useNewId';
+import { useRepeatableCreate } from '@/hooks/useRepeatableCreate';
 import { CustomerFields } from './CustomerFields';
 import { WithCustomer } from './WithCustomer';
 
@@ -22,6 +23,7 @@ function CustomerForm({ customer }: { customer?: Customer }) {
   const editTime = useEditTime();
   const create = useCreateCustomer();
   const update = useUpdateCustomer();
+  const createOrEdit = useRepeatableCreate();
   const form = useAppForm(customerFields, {
     name: customer?.name ?? '',
     phone: customer?.phone ? formats.phone(customer.phone) : '',
@@ -45,7 +47,9 @@ function CustomerForm({ customer }: { customer?: Customer }) {
               params: { id: customer.id },
               body: { ...form.changesIn(values), updatedAt: editTime(customer) },
             })
-          : create.mutateAsync({ body: { ...values, id } })
+          : createOrEdit(create.mutateAsync({ body: { ...values, id } }), () =>
+              update.mutateAsync({ params: { id }, body: values }),
+            )
       }
       onSaved={customer ? undefined : showNewCustomer}
     >

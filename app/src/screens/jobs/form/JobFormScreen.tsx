@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { field } from '@walkboard/domain/api/fields';
-import { firstStatus } from '@walkboard/domain/api/jobs';
 import type { Job } from '@walkboard/domain/api/records/job';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -8,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormFrames';
 import { useAppForm } from '@/components/form/useAppForm';
 import { showSuccess } from '@/components/Toast';
-import { useCreateJob } from '@/hooks/api/jobs';
+import { useReadJob } from '@/hooks/api/jobs';
 import { useMe } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { useNewId } from '@/hooks/useNewId';
@@ -19,8 +18,9 @@ import { useSaveJob } from '../useJobActions';
 import { AddressCards } from './AddressCards';
 import { ArrivalCard } from './ArrivalCard';
 import { CustomerCard } from './CustomerCard';
-import { bodyOf, changesOf, customerValuesOf, jobSchema, jobValuesOf, type JobValues } from './jobValues';
+import { changesOf, customerValuesOf, jobSchema, jobValuesOf, type JobValues } from './jobValues';
 import { MoveFields } from './MoveFields';
+import { useAddJob } from './useAddJob';
 
 function JobForm({ job, known }: { job?: Job; known?: Partial<JobValues> }) {
   const { t } = useTranslation();
@@ -28,17 +28,16 @@ function JobForm({ job, known }: { job?: Job; known?: Partial<JobValues> }) {
   const { timezone } = useMe().company;
   const { isSplit } = useLayout();
   const id = useNewId();
-  const create = useCreateJob();
+  const addJob = useAddJob(id);
+  const readJob = useReadJob();
   const saveJob = useSaveJob();
   // Changes are counted from the job as it was opened, so what others edit meanwhile is left alone.
   const [opened] = useState(() => ({ ...jobValuesOf(job, timezone), ...known }));
   const form = useAppForm(jobSchema, opened);
 
   async function save(values: JobValues) {
-    if (job) return saveJob(job, changesOf(opened, values, timezone));
-    const { number } = await create.mutateAsync({
-      body: { ...bodyOf(values, timezone), id, status: firstStatus.parse(values.status) },
-    });
+    if (job) return saveJob(job, changesOf(await readJob(job.id), opened, values, timezone));
+    const { number } = await addJob(values);
     showSuccess(t('jobs.created', { number }));
   }
 

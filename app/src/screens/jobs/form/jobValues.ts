@@ -89,16 +89,30 @@ export function bodyOf(values: JobValues, zone: string) {
   };
 }
 
-/** What a PATCH carries. Several inputs make up the window and the addresses, so whole bodies are compared. */
-export function changesOf(
-  before: JobValues,
-  after: JobValues,
-  zone: string,
-): Partial<ReturnType<typeof bodyOf>> {
-  const was: Record<string, unknown> = bodyOf(before, zone);
-  return Object.fromEntries(
-    Object.entries(bodyOf(after, zone)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(was[name]),
-    ),
+type Body = ReturnType<typeof bodyOf>;
+
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
+/** The route is saved whole, so each address that was left alone in the form is sent as it is stored by now. */
+function mergedRoute(opened: Body['addresses'], typed: Body['addresses'], stored: Body['addresses']) {
+  const route = typed.flatMap((address) =>
+    opened.some((each) => isSame(each, address)) ? stored.filter(({ id }) => id === address.id) : address,
   );
+  for (const [place, address] of stored.entries())
+    if (!opened.some(({ id }) => id === address.id)) route.splice(place, 0, address);
+  return route;
+}
+
+/** What a PATCH of `job` carries. Several inputs make up the window and the addresses, so whole bodies are compared. */
+export function changesOf(job: Job, opened: JobValues, typed: JobValues, zone: string): Partial<Body> {
+  const [before, after] = [bodyOf(opened, zone), bodyOf(typed, zone)];
+  const was: Record<string, unknown> = before;
+  const changes: Partial<Body> = Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => !isSame(value, was[name])),
+  );
+  const stored = bodyOf(jobValuesOf(job, zone), zone).addresses;
+  return {
+    ...changes,
+    addresses: changes.addresses && mergedRoute(before.addresses, after.addresses, stored),
+  };
 }
