@@ -20,7 +20,7 @@ export interface MapScene {
 }
 
 /** What the map page posts back. */
-export type MapReport = { type: 'ready' | 'failed' } | { type: 'picked'; ids: string[] };
+export type MapReport = { type: 'ready' | 'failed' | 'noKey' } | { type: 'picked'; ids: string[] };
 
 export const mapRoutes = defineRoutes({
   getMapPage: {

@@ -16,7 +16,7 @@ function report(news: MapReport) {
 async function start() {
   const container = find('main');
   const apikey = container.dataset.key;
-  if (!apikey) throw new Error('The server has no maps key.');
+  if (!apikey) return report({ type: 'noKey' });
   const src = `https://api-maps.yandex.ru/v3/?${new URLSearchParams({ apikey, lang: 'en_US' })}`;
   await new Promise((onload, onerror) => document.head.append(create('script', { src, onload, onerror })));
   await ymaps3.ready;

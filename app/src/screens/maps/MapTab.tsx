@@ -3,6 +3,7 @@ import type { Job } from '@walkboard/domain/api/records/job';
 import { addDays, type PlainDate } from '@walkboard/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,11 +11,13 @@ import { DateFilter } from '@/components/Filters';
 import { Row, Stack } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/Loaded';
+import { Text } from '@/components/Text';
 import { useJobsOn } from '@/hooks/api/jobs';
-import { useToday } from '@/hooks/useFormats';
+import { useFormats, useToday } from '@/hooks/useFormats';
 import { JobSplit } from '@/navigation/JobSplit';
 import { useLinkParams } from '@/navigation/useLinkParams';
 import { useOpenJob } from '@/navigation/useOpenJob';
+import { useJobActions } from '../jobs/useJobActions';
 import { MoveCard } from '../today/MoveCard';
 import { BesideMap } from './BesideMap';
 import { MapView, useMap } from './MapView';
@@ -32,7 +35,7 @@ function MovesMap({ jobs, date }: { jobs: Job[]; date: PlainDate }) {
   const [pickedIds, setPickedIds] = useState<string[]>([]);
 
   const moves = jobs.map((job) => {
-    const { line = t('maps.noAddresses'), lat = null, lng = null } = addressOn(job, date) ?? {};
+    const { line = t('jobs.address.none'), lat = null, lng = null } = addressOn(job, date) ?? {};
     return {
       id: job.id,
       lat,
@@ -89,17 +92,22 @@ export function MapTab() {
   const today = useToday();
   const [params, setParams] = useLinkParams<'date'>();
   const date = field.date.safeParse(params.date).data ?? today;
+  const add = useJobActions().add({ date });
+  const { datePart } = useFormats();
   return (
     <JobSplit wide>
-      <Row pad={8} justify="center">
+      <Row gap={0} style={styles.head}>
+        <Text role="heading" variant="heading" lines={1} grow style={styles.weekday}>
+          {date === today ? t('common.today') : datePart(date, { weekday: 'long' })}
+        </Text>
         <IconButton
           icon="chevron-back"
           label={t('maps.previous')}
           onPress={() => setParams({ date: addDays(date, -1) })}
         />
-        <Stack grow style={{ maxWidth: 260 }}>
+        <Stack style={styles.date}>
           <DateFilter
-            label={t('maps.date')}
+            label={t('jobs.date')}
             value={date}
             onChange={(chosen) => setParams({ date: chosen })}
           />
@@ -113,7 +121,11 @@ export function MapTab() {
       <Loaded query={useJobsOn(date)}>
         {(jobs) =>
           jobs.length === 0 ? (
-            <EmptyState icon="map-outline" title={t('maps.noMoves')} />
+            <EmptyState
+              icon="map-outline"
+              title={t('jobs.noMoves')}
+              action={add && { ...add, label: t('jobs.addFirst') }}
+            />
           ) : (
             <MovesMap jobs={jobs} date={date} />
           )
@@ -122,3 +134,9 @@ export function MapTab() {
     </JobSplit>
   );
 }
+
+const styles = StyleSheet.create({
+  head: { paddingLeft: 16, paddingVertical: 12 },
+  weekday: { textTransform: 'capitalize' },
+  date: { width: 148 },
+});

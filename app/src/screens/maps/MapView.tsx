@@ -15,8 +15,8 @@ const PATIENCE_MS = 15_000;
 /** Whether a map of these points can be shown. If not, its screen gives the room to the addresses. */
 export function useMap(points: MapPoint[]) {
   const online = useOnline();
-  const [failed, setFailed] = useState(false);
-  return { points, online, setFailed, isShown: online && !failed && points.length > 0 };
+  const [fault, setFault] = useState<'failed' | 'noKey'>();
+  return { points, online, fault, setFault, isShown: online && !fault && points.length > 0 };
 }
 
 interface Props {
@@ -25,7 +25,7 @@ interface Props {
   onPick?: (ids: string[]) => void;
 }
 
-function MapPage({ map: { points, setFailed }, isRoute = false, onPick }: Props) {
+function MapPage({ map: { points, setFault }, isRoute = false, onPick }: Props) {
   const { t } = useTranslation();
   const { apiUrl } = useRuntime().outside;
   const colors = useColors();
@@ -41,14 +41,14 @@ function MapPage({ map: { points, setFailed }, isRoute = false, onPick }: Props)
   } satisfies MapScene);
   useEffect(() => {
     if (loads > 0) return page.current?.post({ scene: JSON.parse(scene) as MapScene });
-    const patience = setTimeout(() => setFailed(true), PATIENCE_MS);
+    const patience = setTimeout(() => setFault('failed'), PATIENCE_MS);
     return () => clearTimeout(patience);
-  }, [loads, scene, setFailed]);
+  }, [loads, scene, setFault]);
 
   function hear(data: unknown) {
     const report = data as MapReport;
     if (report.type === 'ready') setLoads((count) => count + 1);
-    if (report.type === 'failed') setFailed(true);
+    if (report.type === 'failed' || report.type === 'noKey') setFault(report.type);
     if (report.type === 'picked') onPick?.(report.ids);
   }
 
@@ -59,7 +59,7 @@ function MapPage({ map: { points, setFailed }, isRoute = false, onPick }: Props)
         url={apiUrl + routes.getMapPage.path}
         title={t('shell.tab.Map')}
         onMessage={hear}
-        onError={() => setFailed(true)}
+        onError={() => setFault('failed')}
       />
       {loads === 0 && (
         <ActivityIndicator
@@ -74,7 +74,7 @@ function MapPage({ map: { points, setFailed }, isRoute = false, onPick }: Props)
 
 export function MapView(props: Props) {
   const { t } = useTranslation();
-  const { isShown, points, online, setFailed } = props.map;
+  const { isShown, points, online, fault, setFault } = props.map;
   if (isShown) return <MapPage {...props} />;
   if (points.length === 0) return null;
   return (
@@ -82,8 +82,12 @@ export function MapView(props: Props) {
       <Banner
         tone="neutral"
         icon="map-outline"
-        text={t('maps.unavailable')}
-        action={online ? { label: t('common.retry'), onPress: () => setFailed(false) } : undefined}
+        text={t(fault === 'noKey' ? 'maps.noKey' : 'maps.unavailable')}
+        action={
+          online && fault === 'failed'
+            ? { label: t('common.retry'), onPress: () => setFault(undefined) }
+            : undefined
+        }
       />
     </Stack>
   );

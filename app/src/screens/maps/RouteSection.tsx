@@ -2,12 +2,13 @@ import type { Job } from '@walkboard/domain/api/records/job';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { AddressList } from '../jobs/AddressList';
+import { NoAddresses } from '../jobs/NoAddresses';
 import { BesideMap } from './BesideMap';
 import { MapView, useMap } from './MapView';
 
-export function RouteSection({ job: { addresses } }: { job: Job }) {
+export function RouteSection({ job }: { job: Job }) {
+  const { addresses } = job;
   const { t } = useTranslation();
   const map = useMap(
     addresses.flatMap(({ id, lat, lng, line }, index) =>
@@ -15,13 +16,12 @@ export function RouteSection({ job: { addresses } }: { job: Job }) {
     ),
   );
   const unplaced = addresses.filter(({ lat }) => lat === null).map(({ line }) => line);
-  if (addresses.length === 0)
-    return <EmptyState icon="map-outline" title={t('maps.noAddresses')} hint={t('maps.noAddressesHint')} />;
+  if (addresses.length === 0) return <NoAddresses job={job} />;
   return (
     <>
       <MapView isRoute map={map} />
       <BesideMap>
-        {unplaced.length > 0 && (
+        {unplaced.length > 0 && (map.isShown || map.points.length === 0) && (
           <Banner tone="neutral" text={t('maps.unplaced', { lines: unplaced.join('; ') })} />
         )}
         <Card flush>
