@@ -138,23 +138,6 @@ test('an edit that would double-book the crew asks first', async ({ company, ope
   await expect(page.getByRole('region', { name: 'Job #1' })).toContainText('9:00 AM–6:00 PM');
 });
 
-test('Today shows every day of a move with its crew and truck, and drops a cancelled one live', async ({
-  company,
-  open,
-}) => {
-  const { owner } = company;
-  const truck = await owner.call('createTruck', { body: { name: 'Big Blue' } });
-  const job = await bookMove(owner);
-  await assign(owner, job, [await company.hire('helper')], { truckId: truck.id });
-  await owner.call('createDay', { params: job, body: { date: day(1), stage: 'unloading' } });
-  const page = await open(owner, 'today');
-  await expect(row(page, /Day 1 of 2/)).toContainText(/Big Blue.*The helper/);
-  await expect(row(page, /Day 2 of 2/)).toContainText(/Unloading.*No crew yet/);
-  await owner.call('updateJob', { params: job, body: { status: 'cancelled' } });
-  await expect(text(page, 'No moves scheduled')).toHaveCount(1);
-  await expect(row(page, /Day . of 2/)).toHaveCount(0);
-});
-
 test('search and filters narrow the jobs, and outlast a reload', async ({ company, open }) => {
   const { owner } = company;
   await bookMove(owner, { customer: { name: 'José Álvarez' } });

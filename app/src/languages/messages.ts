@@ -25,7 +25,6 @@ export const messages = texts({
     unread_one: '{{count}} new reply',
     unread_other: '{{count}} new replies',
     unreadTitle: 'Customer replies',
-    showAll: 'Show all {{total}}',
     link: {
       title: "Customer's chat link",
       unopened: 'The customer has never opened the chat page, so they see none of this.',
@@ -75,7 +74,6 @@ export const messages = texts({
     unread_one: '{{count}} respuesta nueva',
     unread_other: '{{count}} respuestas nuevas',
     unreadTitle: 'Respuestas de clientes',
-    showAll: 'Ver las {{total}}',
     link: {
       title: 'Enlace de chat del cliente',
       unopened: 'El cliente nunca ha abierto el chat, así que no ve nada de esto.',

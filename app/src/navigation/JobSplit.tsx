@@ -23,10 +23,13 @@ function useJobWithoutPane(view: 'office' | 'crew') {
 export function JobSplit({
   view = 'office',
   wide,
+  standbyId,
   children,
 }: {
   view?: 'office' | 'crew';
   wide?: boolean;
+  /** The job that the pane shows while none is picked. */
+  standbyId?: string;
   children: ReactNode;
 }) {
   const { t } = useTranslation();
@@ -41,7 +44,7 @@ export function JobSplit({
     ));
   return (
     <SplitView
-      detail={detail}
+      detail={detail || (standbyId && <JobDetail jobId={standbyId} />)}
       placeholder={wide ? undefined : { icon: 'cube-outline', title: t('shell.pickJob') }}
     >
       {children}

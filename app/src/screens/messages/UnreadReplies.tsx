@@ -1,40 +1,48 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
 import { useUnreadReplies } from '@/hooks/api/messages';
 import { useOpenJob } from '@/navigation/useOpenJob';
-import { UnreadRepliesChip } from './UnreadRepliesChip';
+import { SummaryLine } from '../today/SummaryLine';
 
-/** More would push the day's moves off a phone's screen. */
-const SHOWN_AT_FIRST = 2;
-
+/** Opens the thread that waits for an answer, or a choice of them. */
 export function UnreadReplies() {
   const { t } = useTranslation();
   const { openJob } = useOpenJob();
   const unread = useUnreadReplies();
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  if (unread.length === 0) return null;
-  const showAll = unread.length > limit && (
-    <Button
-      kind="plain"
-      size="small"
-      label={t('messages.showAll', { total: unread.length })}
-      onPress={() => setLimit(Infinity)}
-    />
-  );
+  const [isChoosing, setChoosing] = useState(false);
+  const [first, second] = unread;
+
+  function openThread(jobId: string) {
+    setChoosing(false);
+    openJob(jobId, 'messages');
+  }
+
   return (
-    <Card flush icon="chatbubbles-outline" title={t('messages.unreadTitle')} action={showAll}>
-      {unread.slice(0, limit).map(({ id, number, customerName }) => (
-        <ListRow
-          key={id}
-          title={customerName}
-          subtitle={t('common.job', { number })}
-          trailing={<UnreadRepliesChip jobId={id} />}
-          onPress={() => openJob(id, 'messages')}
+    <>
+      {first && (
+        <SummaryLine
+          tone="warning"
+          icon="chatbubbles-outline"
+          title={t('messages.unread', { count: unread.reduce((sum, { count }) => sum + count, 0) })}
+          details={unread.map(({ customerName }) => customerName)}
+          onPress={() => (second ? setChoosing(true) : openThread(first.id))}
         />
-      ))}
-    </Card>
+      )}
+      {isChoosing && (
+        <Sheet flush title={t('messages.unreadTitle')} onClose={() => setChoosing(false)}>
+          {unread.map(({ id, number, customerName, count }) => (
+            <ListRow
+              key={id}
+              icon="chatbubble-outline"
+              title={customerName}
+              subtitle={`${t('common.job', { number })} · ${t('messages.unread', { count })}`}
+              onPress={() => openThread(id)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import type { Job } from '@walkboard/domain/api/records/job';
 import { addDays, type PlainDate } from '@walkboard/domain/time';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '@/components/Layout';
@@ -9,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useJobsOn } from '@/hooks/api/jobs';
 import { useDayName } from '@/hooks/useDayName';
 import { useFormats, useToday } from '@/hooks/useFormats';
+import { useLayout } from '@/hooks/useLayout';
 import { JobSplit } from '@/navigation/JobSplit';
 import { useOpenJob } from '@/navigation/useOpenJob';
 import { MoneyTiles } from '../billing/MoneyTiles';
@@ -46,6 +48,14 @@ function useTwoDays(date: PlainDate): Loadable<Entry[]> {
   };
 }
 
+/** Fills a wide screen's right pane. It stays the same job, so the pane never changes under someone's hands. */
+function useFirstMoveId(entries: Entry[] | undefined): string | undefined {
+  const [id, setId] = useState<string>();
+  const first = entries?.find((entry) => 'job' in entry)?.job.id;
+  if (first && !id) setId(first);
+  return useLayout().isSplit ? id : undefined;
+}
+
 function DateHeading({ date, count }: { date: PlainDate; count: number }) {
   const { t } = useTranslation();
   return (
@@ -62,17 +72,19 @@ export function TodayTab() {
   const { t } = useTranslation();
   const today = useToday();
   const { openJob, openJobId } = useOpenJob();
+  const entries = useTwoDays(today);
+  const firstId = useFirstMoveId(entries.data);
   const add = useJobActions().add();
   const title = useFormats().datePart(today, { weekday: 'long', month: 'short', day: 'numeric' });
   return (
-    <JobSplit>
+    <JobSplit standbyId={firstId}>
       <List
         cards
-        query={useTwoDays(today)}
+        query={entries}
         header={
           <>
             <ListTitle title={title.charAt(0).toUpperCase() + title.slice(1)} add={add} />
-            <Stack style={styles.summaries}>
+            <Stack gap={8} style={styles.summaries}>
               <SetupChecklist />
               <MoneyTiles />
               <AttentionSummary />
@@ -91,7 +103,7 @@ export function TodayTab() {
             <MoveCard
               job={entry.job}
               date={entry.date}
-              selected={entry.job.id === openJobId}
+              selected={entry.job.id === (openJobId ?? firstId)}
               onPress={() => openJob(entry.job.id)}
             />
           ) : (
