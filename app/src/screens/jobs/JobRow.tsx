@@ -4,7 +4,7 @@ import type { PlainDate } from '@walkboard/domain/time';
 import { useTranslation } from 'react-i18next';
 import { IconLine } from '@/components/Card';
 import { StatusChip } from '@/components/Chip';
-import { Row } from '@/components/Layout';
+import { Row, Stack } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useMe } from '@/hooks/useAccount';
@@ -43,25 +43,34 @@ export function JobRow({ job, date: asked, selected, onPress }: Props) {
           <Text variant="caption">{date ? dayName(date) : t('jobs.noDate')}</Text>
         </>
       }
+      below={
+        <>
+          {part && (
+            <>
+              <Row gap={12}>
+                <IconLine icon="time-outline" color="quiet">
+                  {formats.hours(part.window.start, part.window.end)}
+                </IconLine>
+                {!!trucks && (
+                  <Stack grow>
+                    {' '}
+                    <IconLine icon="bus-outline" color="quiet" lines={1}>
+                      {trucks}
+                    </IconLine>
+                  </Stack>
+                )}
+              </Row>
+              <CrewNames brief status={job.status} crews={part.crews} />
+            </>
+          )}
+          <Row wrap gap={4}>
+            <UnreadNotesChip jobId={job.id} />
+            <UnreadRepliesChip jobId={job.id} />
+          </Row>
+        </>
+      }
     >
       <Text lines={1}>{job.customer.name}</Text>
-      {part && (
-        <>
-          <IconLine icon="time-outline" color="quiet">
-            {formats.hours(part.window.start, part.window.end)}
-          </IconLine>
-          {!!trucks && (
-            <IconLine icon="bus-outline" color="quiet" lines={1}>
-              {trucks}
-            </IconLine>
-          )}
-          <CrewNames brief status={job.status} crews={part.crews} />
-        </>
-      )}
-      <Row wrap gap={4}>
-        <UnreadNotesChip jobId={job.id} />
-        <UnreadRepliesChip jobId={job.id} />
-      </Row>
     </ListRow>
   );
 }
