@@ -27,6 +27,7 @@ export const jobs = texts({
       from: 'Arrives from',
       to: 'Arrives by',
       nextMorning: 'The next morning',
+      passed: 'That date has passed. Check the month and year.',
       set: 'Set date',
       clear: 'Clear the arrival window',
       missing: 'No date yet. Set one to assign a truck and crew.',
@@ -45,6 +46,7 @@ export const jobs = texts({
       packingHint: 'The crew packs the boxes',
     },
     step: { estimated: 'Mark as estimated', booked: 'Book move' },
+    bookTitle: 'Book job #{{number}}?',
     statusHint: {
       lead: 'Mark it as estimated once the customer has a price.',
       estimated: 'Book it once the customer says yes.',
@@ -108,6 +110,7 @@ export const jobs = texts({
       from: 'Llegada desde',
       to: 'Llegada hasta',
       nextMorning: 'Del día siguiente',
+      passed: 'Esa fecha ya pasó. Revisa el mes y el año.',
       set: 'Poner fecha',
       clear: 'Borrar el horario de llegada',
       missing: 'Aún sin fecha. Ponla para asignar camión y equipo.',
@@ -126,6 +129,7 @@ export const jobs = texts({
       packingHint: 'El equipo empaca las cajas',
     },
     step: { estimated: 'Marcar presupuestado', booked: 'Reservar mudanza' },
+    bookTitle: '¿Reservar el trabajo #{{number}}?',
     statusHint: {
       lead: 'Márcalo como presupuestado cuando el cliente tenga un precio.',
       estimated: 'Resérvalo cuando el cliente acepte.',

@@ -11,6 +11,7 @@ import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Screen';
 import { useEstimate } from '@/hooks/api/billing';
 import { useFormats } from '@/hooks/useFormats';
+import { NextStep } from '../jobs/NextStep';
 import { Balance, Figure, RecalculateWarning } from './Figures';
 import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
@@ -70,6 +71,7 @@ export function EstimateSection({ job }: { job: Job }) {
             <Rule />
             <Balance estimate={estimate} />
           </Card>
+          {estimate.lines.length > 0 && <NextStep job={job} />}
           {editing === 'taxRate' ? (
             <TaxRateSheet job={job} taxRateBps={estimate.taxRateBps} onClose={close} />
           ) : (

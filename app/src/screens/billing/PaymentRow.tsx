@@ -31,7 +31,8 @@ export function PaymentRow({ payment, onVoid }: { payment: Payment; onVoid: () =
       actions={
         !voidReason && (
           <Button
-            kind="outlined"
+            danger
+            kind="plain"
             size="small"
             label={t('billing.void')}
             name={t('billing.voidNamed', { amount })}

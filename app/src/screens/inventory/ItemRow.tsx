@@ -67,5 +67,5 @@ const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TAP, paddingRight: 8 },
   withPhotos: { paddingBottom: 16 },
   beside: { flex: 1 },
-  qty: { minWidth: 32 },
+  qty: { minWidth: 40 },
 }));

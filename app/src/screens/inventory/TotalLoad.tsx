@@ -5,16 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { FilledCard, IconLine } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { useEditTime } from '@/hooks/api/core';
-import { useUpdateJob } from '@/hooks/api/jobs';
 import { useCan } from '@/hooks/useAccount';
+import { useSaveJob } from '../jobs/useJobActions';
 import { useLoadText } from './useLoadText';
 
 function JobVolume({ job, volumeCuFt }: { job: Job; volumeCuFt: number }) {
   const { t } = useTranslation();
   const { cubicFeet } = useLoadText();
-  const editTime = useEditTime();
-  const update = useUpdateJob();
+  const saveJob = useSaveJob();
   if (job.volumeCuFt === volumeCuFt) {
     return (
       <IconLine icon="checkmark-circle-outline" color="good">
@@ -33,9 +31,7 @@ function JobVolume({ job, volumeCuFt }: { job: Job; volumeCuFt: number }) {
         kind="outlined"
         size="small"
         label={t('inventory.useAsVolume', { volume: cubicFeet(volumeCuFt) })}
-        onPress={() =>
-          update.mutateAsync({ params: { id: job.id }, body: { volumeCuFt, updatedAt: editTime(job) } })
-        }
+        onPress={() => saveJob(job, { volumeCuFt })}
       />
     </>
   );

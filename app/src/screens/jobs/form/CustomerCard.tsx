@@ -62,7 +62,7 @@ export function CustomerCard({ isNewJob }: { isNewJob: boolean }) {
       {isPicking && (
         <CustomerPicker
           onPick={choose}
-          onNew={isNewJob && customerId ? () => choose() : undefined}
+          onNew={isNewJob ? () => (customerId ? choose() : setPicking(false)) : undefined}
           onClose={() => setPicking(false)}
         />
       )}

@@ -26,7 +26,7 @@ export type ArrivalValues = z.output<typeof typedArrival>;
 function problemOf({ status, date, from, to }: ArrivalValues): [Words, keyof ArrivalValues] | null {
   if (!date && (from ?? to)) return [{ en: 'Enter the date', es: 'Indica la fecha' }, 'date'];
   if (!date) return WON_STATUSES.includes(status) ? [WINDOW_NEEDED, 'date'] : null;
-  if (!from) return [{ en: 'Enter a time', es: 'Indica una hora' }, 'from'];
+  if (!from) return [{ en: 'Enter a time, even a rough one', es: 'Indica una hora aproximada' }, 'from'];
   if (!to || to >= from) return null;
   const { start, end } = hoursSpan('2000-01-01', from, to, 'UTC');
   return minutesBetween(start, end) > LONGEST_OVERNIGHT_MINUTES ? [ENDS_TOO_EARLY, 'to'] : null;
