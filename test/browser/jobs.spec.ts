@@ -180,3 +180,18 @@ test('a customer is added, edited and given a job, which opens whole beside the 
   await button(page, 'Close').click();
   await expect(page.getByRole('region', { name: 'Ida Marsh' })).toBeVisible();
 });
+
+test('a swipe on a job uncovers its shortcuts, and does not open it', async ({ company, open }) => {
+  await bookMove(company.owner);
+  const page = await open(company.owner, 'jobs', { hasTouch: true, isMobile: true });
+  await expect(text(page, 'Cancel job')).toBeAttached();
+  const y = (await row(page, /Job #1/).boundingBox()).y + 30;
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: 340, y });
+  for (let x = 320; x > 100; x -= 20) await touch('touchMove', { x, y });
+  await touch('touchEnd');
+  await text(page, 'Cancel job').tap();
+  await button(page.getByRole('dialog'), 'Cancel job').tap();
+  await expect(row(page, /Job #1/)).toContainText('Cancelled');
+});

@@ -1,22 +1,23 @@
 import { mock } from 'node:test';
 import { assign, bookMove, day } from '../support/moves';
+import { smallFirm } from '../support/smallFirm';
 import { button, expect, input, tab, test, text } from './fixtures';
 
 const card = (page, name) => page.getByRole('button', { name });
 
-test.afterEach(() => mock.timers.reset());
+test.afterEach(() => mock.restoreAll());
 
 test('at 2027-02-01T04:30Z Today is 31 January, also on a device where it is February', async ({
   server,
   open,
 }) => {
-  const now = new Date('2027-02-01T04:30Z');
-  mock.timers.enable({ apis: ['Date'], now });
+  const now = '2027-02-01T04:30Z';
+  mock.method(Date, 'now', () => Date.parse(now));
   const { owner } = await server.newCompany();
   for (const date of ['2027-01-31', '2027-02-01', '2027-02-02'])
     await bookMove(owner, { date, customer: { name: `Moves ${date}` } });
   const page = await open(owner, 'settings', { timezoneId: 'Europe/Madrid' });
-  await page.clock.setFixedTime(now.getTime());
+  await page.clock.setFixedTime(now);
   await page.goto('today');
 
   await expect(page.getByRole('heading', { name: 'Sunday, Jan 31' })).toBeVisible();
@@ -50,9 +51,10 @@ test('Today shows every day of a move with its crew, truck and stage, and drops 
 });
 
 test('unread replies take one line, leave the first move in view, and lead to each thread', async ({
-  company: { owner },
+  company,
   open,
 }) => {
+  const { owner } = await smallFirm(company);
   const customer = await open(null);
   for (const name of ['Ann', 'Bob', 'Cy']) {
     const job = await bookMove(owner, { customer: { name } });
