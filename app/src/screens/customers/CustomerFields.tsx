@@ -13,6 +13,7 @@ import { useDebounced } from '@/hooks/useDebounced';
 import { CustomerRow } from './CustomerRow';
 
 const MOST_MATCHES = 3;
+const EXTENSION = /(x|ext\w*\.?|#)\s*\d/i;
 
 interface Props {
   /** Where the fields are in the form's values. */
@@ -41,7 +42,13 @@ export function CustomerFields({ prefix, matchLabel, onMatch }: Props) {
         label={t('customers.name')}
         hint={t('customers.nameHint')}
       />
-      <TextField control={control} name={path('phone')} kind="phone" label={t('customers.phone')} />
+      <TextField
+        control={control}
+        name={path('phone')}
+        kind="phone"
+        label={t('customers.phone')}
+        hint={EXTENSION.test(typedPhone ?? '') ? t('customers.noExtension') : undefined}
+      />
       <TextField control={control} name={path('email')} kind="email" label={t('customers.email')} />
       {matches.length > 0 && (
         <>
