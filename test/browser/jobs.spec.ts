@@ -191,7 +191,8 @@ test('a swipe on a job uncovers its shortcuts, and does not open it', async ({ c
   await touch('touchStart', { x: 340, y });
   for (let x = 320; x > 100; x -= 20) await touch('touchMove', { x, y });
   await touch('touchEnd');
-  await text(page, 'Cancel job').tap();
-  await button(page.getByRole('dialog'), 'Cancel job').tap();
+  // A click, because Chromium takes a tap that follows a flick at once for the end of the flick.
+  await text(page, 'Cancel job').click();
+  await button(page.getByRole('dialog'), 'Cancel job').click();
   await expect(row(page, /Job #1/)).toContainText('Cancelled');
 });

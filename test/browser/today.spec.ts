@@ -16,7 +16,7 @@ test('at 2027-02-01T04:30Z Today is 31 January, also on a device where it is Feb
   const { owner } = await server.newCompany();
   for (const date of ['2027-01-31', '2027-02-01', '2027-02-02'])
     await bookMove(owner, { date, customer: { name: `Moves ${date}` } });
-  const page = await open(owner, 'settings', { timezoneId: 'Europe/Madrid' });
+  const page = await open(owner, 'about:blank', { timezoneId: 'Europe/Madrid' });
   await page.clock.setFixedTime(now);
   await page.goto('today');
 
