@@ -1,12 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
-// React Query tells components of new data from a timer, which may fire between a test's steps.
-notifyManager.setNotifyFunction((notify) => act(notify));
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+
+// The whole app runs on real timers, so it also renders between a test's steps, outside `act`.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+// What a phone would show as a warning fails the test.
+const complaints = [];
+console.error = console.warn = (...words) => complaints.push(format(...words));
+afterEach(() => expect(complaints.splice(0)).toEqual([]));
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
