@@ -66,12 +66,13 @@ export async function readAvailability(
     spans.sort((a, b) => (a.start < b.start ? -1 : 1)),
     holderOf,
   );
+  // V8 is several times slower to add a field after a spread than before it.
   return {
     people: people.map((person) => ({
-      ...person,
       weekMinutes: minutes.get(person.id) ?? 0,
       busy: busy.get(person.id) ?? [],
+      ...person,
     })),
-    trucks: trucks.map((truck) => ({ ...truck, busy: busy.get(truck.id) ?? [] })),
+    trucks: trucks.map((truck) => ({ busy: busy.get(truck.id) ?? [], ...truck })),
   };
 }

@@ -2,6 +2,7 @@ import type { Message } from '@walkboard/domain/api/messages';
 import type { Topic } from '@walkboard/domain/api/topics';
 import type { Requirement } from '@walkboard/domain/permissions';
 import { sql } from 'kysely';
+import { compiledOnce } from '../db/compiledOnce';
 import type { Scope } from '../scope';
 
 export const EVENT_CHANNEL = 'walkboard_events';
@@ -37,9 +38,13 @@ export type MessageEvent = { companyId: string } & (
 
 export type LiveEvent = ChangeEvent | RightsEvent | MessageEvent;
 
+const notify = compiledOnce((db, { text }: { text: string }) =>
+  db.selectNoFrom(sql`pg_notify(${EVENT_CHANNEL}, ${text})`.as('sent')),
+);
+
 /** It reaches every server process, when the transaction commits. */
-export async function publish({ db }: Scope, event: LiveEvent): Promise<void> {
-  await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(db);
+export async function publish(scope: Scope, event: LiveEvent): Promise<void> {
+  await notify(scope, { text: JSON.stringify(event) });
 }
 
 /** Tells open apps to ask again. */
