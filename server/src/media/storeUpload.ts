@@ -115,7 +115,9 @@ export async function storeUpload(call: Upload): Promise<string> {
   const repeat = await findRepeat(call, 'media', call.body.id);
   if (repeat) return repeat.id;
   const place = await placeOf(call);
-  return receiveFile(call, PHOTOS_AND_VIDEOS, (file) =>
-    mediaTypeOf(file.mimeType) === 'video' ? commit(call, place, file) : commitPhoto(call, place, file),
-  );
+  return receiveFile(call, PHOTOS_AND_VIDEOS, async (file) => {
+    if (mediaTypeOf(file.mimeType) === 'photo') return commitPhoto(call, place, file);
+    await file.flush();
+    return commit(call, place, file);
+  });
 }

@@ -5,10 +5,12 @@ import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
-/** A file that is whole on disk, but that no key leads to yet. */
+/** A file that is whole, but that no key leads to yet. */
 export interface StagedFile {
   path: string;
   bytes: number;
+  /** Does the slow part of `keepAs`, so that a large file holds no transaction open. */
+  flush(): Promise<void>;
   /** Resolves once the file would survive a power cut under this key. */
   keepAs(key: string): Promise<void>;
   /** Does nothing once the file is kept. */
@@ -23,8 +25,8 @@ export interface FileStore {
   sweep(idleSince: Date): Promise<void>;
 }
 
-async function syncFolder(folder: string) {
-  const handle = await open(folder);
+async function sync(fileOrFolder: string) {
+  const handle = await open(fileOrFolder);
   await handle.sync().finally(() => handle.close());
 }
 
@@ -33,11 +35,12 @@ export async function diskFileStore(root: string): Promise<FileStore> {
   await mkdir(incoming, { recursive: true });
 
   async function move(from: string, key: string) {
+    await sync(from);
     await mkdir(path.dirname(path.join(root, key)), { recursive: true });
     await rename(from, path.join(root, key));
     // Any folder on the way may be new, and its name is only durable once its parent is synced.
     const parts = key.split('/');
-    await Promise.all(parts.map((_part, depth) => syncFolder(path.join(root, ...parts.slice(0, depth)))));
+    await Promise.all(parts.map((_part, depth) => sync(path.join(root, ...parts.slice(0, depth)))));
   }
 
   return {
@@ -45,14 +48,14 @@ export async function diskFileStore(root: string): Promise<FileStore> {
       const staged = path.join(incoming, randomUUID());
       const discard = () => rm(staged, { force: true });
       // Opened first, so that a failure cannot come before the file that it must delete.
-      const sink = createWriteStream(staged, { fd: await open(staged, 'wx'), flush: true });
+      const sink = createWriteStream(staged, { fd: await open(staged, 'wx') });
       try {
         await pipeline(content, sink);
       } catch (error) {
         await discard();
         throw error;
       }
-      return { path: staged, bytes: sink.bytesWritten, keepAs: (key) => move(staged, key), discard };
+      return { path: staged, bytes: sink.bytesWritten, flush: () => sync(staged), keepAs: (key) => move(staged, key), discard };
     },
 
     read: async (key, range) => (await open(path.join(root, key))).createReadStream(range),
