@@ -16,15 +16,20 @@ test.each([
   ['absences', 'id'],
   ['notes', 'id'],
   ['notes', 'jobId'],
-])('before any table is analysed, %s are found by their %s and not by their company', async (table, column) => {
-  const plan = await server.db
-    .selectFrom(table)
-    .selectAll()
-    .where(column, '=', randomUUID())
-    .where('companyId', '=', randomUUID())
-    .explain();
-  expect(plan.map((row) => row['QUERY PLAN']).join('\n')).toMatch(new RegExp(`Index Cond: .*\\("?${column}"? =`));
-});
+])(
+  'before any table is analysed, %s are found by their %s and not by their company',
+  async (table, column) => {
+    const plan = await server.db
+      .selectFrom(table)
+      .selectAll()
+      .where(column, '=', randomUUID())
+      .where('companyId', '=', randomUUID())
+      .explain();
+    expect(plan.map((row) => row['QUERY PLAN']).join('\n')).toMatch(
+      new RegExp(`Index Cond: .*\\("?${column}"? =`),
+    );
+  },
+);
 
 test.each([
   '2027-03-14T07:00:00.000Z',

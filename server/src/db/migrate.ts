@@ -11,7 +11,6 @@ import notes from './migrations/006_notes';
 import billing from './migrations/007_billing';
 import crew from './migrations/008_crew';
 import messages from './migrations/009_messages';
-import plans from './migrations/010_plans';
 
 /** Add to the end. A migration that has been released is never edited. */
 const SCRIPTS = {
@@ -24,7 +23,6 @@ const SCRIPTS = {
   '007_billing': billing,
   '008_crew': crew,
   '009_messages': messages,
-  '010_plans': plans,
 };
 
 const migrations = Object.fromEntries(

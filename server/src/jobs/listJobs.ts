@@ -7,7 +7,7 @@ import { searchedJobNumber, jobSearchWords } from '@walkboard/domain/search';
 import { sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Db } from '../db/connection';
-import { isAnyOf } from '../db/expressions';
+import { isAnyOf, listedBy } from '../db/expressions';
 import { readPage } from '../db/paging';
 import { holdsWords, readMatches } from '../db/readMatches';
 import type { Call } from '../http/handlers';
@@ -26,7 +26,12 @@ function hasDayOn(db: Db, date: string) {
 }
 
 function numbersWorkedBy(db: Db, userId: string) {
-  return stintsOf(db, userId).select('jobNumber').distinct().orderBy('jobNumber', 'desc').as('worked');
+  return stintsOf(db, userId)
+    .select('jobNumber')
+    .distinct()
+    .where(listedBy('jobNumber'))
+    .orderBy('jobNumber', 'desc')
+    .as('worked');
 }
 
 const jobsOnDate = compiledOnce((db, { date }: { date: string }) =>

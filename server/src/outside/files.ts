@@ -55,7 +55,13 @@ export async function diskFileStore(root: string): Promise<FileStore> {
         await discard();
         throw error;
       }
-      return { path: staged, bytes: sink.bytesWritten, flush: () => sync(staged), keepAs: (key) => move(staged, key), discard };
+      return {
+        path: staged,
+        bytes: sink.bytesWritten,
+        flush: () => sync(staged),
+        keepAs: (key) => move(staged, key),
+        discard,
+      };
     },
 
     read: async (key, range) => (await open(path.join(root, key))).createReadStream(range),

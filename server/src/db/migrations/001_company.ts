@@ -92,6 +92,7 @@ create table activity (
   "createdAt" timestamptz(3) not null,
   foreign key ("companyId", "actorId") references users ("companyId", id)
 );
+alter table activity alter "companyId" set (n_distinct = 1);
 create index on activity ("companyId", position);
 create index on activity ("companyId", kind, position);
 create index on activity ("actorId", position);

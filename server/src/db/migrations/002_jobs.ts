@@ -11,10 +11,12 @@ ${recordTable(
   "searchText" text collate "C" not null generated always as
     (fold(' ' || name || chr(10) || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''))) stored`,
 )}
-create index on customers ("companyId", "searchText", id);
-create index on customers ("companyId", phone);
-create index on customers ("companyId", email);
-create index on customers using gin ("searchText" gin_trgm_ops, "companyId") with (gin_pending_list_limit = 128);
+-- Every query names a company. A condition keeps such an index to the queries that compare its own column too.
+create index on customers ("companyId", "searchText", id) where "searchText" is not null;
+create index on customers ("companyId", phone) where phone is not null;
+create index on customers ("companyId", email) where email is not null;
+create index on customers using gin ("searchText" gin_trgm_ops, "companyId") with (gin_pending_list_limit = 128)
+  where "searchText" is not null;
 
 create table job_numbers (
   "companyId" uuid primary key references companies,
@@ -38,13 +40,14 @@ ${recordTable(
   "taxRateBps" int not null check ("taxRateBps" between 0 and 10000),
   "closedAt" timestamptz(3),
   "searchText" text collate "C" not null,
-  unique ("companyId", number),
   check ("arrivalEnd" >= "arrivalStart"),
   foreign key ("companyId", "customerId") references customers ("companyId", id)`,
 )}
-create index on jobs ("companyId", status, number);
+create unique index on jobs ("companyId", number) where number is not null;
+create index on jobs ("companyId", status, number) where status is not null and number is not null;
 create index on jobs ("customerId", number);
-create index on jobs using gin ("searchText" gin_trgm_ops, "companyId") with (gin_pending_list_limit = 128);
+create index on jobs using gin ("searchText" gin_trgm_ops, "companyId") with (gin_pending_list_limit = 128)
+  where "searchText" is not null;
 
 ${recordTable(
   'addresses',

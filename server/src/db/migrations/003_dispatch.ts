@@ -21,7 +21,7 @@ ${recordTable(
   foreign key ("companyId", "addressId") references addresses ("companyId", id) on delete set null ("addressId")`,
 )}
 create index on job_days ("jobId", start);
-create index on job_days ("companyId", date);
+create index on job_days ("companyId", date) where date is not null;
 create index on job_days ("addressId");
 create index on job_days using gist (tstzrange("end", "holdUntil"), "companyId") where "holdUntil" is not null;
 
@@ -41,15 +41,16 @@ ${recordTable(
   foreign key ("companyId", "jobDayId") references job_days ("companyId", id) on delete cascade,
   foreign key ("companyId", "truckId") references trucks ("companyId", id)`,
 )}
-create index on assignments ("jobId", start);
+create index on assignments ("jobId", start, "createdAt");
 create index on assignments ("jobDayId");
-create index on assignments using gist (tstzrange(start, "end"), "companyId");
+create index on assignments using gist (tstzrange(start, "end"), "companyId") where tstzrange(start, "end") is not null;
 
 -- Who is or was on each assignment. It decides which jobs a crew member sees, and outlives the assignment.
 create table crew_stints (
   id bigint primary key generated always as identity,
   "companyId" uuid not null,
   "jobId" uuid not null,
+  "jobNumber" int not null,
   "assignmentId" uuid not null,
   "userId" uuid not null,
   "addedAt" timestamptz(3) not null default now(),
@@ -57,8 +58,10 @@ create table crew_stints (
   foreign key ("companyId", "jobId") references jobs ("companyId", id),
   foreign key ("companyId", "userId") references users ("companyId", id)
 );
+alter table crew_stints alter "companyId" set (n_distinct = 1);
 create unique index on crew_stints ("assignmentId", "userId") where "removedAt" is null;
 create index on crew_stints ("userId", "jobId");
+create index on crew_stints ("userId", "jobNumber") include ("companyId") where "removedAt" is null and "jobNumber" is not null;
 create index on crew_stints ("jobId");
 
 create function keep_crew_stints() returns trigger language plpgsql as $$
@@ -67,8 +70,8 @@ begin
     update crew_stints set "removedAt" = now()
     where "assignmentId" = old.id and "removedAt" is null and "userId" <> all (coalesce(new."userIds", '{}'));
   end if;
-  insert into crew_stints ("companyId", "jobId", "assignmentId", "userId")
-  select new."companyId", new."jobId", new.id, unnest(new."userIds")
+  insert into crew_stints ("companyId", "jobId", "jobNumber", "assignmentId", "userId")
+  select new."companyId", new."jobId", (select number from jobs where id = new."jobId"), new.id, unnest(new."userIds")
   on conflict do nothing;
   return null;
 end $$;
@@ -88,5 +91,5 @@ ${recordTable(
   foreign key ("companyId", "userId") references users ("companyId", id),
   foreign key ("companyId", "truckId") references trucks ("companyId", id)`,
 )}
-create index on absences using gist (tstzrange(start, "end"), "companyId");
+create index on absences using gist (tstzrange(start, "end"), "companyId") where tstzrange(start, "end") is not null;
 `;

@@ -19,7 +19,7 @@ ${recordTable(
   foreign key ("companyId", "jobId") references jobs ("companyId", id)`,
 )}
 create index on notes ("jobId", "createdAt", id);
-create index on notes ("companyId", "receivedAt", id);
+create index on notes ("companyId", "receivedAt", id) where "receivedAt" is not null;
 create index on notes using gin (words gin_trgm_ops);
 
 create table note_versions (

@@ -30,7 +30,7 @@ ${recordTable(
   foreign key ("companyId", "jobId") references jobs ("companyId", id)`,
 )}
 create index on payments ("jobId", "paidAt", id);
-create index on payments ("companyId", "paidAt", id) include ("amountCents") where "voidedAt" is null;
+create index on payments ("companyId", "paidAt", id) include ("amountCents") where "voidedAt" is null and "paidAt" is not null;
 
 -- One row for each job. The server writes the two amounts, and a trigger copies the status.
 create table job_balances (
@@ -45,6 +45,7 @@ create table job_balances (
   ) stored,
   foreign key ("companyId", "jobId") references jobs ("companyId", id)
 );
+alter table job_balances alter "companyId" set (n_distinct = 1);
 create index on job_balances ("companyId", "jobNumber") where "owedCents" > 0;
 
 create function copy_job_status() returns trigger language plpgsql as $$

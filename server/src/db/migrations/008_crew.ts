@@ -29,6 +29,7 @@ create table time_entries (
   foreign key ("companyId", "jobId") references jobs ("companyId", id),
   foreign key ("companyId", "userId") references users ("companyId", id)
 );
+alter table time_entries alter "companyId" set (n_distinct = 1);
 create unique index one_open_entry on time_entries ("companyId", "userId") where "end" is null;
 create index on time_entries ("userId", start);
 create index on time_entries ("jobId", start, id);

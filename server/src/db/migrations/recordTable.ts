@@ -13,5 +13,6 @@ export function recordTable(name: string, columns: string): string {
   ${columns},
   constraint ${name}_company_pkey unique (id, "companyId"),
   foreign key ("companyId", "createdBy") references users ("companyId", id)
-);`;
+);
+alter table ${name} alter "companyId" set (n_distinct = 1);`;
 }
