@@ -11,6 +11,7 @@ import { DialogHost } from '@/components/Dialog';
 import { Broken, ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/Toast';
 import { FONT_FILES, PALETTES } from '@/constants/theme';
+import { ignoreStrayClicks } from '@/device/desktopInput';
 import { hearChoiceKeys } from '@/device/keyboard';
 import { forgetOpenLink, matchSystemParts } from '@/device/page';
 import { GestureRoot } from '@/gestures/loading';
@@ -50,6 +51,7 @@ function Root() {
   }, [canShow]);
 
   useEffect(() => hearChoiceKeys(), []);
+  useEffect(() => ignoreStrayClicks(), []);
 
   if (!canShow) return null;
   return (

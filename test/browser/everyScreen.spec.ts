@@ -29,11 +29,18 @@ async function faultsOn(page) {
   ];
 }
 
+const LONG_ENDING = ' Wolfeschlegelsteinhausenbergerdorff de la Cruz';
+
 let demo;
 
 test.beforeAll(async () => {
   demo = await startTestServer();
   await loadDemoOnce(demo.db, demo.signIn);
+  for (const table of ['companies', 'customers', 'trucks', 'users'])
+    await demo.db
+      .updateTable(table)
+      .set((row) => ({ name: row('name', '||', LONG_ENDING) }))
+      .execute();
   demo.owner = await demo.signIn(loginOf('owner'));
 });
 

@@ -61,7 +61,10 @@ export function overflowsOn(page) {
       return false;
     }
     return [...document.querySelectorAll('[dir="auto"], button, input, textarea, [aria-checked]')]
-      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .filter(
+        (element) =>
+          element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden="true"]'),
+      )
       .filter(sticksOut)
       .map((element) => element.ariaLabel ?? element.textContent);
   });

@@ -86,6 +86,24 @@ test('a swipe or a double click presses nothing else', async ({ company, open })
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a list that is out of sight keeps its place, and draws no more rows', async ({ company, open }) => {
+  await Promise.all(Array.from({ length: 45 }, (_, index) => addLead(company, `Customer ${index}`)));
+  const page = await open(company.owner, 'jobs');
+  const rows = page.getByText(/Customer \d/);
+  await rows.nth(3).hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(page.getByText(/#45\b/)).toHaveCount(0);
+  const name = await rows.nth(3).innerText();
+  const row = page.getByText(name, { exact: true });
+  const place = await row.boundingBox();
+
+  await button(page, 'Settings').click();
+  await expect(text(page, 'This device')).toBeVisible();
+  expect(await rows.count()).toBeLessThan(35);
+  await button(page, 'Back').click();
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+});
+
 test('the wheel scrolls a form from beside its column', async ({ company, open }) => {
   const page = await open(company.owner, 'job-form', { size: 'desktop' });
   await expect(input(page, 'Customer name')).toBeInViewport();

@@ -47,7 +47,7 @@ export function Button({
   const hue = danger ? 'danger' : 'accent';
   const ink = kind === 'filled' ? 'onAccent' : hue;
   const ground = {
-    filled: { backgroundColor: colors[hue] },
+    filled: { borderWidth: 1, borderColor: colors[hue], backgroundColor: colors[hue] },
     outlined: { borderWidth: 1, borderColor: colors[hue] },
     plain: styles.plain,
   };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { RADIUS, type ColorName } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useColors';
 import { Icon, type IconName } from './Icon';
@@ -27,7 +27,7 @@ export function Card({
       {!!title && (
         <Row style={styles.head}>
           {icon && <Icon name={icon} />}
-          <Text role="heading" variant="strong" color="title" grow>
+          <Text role="heading" variant="strong" color="title" grow style={styles.title}>
             {title}
           </Text>
           {action}
@@ -82,9 +82,10 @@ export function IconLine({
   lines?: number;
   children: ReactNode;
 }) {
+  const styles = useStyles();
   return (
-    <Row align="flex-start">
-      <View style={useStyles().lineIcon}>
+    <Row align="flex-start" style={styles.line}>
+      <View style={styles.lineIcon}>
         <Icon name={icon} size={16} color={color ?? 'quiet'} />
       </View>
       <Text variant="small" color={color ?? 'text'} lines={lines}>
@@ -103,6 +104,7 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
   },
   head: { minHeight: 52, paddingLeft: 16, paddingRight: 8, borderBottomWidth: 1, borderColor: colors.rule },
+  title: { paddingVertical: 8 },
   // Hides the last row's own rule under the card's border.
   flush: { marginBottom: -1 },
   filled: {
@@ -115,5 +117,6 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { borderColor: colors.accent },
   fact: { gap: 2, minWidth: '47%', maxWidth: '100%' },
-  lineIcon: { marginTop: 2 },
+  line: { maxWidth: '100%' },
+  lineIcon: { height: 20 * PixelRatio.getFontScale(), justifyContent: 'center' },
 }));

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { create } from 'zustand';
@@ -20,9 +20,9 @@ interface Question {
   danger?: boolean;
 }
 
-const useDialogs = create<{ hosts: string[]; open: (Question & { answer: (yes: boolean) => void }) | null }>(
-  () => ({ hosts: [], open: null }),
-);
+const useDialogs = create<{ open: (Question & { answer: (yes: boolean) => void }) | null }>(() => ({
+  open: null,
+}));
 
 /** Asks, and resolves with whether the person agreed. */
 export function confirm(question: Question): Promise<boolean> {
@@ -36,21 +36,12 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-/** Each sheet holds a host, and the newest host shows the dialog. */
 export function DialogHost() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const id = useId();
-  const open = useDialogs((state) => (state.hosts.at(-1) === id ? state.open : null));
-
-  useEffect(() => {
-    useDialogs.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => {
-      useDialogs.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-      // The last host goes with the sign-in, and its question must not meet the next person.
-      if (useDialogs.getState().hosts.length === 0) useDialogs.getState().open?.answer(false);
-    };
-  }, [id]);
+  const { open } = useDialogs();
+  // It goes with the sign-in, and its question must not meet the next person.
+  useEffect(() => () => useDialogs.getState().open?.answer(false), []);
 
   if (!open) return null;
   return (

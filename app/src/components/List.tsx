@@ -97,7 +97,7 @@ export function ListTitle({
 }) {
   return (
     <Row style={styles.title}>
-      <Text role="heading" variant="title" grow>
+      <Text role="heading" variant="title" lines={2} grow>
         {title}
       </Text>
       {children}

@@ -92,16 +92,18 @@ export function CacheAge({ query }: { query: Loadable<unknown> }) {
   const isWorthTelling = useOnline() ? query.error || (isSlow && !isPart) : !isPart;
   if (!isWorthTelling || query.data === undefined || !query.dataUpdatedAt) return null;
   return (
-    <Row justify="center" style={styles.age}>
-      {isSlow ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} />
-      ) : (
-        <Icon name="time-outline" size={14} color="quiet" />
-      )}
-      <Text variant="caption">
-        {t('common.lastSynced', { time: formats.dateTime(instantOf(query.dataUpdatedAt)) })}
-      </Text>
-    </Row>
+    <View style={styles.hook}>
+      <Row gap={4} style={styles.age}>
+        {isSlow ? (
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} style={styles.spinner} />
+        ) : (
+          <Icon name="time-outline" size={14} color="quiet" />
+        )}
+        <Text variant="caption" lines={1} maxFontSizeMultiplier={1.2}>
+          {t('common.lastSynced', { time: formats.dateTime(instantOf(query.dataUpdatedAt)) })}
+        </Text>
+      </Row>
+    </View>
   );
 }
 
@@ -124,5 +126,15 @@ export function Loaded<Data>({
 
 const useStyles = themedStyles((colors) => ({
   bone: { height: 84, borderRadius: RADIUS.medium, backgroundColor: colors.card },
-  age: { minHeight: 28, paddingHorizontal: 16, backgroundColor: colors.card },
+  // It hangs over the content's top margin, so that nothing moves under a thumb as the signal comes and goes.
+  hook: { height: 0, zIndex: 1, alignItems: 'center', pointerEvents: 'none' },
+  age: {
+    height: 18,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    borderBottomLeftRadius: RADIUS.small,
+    borderBottomRightRadius: RADIUS.small,
+    backgroundColor: colors.neutralTint,
+  },
+  spinner: { transform: [{ scale: 0.7 }] },
 }));

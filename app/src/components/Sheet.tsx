@@ -8,7 +8,6 @@ import { returnFocus } from '@/device/keyboard';
 import { themedStyles } from '@/hooks/useColors';
 import { useLayout } from '@/hooks/useLayout';
 import { IconButton, type Action } from './Button';
-import { DialogHost } from './Dialog';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Overlay } from './Overlay';
@@ -59,7 +58,6 @@ export function Sheet({ title, onClose, flush, footer, children }: Props) {
           </Stack>
         )}
       </View>
-      <DialogHost />
     </Overlay>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { ColorName } from '@/constants/theme';
@@ -36,8 +36,6 @@ export interface SwipeRowProps {
 
 /** What `SwipeRow` draws. Its shortcuts repeat visible controls, so they are hidden from screen readers. */
 export function SwipeableRow({ actions, ground = 'page', children }: SwipeRowProps) {
-  // A browser would take the end of a swipe with the mouse for a click on the row.
-  const [isSwiped, setSwiped] = useState(false);
   const shortcuts = (_progress: unknown, _offset: unknown, row: SwipeableMethods) => (
     <View aria-hidden style={styles.shortcuts}>
       {actions.map((action) => (
@@ -48,18 +46,15 @@ export function SwipeableRow({ actions, ground = 'page', children }: SwipeRowPro
   return (
     <Swipeable
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableWillClose={() => setSwiped(false)}
       renderRightActions={shortcuts}
       childrenContainerStyle={{ backgroundColor: useColors()[ground] }}
     >
-      <View style={isSwiped && styles.swiped}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  swiped: { pointerEvents: 'none' },
   shortcuts: { flexDirection: 'row' },
   shortcut: { minWidth: 80, paddingHorizontal: 8, gap: 4, alignItems: 'center', justifyContent: 'center' },
 });

@@ -35,7 +35,7 @@ export function Text({ variant = 'body', color, lines, grow, align, style, ...pr
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   grow: { flex: 1 },
   display: { fontFamily: FONTS.bold, fontSize: 44, lineHeight: 52, fontVariant: ['tabular-nums'] },
   title: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30 },

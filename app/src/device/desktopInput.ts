@@ -14,3 +14,7 @@ export function hearDroppedFiles(_listener: DropListener): () => void {
 export function hearKeys(_onKey: (key: string) => void): () => void {
   return () => undefined;
 }
+
+export function ignoreStrayClicks(): () => void {
+  return () => undefined;
+}

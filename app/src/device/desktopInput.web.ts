@@ -1,6 +1,8 @@
 import type { DropListener } from './desktopInput';
-import { isUnderDialog } from './keyboard.web';
+import { isUnderDialog, PLACE } from './keyboard.web';
 import { pickedFileOf } from './pickMedia.web';
+
+const SWIPE_FROM = 24;
 
 export function hearDroppedFiles({ onFiles, onHover }: DropListener): () => void {
   const listening = new AbortController();
@@ -39,4 +41,29 @@ export function hearKeys(onKey: (key: string) => void): () => void {
   }
   window.addEventListener('keydown', press);
   return () => window.removeEventListener('keydown', press);
+}
+
+/**
+ * A browser also sends a click at the end of a swipe with the mouse, and to whatever is under the pointer once
+ * the first half of a double click has opened or closed something. Neither is meant as a press.
+ */
+export function ignoreStrayClicks(): () => void {
+  const listening = new AbortController();
+  const options = { capture: true, signal: listening.signal };
+  let pressedAt: number | undefined;
+  let firstPlace: Element | null = null;
+
+  function click(event: MouseEvent) {
+    const { detail: count, clientX, target } = event;
+    const place = target instanceof Element ? target.closest(PLACE) : null;
+    if (count === 1) firstPlace = place;
+    const wasSwipe = count > 0 && Math.abs(clientX - (pressedAt ?? clientX)) > SWIPE_FROM;
+    // A screen reader may click without a press.
+    pressedAt = undefined;
+    if (wasSwipe || (count === 2 && place !== firstPlace)) event.stopPropagation();
+  }
+
+  window.addEventListener('pointerdown', ({ clientX }) => (pressedAt = clientX), options);
+  window.addEventListener('click', click, options);
+  return () => listening.abort();
 }

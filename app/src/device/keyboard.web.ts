@@ -1,24 +1,26 @@
 import type { View } from 'react-native';
 
-const PLACE = '[data-place], [aria-modal]';
+/** A screen, a pane, a sheet or a dialog. */
+export const PLACE = '[data-place], [aria-modal]';
 const CHOICE = '[role="checkbox"], [role="radio"], [role="switch"], [role="tab"]';
 const STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
 export const isUnderDialog = () => document.querySelector('[aria-modal="true"]') !== null;
 
-/** What last had the focus in each screen, pane and sheet, the latest last. */
+/** What last had the focus in each screen, pane and sheet, the latest first. */
 let trail: HTMLElement[] = [];
 
 addEventListener('focusin', ({ target }) => {
   if (!(target instanceof HTMLElement)) return;
   const place = target.closest(PLACE);
-  trail = [...trail.filter((earlier) => earlier.isConnected && earlier.closest(PLACE) !== place), target];
+  trail = [target, ...trail.filter((earlier) => earlier.isConnected && earlier.closest(PLACE) !== place)];
 });
 
 /** If what had the focus is gone, gives it to what had it before. */
 export function returnFocus(): void {
-  if (document.activeElement !== document.body) return;
-  trail.findLast((element) => element.getClientRects().length > 0)?.focus({ preventScroll: true });
+  // What is hidden or gone does not take it.
+  for (const element of trail)
+    if (document.activeElement === document.body) element.focus({ preventScroll: true });
 }
 
 /** Moves the focus into a screen or pane that has opened. Call the result once it has closed. */
@@ -27,11 +29,6 @@ export function enterPlace(place: View | null): (() => void) | undefined {
   const element: HTMLElement = place;
   element.dataset.place = '';
   element.tabIndex = -1;
-  // The second half of the double click that opened it is not meant for what is now under the pointer.
-  element.addEventListener('click', (event) => event.detail > 1 && event.stopPropagation(), {
-    capture: true,
-    once: true,
-  });
   if (!element.contains(document.activeElement)) element.focus({ preventScroll: true });
   return returnFocus;
 }

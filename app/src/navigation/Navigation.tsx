@@ -11,6 +11,7 @@ import { useGesturePartsAhead } from '@/gestures/loading';
 import { useColors, useScheme } from '@/hooks/useColors';
 import { useFetchAhead } from '@/offline/useFetchAhead';
 import { Guarded, NotFoundScreen } from './Guarded';
+import { HiddenWhenAway, PRESENTATION } from './HiddenWhenAway';
 import { Place } from './Place';
 import { SCREENS, type ScreenParams } from './screens';
 import { TABS } from './tabs';
@@ -62,8 +63,12 @@ export function Navigation() {
     >
       <StatusBar style="light" />
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Place role="main">{children}</Place>}
+        screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+        screenLayout={({ children }) => (
+          <HiddenWhenAway>
+            <Place role="main">{children}</Place>
+          </HiddenWhenAway>
+        )}
       >
         <Stack.Screen name="Tabs" component={TabsScreen} />
         {Object.entries(SCREENS).map(([name, entry]) => (
