@@ -19,6 +19,7 @@ export function memoryDevice() {
       clear: () => done((token = null)),
     },
     queuedFiles: {
+      names: () => Promise.resolve([...files.keys()]),
       keep: (name, uri) => done(files.set(name, uri)),
       uriOf: (name) => Promise.resolve(files.get(name) ?? ''),
       discard: (name) => done(files.delete(name)),

@@ -52,20 +52,23 @@ export interface TokenStore {
   clear(): Promise<void>;
 }
 
-/** Files that wait in the outbox, kept where the system does not clear them. */
+/** Files that wait in the outbox or a draft, kept where the system does not clear them. */
 export interface QueuedFiles {
+  names(): Promise<string[]>;
   keep(name: string, uri: string): Promise<void>;
   /** Where the file is now. Never store this: it changes with an update or a reload. */
   uriOf(name: string): Promise<string>;
   discard(name: string): Promise<void>;
 }
 
+type News = 'outbox' | 'drafts' | 'signIn';
+
 /** The copies of the app that share one storage: a browser's tabs, or the one app on a phone. */
 export interface Windows {
   /** Runs `work` when no other window is running work of this name. */
   alone(name: string, work: () => Promise<void>): Promise<void>;
-  tell(what: 'outbox' | 'signIn'): void;
-  hear(what: 'outbox' | 'signIn', listener: () => void): () => void;
+  tell(what: News): void;
+  hear(what: News, listener: () => void): () => void;
 }
 
 /** What an entry point hands in. */

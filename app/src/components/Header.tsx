@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { TAP } from '@/constants/theme';
-import { useUnsent } from '@/hooks/api/outbox';
+import { useUnsent, useUnsentCount } from '@/hooks/api/outbox';
 import { useMe, useOnline } from '@/hooks/useAccount';
 import { themedStyles } from '@/hooks/useColors';
 import { Avatar } from './Avatar';
@@ -19,15 +19,16 @@ function SyncMarks() {
   const navigation = useNavigation();
   const online = useOnline();
   const unsent = useUnsent();
-  if (online && unsent.length === 0) return null;
+  const count = useUnsentCount();
+  if (online && count === 0) return null;
   return (
     <Touchable onPress={() => navigation.navigate('Pending')} style={styles.marks}>
       {!online && <Chip tone="warning" icon="cloud-offline-outline" label={t('shell.offline')} />}
-      {unsent.length > 0 && (
+      {count > 0 && (
         <Chip
           tone={unsent.some((item) => item.refusal) ? 'danger' : 'warning'}
           icon="cloud-upload-outline"
-          label={t('pending.count', { count: unsent.length })}
+          label={t('pending.count', { count })}
         />
       )}
     </Touchable>

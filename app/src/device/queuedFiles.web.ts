@@ -1,4 +1,4 @@
-import { del, get, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
 import type { QueuedFiles } from '@/outside';
 
 const shown = new Map<string, string>();
@@ -9,7 +9,12 @@ export async function queuedBlob(name: string): Promise<Blob> {
 }
 
 export const queuedFiles: QueuedFiles = {
-  keep: async (name, uri) => set(name, await (await fetch(uri)).blob()),
+  names: () => keys<string>(),
+  async keep(name, uri) {
+    await set(name, await (await fetch(uri)).blob());
+    // Unless it grants this, a browser that is short of space may clear the site's storage.
+    void navigator.storage.persist();
+  },
   async uriOf(name) {
     const uri = shown.get(name) ?? URL.createObjectURL(await queuedBlob(name));
     shown.set(name, uri);

@@ -16,6 +16,7 @@ export const notes = texts({
     send: { office: 'Add office note', crew: 'Add crew note' },
     attach: 'Attach photos or videos',
     attached: 'Attachment {{position}}: {{type}}',
+    attachedHint: 'The arrow sends. Tap a file to tag or remove it.',
     empty: 'No notes yet',
     emptyHint: 'Gate codes, parking, a scratch that was already there: write what the next person needs.',
     write: 'Write a note',
@@ -59,6 +60,7 @@ export const notes = texts({
     send: { office: 'Añadir nota de oficina', crew: 'Añadir nota del equipo' },
     attach: 'Adjuntar fotos o videos',
     attached: 'Adjunto {{position}}: {{type}}',
+    attachedHint: 'La flecha envía. Toca uno para etiquetarlo o quitarlo.',
     empty: 'Aún no hay notas',
     emptyHint:
       'El código del portón, dónde estacionar, un rayón que ya estaba: anota lo que otros deban saber.',

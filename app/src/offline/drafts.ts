@@ -4,9 +4,12 @@ import { audiencesOf, type Audience } from '@walkboard/domain/notes';
 import type { Instant } from '@walkboard/domain/time';
 import { createStore } from 'zustand/vanilla';
 import type { Outside } from '@/outside';
-import { keysUnder, readJson } from './storedJson';
+import { storeAheadOfCache } from './storedCache';
+import { keysUnder, readAllUnder, readJson } from './storedJson';
 
 export interface DraftFile {
+  /** The id of its record to be, so that sending the draft twice cannot double it. */
+  id: string;
   /** The name under which `QueuedFiles` keeps it. */
   file: string;
   type: MediaType;
@@ -17,39 +20,56 @@ export interface DraftFile {
 
 /** A note that is being written, with the files that will go with it. */
 export interface Draft {
+  job: { id: string; number: number };
   audience: Audience;
   text: string;
   files: DraftFile[];
+  changedAt: Instant;
 }
 
-type Device = Pick<Outside, 'storage' | 'queuedFiles'>;
+type Device = Pick<Outside, 'storage' | 'queuedFiles' | 'windows'>;
 
-const ROOT = 'draft/';
-export const draftKey = (userId: string, jobId: string) => `${ROOT}${userId}/${jobId}`;
+export const DRAFT_ROOT = 'draft/';
 
-/** The signed-in person's drafts, by `draftKey`. */
-export const drafts = createStore<Record<string, Draft | undefined>>(() => ({}));
-
-export function saveDraft({ storage }: Device, key: string, draft: Draft): Promise<void> {
-  drafts.setState({ [key]: draft });
-  const isEmpty = draft.text === '' && draft.files.length === 0;
-  return isEmpty ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(draft));
-}
-
-/**
- * Loads this person's drafts, and deletes every office draft that is not theirs to read now. Other people's
- * crew drafts wait for them, unseen, as their outboxes do.
- */
-export async function openDraftsOf({ storage, queuedFiles }: Device, user: User | null): Promise<void> {
-  drafts.setState({}, true);
-  for (const key of await keysUnder(storage, ROOT)) {
+/** Crew drafts wait for their authors, unseen, as their outboxes do. */
+export async function wipeOfficeDrafts({ storage, queuedFiles }: Device): Promise<void> {
+  for (const key of await keysUnder(storage, DRAFT_ROOT)) {
     const draft = await readJson<Draft>(storage, key);
-    if (!draft) continue;
-    if (user && key.startsWith(draftKey(user.id, '')) && audiencesOf(user).includes(draft.audience)) {
-      drafts.setState((typed) => ({ [key]: typed[key] ?? draft }));
-    } else if (draft.audience === 'office') {
-      for (const { file } of draft.files) await queuedFiles.discard(file);
-      await storage.removeItem(key);
-    }
+    if (draft?.audience !== 'office') continue;
+    await storage.removeItem(key);
+    for (const { file } of draft.files) await queuedFiles.discard(file);
   }
 }
+
+/** One person's drafts, by job. Every window shows the same ones, so none sends what another has sent. */
+export async function openDrafts(device: Device, user: User) {
+  const { storage, windows } = device;
+  const prefix = `${DRAFT_ROOT}${user.id}/`;
+  const state = createStore<Record<string, Draft>>(() => ({}));
+
+  async function reload() {
+    const stored = await readAllUnder<Draft>(storage, prefix);
+    state.setState(Object.fromEntries(stored.map((draft) => [draft.job.id, draft])), true);
+  }
+
+  async function holdTo(rights: User) {
+    if (!audiencesOf(rights).includes('office')) await wipeOfficeDrafts(device);
+    await reload();
+  }
+
+  await holdTo(user);
+  return {
+    state,
+    holdTo,
+    close: windows.hear('drafts', () => void reload()),
+
+    async save(draft: Draft): Promise<void> {
+      const key = prefix + draft.job.id;
+      state.setState({ [draft.job.id]: draft });
+      await (isBlank(draft) ? storage.removeItem(key) : storeAheadOfCache(storage, key, draft));
+      windows.tell('drafts');
+    },
+  };
+}
+
+export const isBlank = ({ text, files }: Draft) => text.trim() === '' && files.length === 0;

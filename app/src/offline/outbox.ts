@@ -1,6 +1,7 @@
 import type { RouteName } from '@walkboard/domain/api/routes';
 import type { Instant } from '@walkboard/domain/time';
-import { OUTBOX_FORMAT, type OutboxEntry } from './outboxItem';
+import { keepFile } from './keptFiles';
+import { laneOf, OUTBOX_FORMAT, waitingFor, type OutboxEntry } from './outboxItem';
 import { createOutboxSender, type SenderParts } from './outboxSender';
 import { createOutboxShelf, type ShelfParts } from './outboxShelf';
 
@@ -8,6 +9,7 @@ import { createOutboxShelf, type ShelfParts } from './outboxShelf';
 export async function openOutbox(parts: ShelfParts & SenderParts & { now: () => Instant }) {
   const shelf = createOutboxShelf(parts);
   const sender = createOutboxSender(shelf, parts);
+  const find = (id: string) => shelf.state.getState().items.find((item) => item.id === id);
   await shelf.reload();
   const stopHearing = parts.windows.hear('outbox', () => void shelf.reload().then(sender.run));
   sender.run();
@@ -16,26 +18,32 @@ export async function openOutbox(parts: ShelfParts & SenderParts & { now: () => 
     state: shelf.state,
     flush: (jobId?: string) => sender.flush(jobId),
 
-    /** Resolves once the item, with the file at `fileUri`, would survive a restart. */
-    async add<Name extends RouteName>(entry: OutboxEntry<Name>, fileUri?: string): Promise<void> {
-      // Phones choose a player by the extension, so the kept file has the original's.
-      const file = fileUri && entry.id + (/^file:.*(\.\w+)$/.exec(fileUri)?.[1] ?? '');
-      if (file && fileUri) await parts.queuedFiles.keep(file, fileUri);
-      await shelf.append({ ...entry, format: OUTBOX_FORMAT, queuedAt: parts.now(), file });
+    /** Resolves once the item, with the file at `uri`, would survive a restart. */
+    async add<Name extends RouteName>(entry: OutboxEntry<Name>, uri?: string): Promise<void> {
+      const append = (file = entry.file) =>
+        shelf.append({ ...entry, format: OUTBOX_FORMAT, queuedAt: parts.now(), file });
+      await (uri ? keepFile(parts, { id: entry.id, uri }, append) : append());
       sender.run();
     },
 
+    /** Rejects, with the reason, if the item could not be sent this time either. */
     async retry(id: string): Promise<void> {
+      const item = find(id);
+      if (!item) return;
       await shelf.update(id, { refusal: undefined });
-      void sender.flush();
+      sender.restartIfStalled(id);
+      await sender.flush(laneOf(item));
+      const setback = shelf.state.getState().setbacks[id];
+      if (setback) throw setback;
     },
 
     /** Also discards what waits for this item, which could never be sent without it. */
     async discard(id: string): Promise<void> {
-      const doomed = shelf.state.getState().items.filter((item) => item.id === id || item.after === id);
-      for (const item of doomed.reverse()) {
-        sender.abort(item.id);
-        await shelf.remove(item);
+      const item = find(id);
+      if (!item) return;
+      for (const doomed of [item, ...waitingFor(shelf.state.getState().items, id)].reverse()) {
+        sender.abort(doomed.id);
+        await shelf.remove(doomed);
       }
       sender.run();
     },

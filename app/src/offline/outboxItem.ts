@@ -3,6 +3,7 @@ import type { Instant } from '@walkboard/domain/time';
 
 /** Stored with each item. Every later release must still send what this one queued. */
 export const OUTBOX_FORMAT = 1;
+export const OUTBOX_ROOT = 'outbox/';
 
 export type OutboxKind =
   'note' | 'noteEdit' | 'photo' | 'video' | 'caption' | 'clock' | 'signature' | 'extra';
@@ -20,6 +21,8 @@ export interface OutboxEntry<Name extends RouteName = RouteName> {
   input: Input<Name>;
   /** The id of an item that must arrive first. */
   after?: string;
+  /** The name under which `QueuedFiles` keeps its file. */
+  file?: string;
 }
 
 export interface OutboxItem<Name extends RouteName = RouteName> extends OutboxEntry<Name> {
@@ -27,8 +30,6 @@ export interface OutboxItem<Name extends RouteName = RouteName> extends OutboxEn
   /** Rises with each item, even if the device's clock is set back. */
   position: number;
   queuedAt: Instant;
-  /** The name under which `QueuedFiles` keeps its file. */
-  file?: string;
   /** Why the server said no. It then waits for Retry or Discard. */
   refusal?: string;
   /** The server has it. It stays in view until the cache has it too, so a lost signal cannot make it vanish. */
@@ -38,6 +39,11 @@ export interface OutboxItem<Name extends RouteName = RouteName> extends OutboxEn
 /** Small records go in order, per job. Photos and videos each have a lane, so a long video holds up no photo. */
 export function laneOf({ kind, jobId }: OutboxItem): string {
   return kind === 'photo' || kind === 'video' ? kind : jobId;
+}
+
+/** All that cannot be sent before this item: a note's attachments, and their captions in turn. */
+export function waitingFor(items: OutboxItem[], id: string): OutboxItem[] {
+  return items.filter(({ after }) => after === id).flatMap((item) => [item, ...waitingFor(items, item.id)]);
 }
 
 /** What a lane should send now. A record that is `resting` after a failure holds up its job; a file holds up nothing. */

@@ -1,4 +1,4 @@
-import { isRefusal } from '@/api/ApiError';
+import { ApiError, isRefusal } from '@/api/ApiError';
 import type { Call } from '@/api/client';
 import type { Windows } from '@/outside';
 import { laneOf, nextInLane, type OutboxItem } from './outboxItem';
@@ -6,6 +6,14 @@ import type { OutboxShelf } from './outboxShelf';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
+const STALLED_MS = 10_000;
+
+interface Attempt {
+  stop: AbortController;
+  movedAt: number;
+  /** Given up in order to start afresh, so it counts as no failure. */
+  isRestarted?: boolean;
+}
 
 export interface SenderParts {
   call: Call;
@@ -17,7 +25,7 @@ export interface SenderParts {
 /** Empties an outbox, lane by lane, resting after each failure for longer than the time before. */
 export function createOutboxSender(shelf: OutboxShelf, { call, windows, reloadJob }: SenderParts) {
   const lanes = new Map<string, Promise<void>>();
-  const underWay = new Map<string, AbortController>();
+  const underWay = new Map<string, Attempt>();
   const failures = new Map<string, number>();
   const rests = new Map<string, ReturnType<typeof setTimeout>>();
   let stopped = false;
@@ -26,6 +34,8 @@ export function createOutboxSender(shelf: OutboxShelf, { call, windows, reloadJo
   const next = (lane: string) => (stopped ? undefined : nextInLane(items(), lane, ({ id }) => rests.has(id)));
   const showProgress = (id: string, sent?: number) =>
     shelf.state.setState(({ progress }) => ({ progress: { ...progress, [id]: sent } }));
+  const showSetback = (id: string, error?: ApiError) =>
+    shelf.state.setState(({ setbacks }) => ({ setbacks: { ...setbacks, [id]: error } }));
 
   function rest(id: string) {
     const count = failures.get(id) ?? 0;
@@ -34,16 +44,26 @@ export function createOutboxSender(shelf: OutboxShelf, { call, windows, reloadJo
     if (!stopped) rests.set(id, setTimeout(wake, Math.min(FIRST_WAIT_MS * 2 ** count, LONGEST_WAIT_MS)));
   }
 
-  async function send({ id, route, input, file }: OutboxItem) {
-    const abort = new AbortController();
-    underWay.set(id, abort);
+  async function send({ id, route, input, file }: OutboxItem): Promise<Partial<OutboxItem>> {
+    const attempt: Attempt = { stop: new AbortController(), movedAt: Date.now() };
+    const { signal } = attempt.stop;
+    function onProgress(sent: number) {
+      attempt.movedAt = Date.now();
+      // A last report can trail the end of its request.
+      if (underWay.get(id) === attempt) showProgress(id, sent);
+    }
+
+    underWay.set(id, attempt);
+    if (failures.has(id)) showSetback(id);
     try {
-      await call(route, input, { file, signal: abort.signal, onProgress: (sent) => showProgress(id, sent) });
+      await call(route, input, { file, signal, onProgress });
       return { delivered: true };
     } catch (error) {
+      if (attempt.isRestarted) return {};
       // An inactive company says nothing against the item itself.
-      if (!isRefusal(error) || error.body.code === 'company_inactive') throw error;
-      return { refusal: error.message };
+      if (isRefusal(error) && error.body.code !== 'company_inactive') return { refusal: error.message };
+      if (error instanceof ApiError && !signal.aborted) showSetback(id, error);
+      throw error;
     } finally {
       underWay.delete(id);
       if (file) showProgress(id);
@@ -94,22 +114,33 @@ export function createOutboxSender(shelf: OutboxShelf, { call, windows, reloadJo
     rests.clear();
   }
 
+  /** A request that left on a dead signal can hang for minutes after the signal is back. */
+  function restartIfStalled(id: string) {
+    const attempt = underWay.get(id);
+    if (!attempt || Date.now() - attempt.movedAt < STALLED_MS) return;
+    attempt.isRestarted = true;
+    attempt.stop.abort();
+  }
+
   return {
     run,
+    restartIfStalled,
 
-    /** Tries everything now. Resolves when the job's small records, or without a job all lanes, have had their try. */
-    async flush(jobId?: string): Promise<void> {
+    /** Tries everything now. Resolves when this lane, or else every lane, has had its try. */
+    async flush(only?: string): Promise<void> {
+      // Not a video: it may be moving unheard while the app is in the background, and is dear to start again.
+      for (const { id, kind } of items()) if (kind !== 'video') restartIfStalled(id);
       endRests();
       run();
-      await Promise.all([...lanes].filter(([lane]) => !jobId || lane === jobId).map(([, work]) => work));
+      await Promise.all([...lanes].filter(([lane]) => !only || lane === only).map(([, work]) => work));
     },
 
-    abort: (id: string) => underWay.get(id)?.abort(),
+    abort: (id: string) => underWay.get(id)?.stop.abort(),
 
     stop() {
       stopped = true;
       endRests();
-      underWay.forEach((abort) => abort.abort());
+      underWay.forEach(({ stop }) => stop.abort());
     },
   };
 }

@@ -1,24 +1,27 @@
 import { createStore } from 'zustand/vanilla';
+import type { ApiError } from '@/api/ApiError';
 import type { Outside } from '@/outside';
-import type { OutboxItem } from './outboxItem';
-import { keysUnder, readJson } from './storedJson';
+import { OUTBOX_ROOT, type OutboxItem } from './outboxItem';
+import { storeAheadOfCache } from './storedCache';
+import { readAllUnder, readJson } from './storedJson';
 
 interface OutboxState {
   items: OutboxItem[];
   /** From 0 to 1, for each file that is on its way. */
   progress: Record<string, number | undefined>;
+  /** Why an item's last try failed, short of a refusal. */
+  setbacks: Record<string, ApiError | undefined>;
 }
 
 export type ShelfParts = Pick<Outside, 'storage' | 'queuedFiles' | 'windows'> & { userId: string };
 
 /** One person's stored outbox items, one key each, and a copy of them in memory for the screens. */
 export function createOutboxShelf({ userId, storage, queuedFiles, windows }: ShelfParts) {
-  const prefix = `outbox/${userId}/`;
-  const state = createStore<OutboxState>(() => ({ items: [], progress: {} }));
+  const prefix = `${OUTBOX_ROOT}${userId}/`;
+  const state = createStore<OutboxState>(() => ({ items: [], progress: {}, setbacks: {} }));
   const show = (items: OutboxItem[]) =>
     state.setState({ items: items.sort((a, b) => a.position - b.position) });
   const without = (id: string) => state.getState().items.filter((item) => item.id !== id);
-  const read = (key: string) => readJson<OutboxItem>(storage, key);
 
   /** Storage is asynchronous: without turns, a slow reload could hide an item that was added meanwhile. */
   let lastTurn: Promise<unknown> = Promise.resolve();
@@ -29,7 +32,7 @@ export function createOutboxShelf({ userId, storage, queuedFiles, windows }: She
   }
 
   async function write(item: OutboxItem) {
-    await storage.setItem(prefix + item.id, JSON.stringify(item));
+    await storeAheadOfCache(storage, prefix + item.id, item);
     show([...without(item.id), item]);
     windows.tell('outbox');
   }
@@ -37,11 +40,7 @@ export function createOutboxShelf({ userId, storage, queuedFiles, windows }: She
   return {
     state,
 
-    reload: () =>
-      inTurn(async () => {
-        const items = await Promise.all((await keysUnder(storage, prefix)).map(read));
-        show(items.filter((item) => item !== null));
-      }),
+    reload: () => inTurn(async () => show(await readAllUnder<OutboxItem>(storage, prefix))),
 
     append: (item: Omit<OutboxItem, 'position'>) =>
       inTurn(() =>
@@ -54,7 +53,7 @@ export function createOutboxShelf({ userId, storage, queuedFiles, windows }: She
     /** Does nothing if the item has been discarded. */
     update: (id: string, changes: Partial<OutboxItem>) =>
       inTurn(async () => {
-        const stored = await read(prefix + id);
+        const stored = await readJson<OutboxItem>(storage, prefix + id);
         if (stored) await write({ ...stored, ...changes });
         else show(without(id));
       }),

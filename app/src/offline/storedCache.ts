@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import type { User } from '@walkboard/domain/api/records/company';
 import type { Call } from '@/api/client';
 import type { KeyValueStorage } from '@/outside';
@@ -28,6 +28,28 @@ export async function wipeStoredCache(storage: KeyValueStorage, keptPrefix?: str
   await Promise.all(keys.map((key) => storage.removeItem(key)));
 }
 
+/** Stores something that a person recorded. If storage is full, the cache, which is only a copy, makes room. */
+export async function storeAheadOfCache(storage: KeyValueStorage, key: string, value: object): Promise<void> {
+  const store = () => storage.setItem(key, JSON.stringify(value));
+  await store().catch(() => wipeStoredCache(storage).then(store));
+}
+
+const isPaged = (queryKey: readonly unknown[], _data: unknown): _data is InfiniteData<unknown> =>
+  queryKey.at(-1) === 'pages';
+
+/** A list that was scrolled too far to fit keeps its first pages. */
+function rowOf(stored: StoredQuery): string | undefined {
+  const row = JSON.stringify(stored);
+  if (row.length <= LARGEST_ROW) return row;
+  const { queryKey, data } = stored;
+  if (!isPaged(queryKey, data) || data.pages.length < 2) return undefined;
+  const half = Math.floor(data.pages.length / 2);
+  return rowOf({
+    ...stored,
+    data: { pages: data.pages.slice(0, half), pageParams: data.pageParams.slice(0, half) },
+  });
+}
+
 /** Restores the person's cache, then stores each query under a key of its own until `stop` is aborted. */
 export async function keepCacheStored(
   client: QueryClient,
@@ -52,10 +74,11 @@ export async function keepCacheStored(
     if (sizes.delete(query)) void storage.removeItem(prefix + query.queryHash);
   }
 
+  /** What is in use goes last: today's jobs were fetched first thing, so they are the oldest of all. */
   function evictOldest() {
     let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
     for (const [query, size] of [...sizes].sort(
-      ([a], [b]) => a.state.dataUpdatedAt - b.state.dataUpdatedAt,
+      ([a], [b]) => Number(a.isActive()) - Number(b.isActive()) || a.state.dataUpdatedAt - b.state.dataUpdatedAt,
     )) {
       if (total <= MOST_CHARACTERS) return;
       total -= size;
@@ -67,8 +90,8 @@ export async function keepCacheStored(
   function store(query: Query) {
     const { data, dataUpdatedAt } = query.state;
     if (data === undefined || query.options.gcTime === 0) return forget(query);
-    const row = JSON.stringify({ queryKey: query.queryKey, data, dataUpdatedAt } satisfies StoredQuery);
-    if (row.length > LARGEST_ROW) return forget(query);
+    const row = rowOf({ queryKey: query.queryKey, data, dataUpdatedAt });
+    if (!row) return forget(query);
     sizes.set(query, row.length);
     evictOldest();
     storage.setItem(prefix + query.queryHash, row).catch(() => forget(query));

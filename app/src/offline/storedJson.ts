@@ -7,3 +7,9 @@ export async function readJson<Value>(storage: KeyValueStorage, key: string): Pr
 export async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
+
+export async function readAllUnder<Value>(storage: KeyValueStorage, prefix: string): Promise<Value[]> {
+  const keys = await keysUnder(storage, prefix);
+  const values = await Promise.all(keys.map((key) => readJson<Value>(storage, key)));
+  return values.filter((value) => value !== null);
+}

@@ -9,6 +9,9 @@ import { thumbnailFiles } from '@/device/thumbnailFiles';
  * hold them, so what is deleted here is gone from the device.
  */
 
+const PATIENCE_MS = 60_000;
+const TIDY_AFTER_MS = 2000;
+
 const loading = new Map<string, { uri: Promise<string | undefined>; stop: AbortController }>();
 
 /** A link names the server's public address. The app goes by the address at which it reaches the server. */
@@ -38,9 +41,14 @@ export function keepThumbnail(id: string, address: string): Promise<string | und
   const underWay = loading.get(id);
   if (underWay) return underWay.uri;
   const stop = new AbortController();
+  // On a signal that hangs, it would else be waited for until the next restart.
+  const patience = setTimeout(() => stop.abort(), PATIENCE_MS);
   const uri = fetchAndKeep(id, address, stop.signal)
     .catch(() => undefined)
-    .finally(() => loading.delete(id));
+    .finally(() => {
+clearTimeout(patience);
+loading.delete(id);
+});
   loading.set(id, { uri, stop });
   return uri;
 }
@@ -59,11 +67,26 @@ export function mediaIn(list: CachedList = []): Media[] {
   return items.flatMap((item) => ('attachments' in item ? item.attachments : item));
 }
 
-/** A thumbnail stays only while a cached record names it, so it goes with a lost job, a lost right or a removal. */
-export function forgetUnlistedThumbnails(client: QueryClient): Promise<void> {
+function forgetUnlistedThumbnails(client: QueryClient): Promise<void> {
   const lists = ['listMedia', 'listNotes'].flatMap((name) =>
     client.getQueriesData<CachedList>({ queryKey: [name] }),
   );
   const listed = new Set(lists.flatMap(([, list]) => mediaIn(list).map(({ id }) => id)));
   return forgetThumbnails((id) => listed.has(id));
+}
+
+/** A thumbnail stays only while a cached record names it, so it goes with a lost job, a lost right or a removal. */
+export function tieThumbnailsTo(client: QueryClient): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function tidy() {
+    timer = undefined;
+    void forgetUnlistedThumbnails(client);
+  }
+  const unsubscribe = client.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated' || type === 'removed') timer ??= setTimeout(tidy, TIDY_AFTER_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }

@@ -12,7 +12,6 @@ import type { Account } from '@/stores/account';
 import { pagesQuery, replyQuery, wholeListQuery } from './routeQueries';
 import { cachePrefixOf } from './storedCache';
 import { fileAddress, keepThumbnail, mediaIn } from './thumbnails';
-import { usePrivateFiles } from './usePrivateFiles';
 
 /** Of each job's notes, and of its files. More would crowd other jobs out of the stored cache. */
 const MOST_PAGES = 4;
@@ -88,5 +87,4 @@ export function useFetchAhead(): void {
   const account = useAccount();
   const { apiUrl } = useRuntime().outside;
   useEffect(() => followOwnJobs(account, apiUrl), [account, apiUrl]);
-  usePrivateFiles();
 }

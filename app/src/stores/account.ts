@@ -5,9 +5,11 @@ import type { Instant } from '@walkboard/domain/time';
 import { createStore } from 'zustand/vanilla';
 import type { ApiError } from '@/api/ApiError';
 import { createClient } from '@/api/client';
+import { openDrafts } from '@/offline/drafts';
 import { openOutbox } from '@/offline/outbox';
 import { createQueryCache } from '@/offline/queryCache';
 import { cachePrefixOf, keepCacheStored } from '@/offline/storedCache';
+import { tieThumbnailsTo } from '@/offline/thumbnails';
 import type { Outside } from '@/outside';
 
 interface AccountOptions {
@@ -20,7 +22,7 @@ interface AccountOptions {
 }
 
 /**
- * All that belongs to one sign-in: its client, cache, outbox and socket. The next sign-in gets new ones, so
+ * All that belongs to one sign-in: its client, cache, drafts, outbox and socket. The next sign-in gets new ones, so
  * a reply that arrives late has nowhere to land, and nothing queued can go out under another person's token.
  */
 export async function openAccount(outside: Outside, { token, me, now, onMe, onEnded }: AccountOptions) {
@@ -57,9 +59,12 @@ export async function openAccount(outside: Outside, { token, me, now, onMe, onEn
     storing = new AbortController();
     void cache.client.resetQueries();
     await keepCacheStored(cache.client, call, outside.storage, fresh.user, storing.signal);
+    await drafts.holdTo(fresh.user);
   }
 
   await keepCacheStored(cache.client, call, outside.storage, me.user, storing.signal);
+  const untieThumbnails = tieThumbnailsTo(cache.client);
+  const drafts = await openDrafts(outside, me.user);
   const outbox = await openOutbox({
     ...outside,
     userId: me.user.id,
@@ -95,6 +100,7 @@ export async function openAccount(outside: Outside, { token, me, now, onMe, onEn
     state,
     call,
     now,
+    drafts,
     outbox,
     socket,
     queryClient: cache.client,
@@ -116,6 +122,8 @@ export async function openAccount(outside: Outside, { token, me, now, onMe, onEn
       storing.abort();
       socket.close();
       outbox.close();
+      drafts.close();
+      untieThumbnails();
       cache.client.clear();
     },
   };

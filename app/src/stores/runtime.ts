@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { clearStrayFiles } from '@/offline/keptFiles';
 import type { Outside } from '@/outside';
 import { createPreferences } from './preferences';
 import { createSignIn } from './signIn';
@@ -12,6 +13,7 @@ export function createRuntime(outside: Outside) {
 
   function start() {
     void preferences.load().then(signIn.restore);
+    void clearStrayFiles(outside);
     const stopHearing = outside.windows.hear('signIn', () => void signIn.restore());
     const appState = AppState.addEventListener(
       'change',

@@ -4,8 +4,11 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiError } from '@/api/ApiError';
 import { createClient } from '@/api/client';
 import { createServerClock } from '@/api/serverClock';
+import { forgetDownloads } from '@/device/download';
+import { wipeOfficeDrafts } from '@/offline/drafts';
 import { wipeStoredCache } from '@/offline/storedCache';
 import { readJson } from '@/offline/storedJson';
+import { forgetThumbnails } from '@/offline/thumbnails';
 import type { Outside } from '@/outside';
 import { openAccount, type Account } from './account';
 
@@ -32,6 +35,12 @@ export function createSignIn(parts: Outside) {
   const state = createStore<SignInState>(() => ({ ready: false, account: null, endedBy: null }));
   const storeMe = (me: Me) => storage.setItem(ME_KEY, JSON.stringify(me));
 
+  async function wipeWhatWasRead() {
+    forgetDownloads();
+    void forgetThumbnails();
+    await Promise.all([wipeStoredCache(storage), wipeOfficeDrafts(parts)]);
+  }
+
   /** Follows what is stored: at start, and when another window signs in or out. */
   async function restore() {
     const [token, me] = await Promise.all([tokenStore.read(), readJson<Me>(storage, ME_KEY), clock.load()]);
@@ -41,18 +50,20 @@ export function createSignIn(parts: Outside) {
     const options = {
       now: clock.now,
       onMe: (fresh: Me) => void storeMe(fresh),
-      onEnded: (error: ApiError) => void end(error),
+      // A window that slept through a change of person must not sign the new one out.
+      onEnded: (error: ApiError) =>
+        void tokenStore.read().then((stored) => (stored && stored !== token ? restore() : end(error))),
     };
     const account =
       token && me && isUsable(token, me) ? await openAccount(outside, { token, me, ...options }) : null;
     state.setState({ ready: true, account, endedBy: null });
-    if (!account) await wipeStoredCache(storage);
+    if (!account) await wipeWhatWasRead();
   }
 
   /** The outbox stays, for when its author signs in again. */
   async function end(endedBy: ApiError | null) {
     state.getState().account?.close();
-    await Promise.all([tokenStore.clear(), storage.removeItem(ME_KEY), wipeStoredCache(storage)]);
+    await Promise.all([tokenStore.clear(), storage.removeItem(ME_KEY), wipeWhatWasRead()]);
     state.setState({ account: null, endedBy });
     windows.tell('signIn');
   }

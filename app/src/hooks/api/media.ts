@@ -4,6 +4,7 @@ import type { MediaTag, MediaType } from '@walkboard/domain/media';
 import { isReadableBy, type Audience } from '@walkboard/domain/notes';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useState } from 'react';
+import type { OutboxEntry } from '@/offline/outboxItem';
 import { queuedMedia, withEdits, withQueued, type ShownMedia } from '@/offline/pendingNotes';
 import { fileAddress, keepThumbnail } from '@/offline/thumbnails';
 import { useAccount, useMe, useOnline } from '../useAccount';
@@ -68,24 +69,27 @@ export function useInventoryPhotos(jobId: string, itemId: string) {
 /** Gives the function that dates a capture: the device's clock, corrected by the server's. */
 export const useServerClock = () => useAccount().now;
 
+export function uploadEntry(
+  job: NumberedJob,
+  { id, type }: { id: string; type: MediaType },
+  fields: MediaFields,
+): OutboxEntry<'uploadMedia'> {
+  return {
+    id,
+    kind: type,
+    jobId: job.id,
+    jobNumber: job.number,
+    summary: fields.caption ?? undefined,
+    route: 'uploadMedia',
+    input: { params: { id: job.id }, body: { id, ...fields } },
+    after: fields.noteId,
+  };
+}
+
 export function useQueueMedia(job: NumberedJob) {
   const outbox = useOutbox();
-  return ({ uri, type }: { uri: string; type: MediaType }, fields: MediaFields) => {
-    const id = randomUUID();
-    return outbox.add(
-      {
-        id,
-        kind: type,
-        jobId: job.id,
-        jobNumber: job.number,
-        summary: fields.caption ?? undefined,
-        route: 'uploadMedia',
-        input: { params: { id: job.id }, body: { id, ...fields } },
-        after: fields.noteId,
-      },
-      uri,
-    );
-  };
+  return ({ uri, type }: { uri: string; type: MediaType }, fields: MediaFields) =>
+    outbox.add(uploadEntry(job, { id: randomUUID(), type }, fields), uri);
 }
 
 /** Queued, so that a photo can be tagged where it is taken, before it is sent. */

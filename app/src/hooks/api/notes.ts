@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { isReadableBy, type Audience } from '@walkboard/domain/notes';
+import type { Instant } from '@walkboard/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
@@ -32,8 +33,8 @@ export function useNotes(jobId: string, { audience, pinned }: { audience?: Audie
 
 /** Gives a function that queues a note and resolves with its id. */
 export function useQueueNote(job: NumberedJob) {
-  const { outbox, now } = useAccount();
-  return async (audience: Audience, text: string) => {
+  const outbox = useOutbox();
+  return async (audience: Audience, text: string, createdAt: Instant) => {
     const id = randomUUID();
     await outbox.add({
       id,
@@ -42,7 +43,7 @@ export function useQueueNote(job: NumberedJob) {
       jobNumber: job.number,
       summary: text,
       route: 'createNote',
-      input: { params: { id: job.id }, body: { id, audience, text, createdAt: now() } },
+      input: { params: { id: job.id }, body: { id, audience, text, createdAt } },
     });
     return id;
   };

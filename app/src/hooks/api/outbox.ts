@@ -23,6 +23,18 @@ export function useUnsent(): OutboxItem[] {
   return useItems((item) => !item.delivered);
 }
 
+/** Counts a draft's files too, so that a photo which was attached but never sent is not forgotten. */
+export function useUnsentCount(): number {
+  const inDrafts = useStore(useAccount().drafts.state, (all) => Object.values(all).flatMap(({ files }) => files).length);
+  return useUnsent().length + inDrafts;
+}
+
+/** What the server said when it last failed to take this item, such as that its disk is full. */
+export function useServerTrouble(id: string): string | undefined {
+  const setback = useStore(useOutbox().state, ({ setbacks }) => setbacks[id]);
+  return setback?.status ? setback.message : undefined;
+}
+
 /**
  * This route's items, oldest first, to lay over cached data. One that is `delivered` needs no badge, and
  * may be in that data already.

@@ -16,9 +16,6 @@ import { useFormats } from '@/hooks/useFormats';
 import type { ShownMedia } from '@/offline/pendingNotes';
 import { useTagName } from './useTagName';
 
-/** Wide enough for the pending badge. */
-const STRIP_SIDE = 104;
-
 export function TagChip({ tag }: { tag: MediaTag }) {
   return <Chip label={useTagName()(tag)} tone={tag === 'damage' ? 'danger' : 'neutral'} />;
 }
@@ -98,11 +95,12 @@ export function ThumbnailStrip({
   files: ShownMedia[];
   onOpen: (mediaId: string) => void;
 }) {
+  const styles = useStyles();
   if (files.length === 0) return null;
   return (
     <Row wrap gap={4}>
       {files.map((file) => (
-        <Thumbnail key={file.id} media={file} side={STRIP_SIDE} onPress={() => onOpen(file.id)} />
+        <View key={file.id} style={styles.third}><Thumbnail media={file} onPress={() => onOpen(file.id)} /></View>
       ))}
     </Row>
   );
@@ -117,6 +115,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.neutralTint,
     overflow: 'hidden',
   },
+  // Three to a row on the smallest phone.
+  third: { width: 104, maxWidth: '32%', minWidth: 92 },
   video: { backgroundColor: colors.black },
   // Out of the pointer's reach, or a browser would let it be dragged and dropped as a new photo.
   picture: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -94,7 +94,8 @@ export function useCapture() {
   async function pick(keep: Keep): Promise<number> {
     const source = await chooseSource();
     const picked = source ? await pickMedia(source) : [];
-    if (picked !== 'denied') return take(picked, keep);
+    // What was just taken is dated by the server's clock: its own stamp is the device's, which may be wrong.
+    if (picked !== 'denied') return take(picked, source === 'library' ? keep : (file) => keep(file, now()));
     const agrees = await confirm({
       title: t(source === 'library' ? 'media.denied.library' : 'media.denied.camera'),
       message: t('media.denied.why'),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
 import type { OpenDraft } from '@/hooks/api/drafts';
 import { LabelSheet } from '../media/LabelSheet';
 import { Thumbnail } from '../media/Thumbnail';
@@ -21,13 +22,14 @@ export function DraftFiles({ draft }: { draft: OpenDraft }) {
             <Thumbnail
               key={attached.file}
               media={attached}
-              side={88}
+              side={80}
               name={t('notes.attached', { position: index + 1, type: t(`media.${attached.type}`) })}
               onPress={() => setOpenName(attached.file)}
             />
           ))}
         </Row>
       </ScrollView>
+      <Text variant="caption">{t('notes.attachedHint')}</Text>
       {open && (
         <LabelSheet
           labels={open}

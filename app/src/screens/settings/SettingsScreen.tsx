@@ -10,7 +10,8 @@ import { ListRow } from '@/components/ListRow';
 import { Page, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/hooks/api/auth';
-import { useUnsent } from '@/hooks/api/outbox';
+import { useDrafts } from '@/hooks/api/drafts';
+import { useUnsentCount } from '@/hooks/api/outbox';
 import { useMe } from '@/hooks/useAccount';
 import { usePreferences, useRuntime } from '@/hooks/useRuntime';
 import { THEME_CHOICES } from '@/stores/preferences';
@@ -29,16 +30,17 @@ export function SettingsScreen() {
   const { preferences } = useRuntime();
   const { theme, language } = usePreferences();
   const auth = useAuth();
-  const count = useUnsent().length;
+  const count = useUnsentCount();
+  const officeDrafts = useDrafts().filter(({ audience }) => audience === 'office');
 
   async function signOut() {
     const question = {
-      title: t('shell.signOutUnsent', { count }),
-      message: t('shell.signOutUnsentBody'),
+      title: t('shell.signOutUnsent', { count: count || officeDrafts.length }),
+      message: [count > 0 && t('shell.signOutUnsentBody'), officeDrafts.length > 0 && t('pending.officeDraftsGo')].filter(Boolean).join(' '),
       confirmLabel: t('shell.signOut'),
       danger: true,
     };
-    if (count === 0 || (await confirm(question))) await auth.signOut();
+    if (!question.message || (await confirm(question))) await auth.signOut();
   }
 
   return (

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/Button';
 import { confirm } from '@/components/Dialog';
 import { useLabelMedia, useRemoveMedia, useRestoreMedia, type NumberedJob } from '@/hooks/api/media';
-import { useOutbox } from '@/hooks/api/outbox';
 import { useMe } from '@/hooks/useAccount';
 import type { ShownMedia } from '@/offline/pendingNotes';
+import { useDiscard } from '../../settings/useDiscard';
 import { LabelSheet } from '../LabelSheet';
 import { useDownload } from './useDownload';
 
@@ -20,7 +20,7 @@ export function MediaActions({
   onRemoved: () => void;
 }) {
   const { t } = useTranslation();
-  const outbox = useOutbox();
+  const discard = useDiscard();
   const label = useLabelMedia(job);
   const removal = useRemoveMedia();
   const restoration = useRestoreMedia();
@@ -29,18 +29,16 @@ export function MediaActions({
   const [isLabelling, setLabelling] = useState(false);
   const params = { id: media.id };
 
+  async function removeStored() {
+    const question = { title: t('media.removeTitle'), message: t('media.removeBody') };
+    const agrees = await confirm({ ...question, confirmLabel: t('common.remove'), danger: true });
+    if (agrees) await removal.mutateAsync({ params });
+    return agrees;
+  }
+
   async function remove() {
     const isUnsent = media.pending?.id === media.id;
-    const question = isUnsent
-      ? {
-          title: t('pending.discardTitle'),
-          message: t('pending.discardBody'),
-          confirmLabel: t('common.discard'),
-        }
-      : { title: t('media.removeTitle'), message: t('media.removeBody'), confirmLabel: t('common.remove') };
-    if (!(await confirm({ ...question, danger: true }))) return;
-    await (isUnsent ? outbox.discard(media.id) : removal.mutateAsync({ params }));
-    onRemoved();
+    if (await (isUnsent ? discard(media.id) : removeStored())) onRemoved();
   }
 
   return (
