@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { LARGEST_BYTES, megabytesOf, takenAtOf } from './media';
+import { takenAtOf } from './exif';
+import { LARGEST_BYTES, megabytesOf } from './media';
 
 test('a file one byte over the limit does not read as the limit', () => {
   expect([LARGEST_BYTES.video, LARGEST_BYTES.video + 1].map(megabytesOf)).toEqual([200, 200.1]);

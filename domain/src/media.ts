@@ -1,7 +1,6 @@
 import type { Words } from './language';
 import { MODERATES } from './notes';
 import { can, type Rights } from './permissions';
-import { instantOf, type Instant } from './time';
 
 export const MEDIA_TYPES = ['photo', 'video'] as const;
 export type MediaType = (typeof MEDIA_TYPES)[number];
@@ -34,15 +33,4 @@ export function mayChangeMedia(person: Rights & { id: string }, uploaderId: stri
 
 export function downloadNameOf(job: { number: number }, file: { id: string; extension: string }): string {
   return `job-${job.number}-${file.id.slice(0, 8)}.${file.extension}`;
-}
-
-/** When a photo's EXIF says that it was taken. Without an offset, that is a time on this device's clock. */
-export function takenAtOf({
-  DateTimeOriginal,
-  OffsetTimeOriginal,
-}: Record<string, unknown>): Instant | undefined {
-  const parts = /^(20\d\d):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/.exec(String(DateTimeOriginal));
-  const offset = /^[+-]\d\d:\d\d$/.exec(String(OffsetTimeOriginal))?.[0] ?? '';
-  const at = parts ? Date.parse(`${parts.slice(1, 4).join('-')}T${parts[4]}${offset}`) : NaN;
-  return at > Date.UTC(2000, 0, 2) ? instantOf(at) : undefined;
 }

@@ -1,7 +1,7 @@
 import { truncate, writeFile } from 'node:fs/promises';
 import { LARGEST_BYTES } from '@walkboard/domain/media';
 import { jobWithNotes } from '../support/jobWithNotes';
-import { clip, heic, quarters, seenAt, UPRIGHT, video } from '../support/mediaFiles';
+import { clip, heic, quarters, seenAt, stamped, UPRIGHT, video } from '../support/mediaFiles';
 import { button, expect, test, text } from './fixtures';
 import { choose, expectPicture, fileOf, tiles } from './notesPage';
 
@@ -16,6 +16,13 @@ test('from the Crew Job a photo is queued in two taps, and arrives upright after
   await expect(text(page, `Added to job #${job.number}`)).toBeVisible();
   await expect.poll(() => mediaFor(owner)).toMatchObject([{ uploaderName: 'Hugo Helper', audience: 'crew' }]);
   expect(await seenAt((await mediaFor(owner))[0].url)).toEqual(UPRIGHT);
+});
+
+test('a photo from the library keeps the time at which it was taken', async ({ company, open }) => {
+  const { owner, helper, job, mediaFor } = await jobWithNotes(company);
+  const page = await open(helper, `my-jobs/${job.id}`);
+  await choose(page, ['Photos', 'Choose from library'], fileOf('a.jpg', await stamped('2025:07:10 09:05:00', '-07:00')));
+  await expect.poll(() => mediaFor(owner)).toMatchObject([{ capturedAt: '2025-07-10T16:05:00.000Z' }]);
 });
 
 test('a desktop browser takes a HEIC that is chosen, renamed, dropped or pasted', async ({

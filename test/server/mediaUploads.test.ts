@@ -39,7 +39,7 @@ const STORED_AS = [
 test('photos of every EXIF orientation, CMYK and progressive ones are upright and in their colours', async () => {
   const { send } = await setUp();
   const pictures = [
-    quarters().toColourspace('cmyk').jpeg(),
+    quarters().toColourspace('cmyk').withIccProfile('cmyk').jpeg(),
     quarters().jpeg({ progressive: true }),
     quarters().png(),
   ];

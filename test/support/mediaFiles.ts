@@ -7,6 +7,8 @@ const fixture = (name) => readFileSync(new URL(`../fixtures/${name}`, import.met
 
 /** The picture of `quarters`, as a HEIC. */
 export const heic = () => fixture('quarters.heic');
+/** The same as a CMYK JPEG with no colour profile. */
+export const plainInks = () => fixture('quarters-cmyk.jpg');
 /** Two seconds that any browser plays. */
 export const clip = () => fixture('clip.webm');
 
@@ -23,6 +25,9 @@ export function quarters(width = 64) {
     Buffer.from(`<svg width="${width}" height="${width * 1.5}" viewBox="0 0 4 6">${rects.join('')}</svg>`),
   );
 }
+
+export const stamped = (DateTimeOriginal, OffsetTimeOriginal) =>
+  quarters().withExif({ IFD2: { DateTimeOriginal, OffsetTimeOriginal } }).jpeg().toBuffer();
 
 export const photo = async (width) => new Blob([await quarters(width).jpeg().toBuffer()]);
 

@@ -1,4 +1,5 @@
-import { PHOTO_SIDE, takenAtOf } from '@walkboard/domain/media';
+import { takenAtOf } from '@walkboard/domain/exif';
+import { PHOTO_SIDE } from '@walkboard/domain/media';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';

@@ -1,4 +1,5 @@
-import { PHOTO_SIDE, type MediaType } from '@walkboard/domain/media';
+import { takenAtIn } from '@walkboard/domain/exif';
+import { LARGEST_BYTES, PHOTO_SIDE, type MediaType } from '@walkboard/domain/media';
 import { PALETTES } from '@/constants/theme';
 import type { MediaSource, PickedFile } from './pickedFile';
 
@@ -43,8 +44,9 @@ export function pickedFileOf(file: File): PickedFile {
       if (!type || file.size === 0) return null;
       // What this browser cannot decode, such as a HEIC, goes as it is.
       const content = type === 'photo' ? await resized(file).catch(() => file) : file;
+      const takenAt = type === 'photo' ? takenAtIn(await file.slice(0, LARGEST_BYTES.photo).arrayBuffer()) : undefined;
       const uri = URL.createObjectURL(content);
-      return { uri, type, bytes: content.size, release: () => URL.revokeObjectURL(uri) };
+      return { uri, type, bytes: content.size, takenAt, release: () => URL.revokeObjectURL(uri) };
     },
   };
 }

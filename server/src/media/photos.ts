@@ -1,8 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { MOST_MEGAPIXELS, PHOTO_SIDE } from '@walkboard/domain/media';
 import { Piscina } from 'piscina';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../http/refusal';
+import { readAsPlainInks, readByProfile } from './colours';
 
 const THUMBNAIL_SIDE = 400;
 const MOST_PIXELS = MOST_MEGAPIXELS * 1_000_000;
@@ -32,23 +33,28 @@ const damaged = () =>
     es: 'Esta foto está dañada y no se puede leer.',
   });
 
-async function openUpright(path: string) {
-  const { width, height, compression } = await sharp(path, { limitInputPixels: false }).metadata();
+const fitted = (picture: Sharp) =>
+  picture.resize(PHOTO_SIDE, PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' });
+
+/** Upright, at its stored size and in its right colours. */
+async function openPhoto(path: string) {
+  const { width, height, compression, space, icc } = await sharp(path, { limitInputPixels: false }).metadata();
   if (width * height > MOST_PIXELS) throw tooManyPixels();
+  if (compression === 'hevc') {
+    const { data, ...size } = await heicDecoders.run(path);
+    const pixels = fitted(sharp(data, { raw: { ...size, channels: 4 }, limitInputPixels: MOST_PIXELS }));
+    return icc ? readByProfile(pixels.flatten({ background: 'white' }), icc) : pixels;
+  }
   // Some phones write JPEGs that draw a warning and are fine.
-  if (compression !== 'hevc')
-    return sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: MOST_PIXELS });
-  const { data, ...size } = await heicDecoders.run(path);
-  return sharp(data, { raw: { ...size, channels: 4 }, limitInputPixels: MOST_PIXELS });
+  const picture = fitted(sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: MOST_PIXELS }));
+  return space === 'cmyk' && !icc ? readAsPlainInks(picture) : picture;
 }
 
 /** An upright sRGB JPEG and its thumbnail. sharp writes no metadata, so neither holds a location. */
 export async function developPhoto(path: string): Promise<{ photo: Buffer; thumbnail: Buffer }> {
   try {
     const photo = await (
-      await openUpright(path)
-    )
-      .resize(PHOTO_SIDE, PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
+      await openPhoto(path))
       .flatten({ background: 'white' })
       // Optimised coding takes a quarter of the whole time to save a fiftieth of the size.
       .jpeg({ quality: 85, optimiseCoding: false })
