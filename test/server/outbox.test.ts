@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { instantOf } from '@walkboard/domain/time';
 import fc from 'fast-check';
 import sharp from 'sharp';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { assign, bookMove, day } from '../support/moves';
 import { outboxDevice } from '../support/outboxDevice';
 import { serverForFile } from '../support/serverForFile';
@@ -105,6 +105,42 @@ test('a refused video stays with its reason, and holds up neither a photo nor a 
   expect([(await stored('media')).length, (await stored('notes')).length]).toEqual([1, 1]);
 
   await outbox.discard(device.items()[0].id);
+  expect([device.stored.size, device.files.size]).toEqual([0, 0]);
+});
+
+test('Retry tells why an item still cannot go', async () => {
+  const full = { status: 507, text: '{"code":"storage_full","message":"The disk is full"}' };
+  const { job, device, outbox } = await crewOnJobs(1, async () => full);
+  await outbox.add(upload(job, 'photo'), PHOTO);
+  await expect(outbox.retry(device.items()[0].id)).rejects.toThrow('The disk is full');
+  expect(device.files.size).toBe(1);
+});
+
+test('a photo that hangs on a dead signal starts again on reconnecting, and a video on Retry', async () => {
+  const hung = [];
+  const { job, device, outbox } = await crewOnJobs(1, (send, { signal }) =>
+    hung.length < 2 ? new Promise((_, reject) => hung.push((signal.onabort = reject))) : send(),
+  );
+  await outbox.add(upload(job, 'video'), PHOTO);
+  await outbox.add(upload(job, 'photo'), PHOTO);
+  await expect.poll(() => hung).toHaveLength(2);
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 15_000 });
+  onTestFinished(() => vi.useRealTimers());
+
+  await outbox.flush('photo');
+  await expect.poll(device.items).toMatchObject([{ kind: 'video' }]);
+  await outbox.retry(device.items()[0].id);
+  await expect.poll(device.items).toEqual([]);
+});
+
+test("discarding a note also discards its photo, and that photo's caption", async () => {
+  const { job, device, outbox } = await crewOnJobs(1, async () => FAULT);
+  const written = note(job, 'Scratch');
+  const attached = upload(job, 'photo', written.id);
+  await outbox.add(written);
+  await outbox.add(attached, PHOTO);
+  await outbox.add(entry(job, 'caption', 'updateMedia', { tag: 'damage' }, { after: attached.id }));
+  await outbox.discard(written.id);
   expect([device.stored.size, device.files.size]).toEqual([0, 0]);
 });
 

@@ -1,3 +1,4 @@
+import { ROLE_NAMES } from '@walkboard/domain/permissions';
 import { texts } from './texts';
 
 export const common = texts({
@@ -45,14 +46,7 @@ export const common = texts({
     keepEditing: 'Keep editing',
     job: 'Job #{{number}}',
     cubicFeet: '{{volume}} cu ft',
-    role: {
-      owner: 'Owner',
-      manager: 'Manager',
-      dispatcher: 'Dispatcher',
-      foreman: 'Foreman',
-      driver: 'Driver',
-      helper: 'Helper',
-    },
+    role: ROLE_NAMES.en,
     status: {
       lead: 'Lead',
       estimated: 'Estimated',
@@ -113,14 +107,7 @@ export const common = texts({
     keepEditing: 'Seguir editando',
     job: 'Trabajo #{{number}}',
     cubicFeet: '{{volume}} pies³',
-    role: {
-      owner: 'Propietario',
-      manager: 'Gerente',
-      dispatcher: 'Despachador',
-      foreman: 'Capataz',
-      driver: 'Conductor',
-      helper: 'Ayudante',
-    },
+    role: ROLE_NAMES.es,
     status: {
       lead: 'Prospecto',
       estimated: 'Presupuestado',

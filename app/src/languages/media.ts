@@ -11,6 +11,7 @@ export const media = texts({
     drop: 'Drop photos or videos here',
     added_one: 'Added to job #{{number}}',
     added_other: '{{count}} files added to job #{{number}}',
+    inOrderTaken: 'Photos are in the order in which they were taken.',
     addedHint: 'Find it in Notes & Media.',
     denied: {
       camera: 'Walkboard cannot use the camera',
@@ -65,6 +66,7 @@ export const media = texts({
     drop: 'Suelta aquí las fotos o los videos',
     added_one: 'Se añadió al trabajo #{{number}}',
     added_other: 'Se añadieron {{count}} archivos al trabajo #{{number}}',
+    inOrderTaken: 'Las fotos van en el orden en que se tomaron.',
     addedHint: 'Búscalo en Notas y fotos.',
     denied: {
       camera: 'Walkboard no puede usar la cámara',

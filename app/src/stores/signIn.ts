@@ -36,8 +36,7 @@ export function createSignIn(parts: Outside) {
   const storeMe = (me: Me) => storage.setItem(ME_KEY, JSON.stringify(me));
 
   async function wipeWhatWasRead() {
-    forgetDownloads();
-    void forgetThumbnails();
+    void forgetThumbnails().finally(forgetDownloads);
     await Promise.all([wipeStoredCache(storage), wipeOfficeDrafts(parts)]);
   }
 

@@ -3,7 +3,7 @@ import type { Instant } from '@walkboard/domain/time';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Db } from '../db/connection';
 import type { Row } from '../db/tables';
-import { notFound } from '../http/refusal';
+import { notFound, Refusal } from '../http/refusal';
 import type { Acting, Scope } from '../scope';
 
 /** The places that this person holds on crews. */
@@ -44,14 +44,18 @@ export async function deliverableJob(
 ): Promise<{ job: Row<'jobs'>; mayRead: boolean }> {
   const found = await findJob(acting, jobId);
   if (found.mayRead) return found;
-  await acting.db
+  const { removedAt } = await acting.db
     .selectFrom('crew_stints')
-    .select('jobId')
+    .select('removedAt')
     .where('jobId', '=', jobId)
     .where('userId', '=', acting.actor.id)
-    .where('removedAt', '>=', madeAt)
+    .orderBy('removedAt', 'desc')
     .executeTakeFirstOrThrow(notFound);
-  return found;
+  if (!removedAt || madeAt <= removedAt) return found;
+  throw new Refusal(404, 'not_found', {
+    en: 'You were taken off this job before you recorded this. To send it, ask the office to put you back on.',
+    es: 'Te quitaron de este trabajo antes de que registraras esto. Para enviarlo, pide a la oficina que te asigne de nuevo.',
+  });
 }
 
 const readCrew = compiledOnce((db, { jobId }: { jobId: string }) =>

@@ -82,7 +82,7 @@ export function Thumbnail({ media, side, name, onPress }: Props) {
       )}
       <Row wrap gap={4} style={styles.marks}>
         {removedAt ? <Chip tone="danger" label={t('notes.removed')} /> : tag && <TagChip tag={tag} />}
-        {pending && <PendingBadge item={pending} />}
+        {pending && <PendingBadge narrow item={pending} />}
       </Row>
     </Touchable>
   );
