@@ -31,7 +31,8 @@ export function takenAtIn(file: ArrayBuffer): Instant | undefined {
     }
     return undefined;
   }
-  const textAt = (address?: number) => address && text.slice(start + address, text.indexOf('\0', start + address));
+  const textAt = (address?: number) =>
+    address && text.slice(start + address, text.indexOf('\0', start + address));
 
   try {
     const details = addressOf(TAGS.details, tiff.getUint32(4, isLittleEndian));

@@ -3,21 +3,24 @@ import type { Language } from './language';
 export const ROLES = ['owner', 'manager', 'dispatcher', 'foreman', 'driver', 'helper'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const ROLE_NAMES: Record<Language, Record<Role, string>> = { en: {
-      owner: 'Owner',
-      manager: 'Manager',
-      dispatcher: 'Dispatcher',
-      foreman: 'Foreman',
-      driver: 'Driver',
-      helper: 'Helper',
-    }, es: {
-      owner: 'Propietario',
-      manager: 'Gerente',
-      dispatcher: 'Despachador',
-      foreman: 'Capataz',
-      driver: 'Conductor',
-      helper: 'Ayudante',
-    } };
+export const ROLE_NAMES: Record<Language, Record<Role, string>> = {
+  en: {
+    owner: 'Owner',
+    manager: 'Manager',
+    dispatcher: 'Dispatcher',
+    foreman: 'Foreman',
+    driver: 'Driver',
+    helper: 'Helper',
+  },
+  es: {
+    owner: 'Propietario',
+    manager: 'Gerente',
+    dispatcher: 'Despachador',
+    foreman: 'Capataz',
+    driver: 'Conductor',
+    helper: 'Ayudante',
+  },
+};
 
 export const PERMISSIONS = [
   'jobs.viewAll',

@@ -21,7 +21,11 @@ test('from the Crew Job a photo is queued in two taps, and arrives upright after
 test('a photo from the library keeps the time at which it was taken', async ({ company, open }) => {
   const { owner, helper, job, mediaFor } = await jobWithNotes(company);
   const page = await open(helper, `my-jobs/${job.id}`);
-  await choose(page, ['Photos', 'Choose from library'], fileOf('a.jpg', await stamped('2025:07:10 09:05:00', '-07:00')));
+  await choose(
+    page,
+    ['Photos', 'Choose from library'],
+    fileOf('a.jpg', await stamped('2025:07:10 09:05:00', '-07:00')),
+  );
   await expect.poll(() => mediaFor(owner)).toMatchObject([{ capturedAt: '2025-07-10T16:05:00.000Z' }]);
 });
 

@@ -9,7 +9,10 @@ async function attachPhoto(page) {
   await expect(button(page, 'Attachment 1: Photo')).toBeVisible();
 }
 
-test('a draft with a photo can still be sent after its author is taken off the job', async ({ company, open }) => {
+test('a draft with a photo can still be sent after its author is taken off the job', async ({
+  company,
+  open,
+}) => {
   const { owner, helper, job, notesFor, takeHelperOff } = await jobWithNotes(company);
   const page = await open(helper, `my-jobs/${job.id}?section=notes`);
   await input(page, 'Crew note').fill('Already scratched');
@@ -18,7 +21,18 @@ test('a draft with a photo can still be sent after its author is taken off the j
   await takeHelperOff();
   await button(page, 'Send').click();
   await expect(text(page, 'Everything is sent')).toBeVisible();
-  expect(await notesFor(owner)).toMatchObject([{ text: 'Already scratched', attachments: [{ type: 'photo' }] }]);
+  expect(await notesFor(owner)).toMatchObject([
+    { text: 'Already scratched', attachments: [{ type: 'photo' }] },
+  ]);
+});
+
+test('signing out warns of a photo that is still in a draft', async ({ company, open }) => {
+  const { helper, job } = await jobWithNotes(company);
+  const page = await open(helper, `my-jobs/${job.id}?section=notes`);
+  await attachPhoto(page);
+  await page.goto('settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('has not been sent');
 });
 
 test('two tabs share one draft, so it cannot be sent twice', async ({ company, open }) => {

@@ -37,7 +37,8 @@ test('a gallery that was scrolled too far to store keeps its first pages', async
 test('when storage is full, the cache makes room for what a person recorded', async () => {
   const { storage, stored } = memoryDevice();
   stored.set('cache/job', '{}').set('outbox/hugo/1', '{}');
-  const setItem = (key, value) => (stored.size < 2 ? storage.setItem(key, value) : Promise.reject(new Error('Full')));
+  const setItem = (key, value) =>
+    stored.size < 2 ? storage.setItem(key, value) : Promise.reject(new Error('Full'));
   await storeAheadOfCache({ ...storage, setItem }, 'outbox/hugo/2', {});
   expect([...stored.keys()]).toEqual(['outbox/hugo/1', 'outbox/hugo/2']);
   await expect(storeAheadOfCache({ ...storage, setItem }, 'outbox/hugo/3', {})).rejects.toThrow('Full');

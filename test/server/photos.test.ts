@@ -30,5 +30,8 @@ test("a HEIC's bare Display P3 pixels become the same colours in sRGB", async ()
 test('a photo tells when it was taken, unless it has no stamp or is cut short', async () => {
   const bytes = new Uint8Array(await stamped('2025:07:10 09:05:00', '-04:00'));
   expect(takenAtIn(bytes.buffer)).toBe('2025-07-10T13:05:00.000Z');
-  expect([takenAtIn(bytes.buffer.slice(0, 30)), takenAtIn(new Uint8Array(heic()).buffer)]).toEqual([undefined, undefined]);
+  expect([takenAtIn(bytes.buffer.slice(0, 30)), takenAtIn(new Uint8Array(heic()).buffer)]).toEqual([
+    undefined,
+    undefined,
+  ]);
 });

@@ -44,7 +44,8 @@ export function pickedFileOf(file: File): PickedFile {
       if (!type || file.size === 0) return null;
       // What this browser cannot decode, such as a HEIC, goes as it is.
       const content = type === 'photo' ? await resized(file).catch(() => file) : file;
-      const takenAt = type === 'photo' ? takenAtIn(await file.slice(0, LARGEST_BYTES.photo).arrayBuffer()) : undefined;
+      const takenAt =
+        type === 'photo' ? takenAtIn(await file.slice(0, LARGEST_BYTES.photo).arrayBuffer()) : undefined;
       const uri = URL.createObjectURL(content);
       return { uri, type, bytes: content.size, takenAt, release: () => URL.revokeObjectURL(uri) };
     },

@@ -11,7 +11,12 @@ function queueFolder(): Directory {
 export const queuedFile = (name: string) => new File(queueFolder(), name);
 
 export const queuedFiles: QueuedFiles = {
-  names: () => Promise.resolve(queueFolder().list().map(({ name }) => name)),
+  names: () =>
+    Promise.resolve(
+      queueFolder()
+        .list()
+        .map(({ name }) => name),
+    ),
   keep: (name, uri) => new File(uri).move(queuedFile(name)),
   uriOf: (name) => Promise.resolve(queuedFile(name).uri),
   discard(name) {

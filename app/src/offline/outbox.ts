@@ -17,6 +17,7 @@ export async function openOutbox(parts: ShelfParts & SenderParts & { now: () => 
   return {
     state: shelf.state,
     flush: (jobId?: string) => sender.flush(jobId),
+    restartStalled: sender.restartStalled,
 
     /** Resolves once the item, with the file at `uri`, would survive a restart. */
     async add<Name extends RouteName>(entry: OutboxEntry<Name>, uri?: string): Promise<void> {

@@ -122,14 +122,19 @@ export function createOutboxSender(shelf: OutboxShelf, { call, windows, reloadJo
     attempt.stop.abort();
   }
 
+  /** Not a video: it may be moving unheard while the app is in the background, and is dear to start again. */
+  function restartStalled() {
+    for (const { id, kind } of items()) if (kind !== 'video') restartIfStalled(id);
+  }
+
   return {
     run,
     restartIfStalled,
+    restartStalled,
 
     /** Tries everything now. Resolves when this lane, or else every lane, has had its try. */
     async flush(only?: string): Promise<void> {
-      // Not a video: it may be moving unheard while the app is in the background, and is dear to start again.
-      for (const { id, kind } of items()) if (kind !== 'video') restartIfStalled(id);
+      restartStalled();
       endRests();
       run();
       await Promise.all([...lanes].filter(([lane]) => !only || lane === only).map(([, work]) => work));

@@ -78,7 +78,8 @@ export async function keepCacheStored(
   function evictOldest() {
     let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
     for (const [query, size] of [...sizes].sort(
-      ([a], [b]) => Number(a.isActive()) - Number(b.isActive()) || a.state.dataUpdatedAt - b.state.dataUpdatedAt,
+      ([a], [b]) =>
+        Number(a.isActive()) - Number(b.isActive()) || a.state.dataUpdatedAt - b.state.dataUpdatedAt,
     )) {
       if (total <= MOST_CHARACTERS) return;
       total -= size;

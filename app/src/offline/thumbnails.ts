@@ -46,9 +46,9 @@ export function keepThumbnail(id: string, address: string): Promise<string | und
   const uri = fetchAndKeep(id, address, stop.signal)
     .catch(() => undefined)
     .finally(() => {
-clearTimeout(patience);
-loading.delete(id);
-});
+      clearTimeout(patience);
+      loading.delete(id);
+    });
   loading.set(id, { uri, stop });
   return uri;
 }

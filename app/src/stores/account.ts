@@ -73,6 +73,8 @@ export async function openAccount(outside: Outside, { token, me, now, onMe, onEn
     reloadJob: (jobId) => cache.reloadJob(jobId),
   });
 
+  state.subscribe(({ reachable }, before) => reachable && !before.reachable && outbox.restartStalled());
+
   /** After any gap, events may have been missed. */
   function catchUp() {
     void refreshMe();

@@ -10,7 +10,9 @@ const LONGEST_SEGMENT = 0xffff;
 export async function readByProfile(pixels: Sharp, profile: Buffer): Promise<Sharp> {
   const length = 2 + PROFILE_HEAD.length + profile.length;
   if (length > LONGEST_SEGMENT) return pixels;
-  const jpeg = await pixels.jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false }).toBuffer();
+  const jpeg = await pixels
+    .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer();
   const segment = [Buffer.from([0xff, 0xe2, length >> 8, length & 0xff]), PROFILE_HEAD, profile];
   return sharp(Buffer.concat([jpeg.subarray(0, 2), ...segment, jpeg.subarray(2)]));
 }

@@ -38,7 +38,9 @@ const fitted = (picture: Sharp) =>
 
 /** Upright, at its stored size and in its right colours. */
 async function openPhoto(path: string) {
-  const { width, height, compression, space, icc } = await sharp(path, { limitInputPixels: false }).metadata();
+  const { width, height, compression, space, icc } = await sharp(path, {
+    limitInputPixels: false,
+  }).metadata();
   if (width * height > MOST_PIXELS) throw tooManyPixels();
   if (compression === 'hevc') {
     const { data, ...size } = await heicDecoders.run(path);
@@ -54,7 +56,8 @@ async function openPhoto(path: string) {
 export async function developPhoto(path: string): Promise<{ photo: Buffer; thumbnail: Buffer }> {
   try {
     const photo = await (
-      await openPhoto(path))
+      await openPhoto(path)
+    )
       .flatten({ background: 'white' })
       // Optimised coding takes a quarter of the whole time to save a fiftieth of the size.
       .jpeg({ quality: 85, optimiseCoding: false })

@@ -18,7 +18,13 @@ export function useDraft({ id: jobId, number }: NumberedJob) {
   const { drafts, outbox, now } = useAccount();
   const { outside } = useRuntime();
   const queueNote = useQueueNote(job);
-  const blank: Draft = { job, audience: defaultAudience(useMe().user), text: '', files: [], changedAt: now() };
+  const blank: Draft = {
+    job,
+    audience: defaultAudience(useMe().user),
+    text: '',
+    files: [],
+    changedAt: now(),
+  };
   const latest = () => drafts.state.getState()[jobId] ?? blank;
   const change = (changes: Partial<Draft>) => drafts.save({ ...latest(), ...changes, changedAt: now() });
   const leaveOut = (id: string) => change({ files: latest().files.filter((other) => other.id !== id) });

@@ -25,7 +25,10 @@ export function useUnsent(): OutboxItem[] {
 
 /** Counts a draft's files too, so that a photo which was attached but never sent is not forgotten. */
 export function useUnsentCount(): number {
-  const inDrafts = useStore(useAccount().drafts.state, (all) => Object.values(all).flatMap(({ files }) => files).length);
+  const inDrafts = useStore(
+    useAccount().drafts.state,
+    (all) => Object.values(all).flatMap(({ files }) => files).length,
+  );
   return useUnsent().length + inDrafts;
 }
 

@@ -4,7 +4,6 @@ import type { Instant } from '@walkboard/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { showSuccess } from '@/components/Toast';
 import type { ReadyFile } from '@/device/pickedFile';
 import { useQueueMedia } from '@/hooks/api/media';
 import { useMe } from '@/hooks/useAccount';
@@ -12,7 +11,13 @@ import { AudienceFoot } from '../notes/AudienceFoot';
 import { useCapture } from './useCapture';
 
 /** Adds files straight to the gallery, with no note. */
-export function GalleryFoot({ job, onAdded }: { job: Job; onAdded: (audience: Audience) => void }) {
+export function GalleryFoot({
+  job,
+  onAdded,
+}: {
+  job: Job;
+  onAdded: (audience: Audience, takenAt: Instant) => void;
+}) {
   const { t } = useTranslation();
   const { pick, take } = useCapture();
   const queue = useQueueMedia(job);
@@ -20,9 +25,7 @@ export function GalleryFoot({ job, onAdded }: { job: Job; onAdded: (audience: Au
 
   async function keep(file: ReadyFile, capturedAt: Instant) {
     await queue(file, { audience, capturedAt });
-    onAdded(audience);
-    // It takes its place by that time, which may be far down.
-    if (file.takenAt === capturedAt) showSuccess(t('media.added', { count: 1, number: job.number }), t('media.inOrderTaken'));
+    onAdded(audience, capturedAt);
   }
 
   return (

@@ -100,7 +100,9 @@ export function ThumbnailStrip({
   return (
     <Row wrap gap={4}>
       {files.map((file) => (
-        <View key={file.id} style={styles.third}><Thumbnail media={file} onPress={() => onOpen(file.id)} /></View>
+        <View key={file.id} style={styles.third}>
+          <Thumbnail media={file} onPress={() => onOpen(file.id)} />
+        </View>
       ))}
     </Row>
   );

@@ -3,6 +3,7 @@ import { problemsIn } from '@walkboard/domain/api/problems';
 import type { Job } from '@walkboard/domain/api/records/job';
 import { languageOf } from '@walkboard/domain/language';
 import type { Audience } from '@walkboard/domain/notes';
+import type { Instant } from '@walkboard/domain/time';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput } from 'react-native';
@@ -21,7 +22,7 @@ const TALLEST_INPUT = 132;
 interface Props {
   job: Job;
   inputRef: Ref<TextInput>;
-  onSent: (audience: Audience) => void;
+  onSent: (audience: Audience, takenAt?: Instant) => void;
 }
 
 export function Composer({ job, inputRef, onSent }: Props) {
@@ -36,7 +37,7 @@ export function Composer({ job, inputRef, onSent }: Props) {
 
   async function send() {
     await draft.send();
-    onSent(audience);
+    onSent(audience, hasText ? undefined : draft.files.map(({ capturedAt }) => capturedAt).sort()[0]);
   }
 
   return (

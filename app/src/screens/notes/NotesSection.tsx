@@ -1,5 +1,6 @@
 import type { Job } from '@walkboard/domain/api/records/job';
 import type { Audience } from '@walkboard/domain/notes';
+import { minutesBetween, type Instant } from '@walkboard/domain/time';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
@@ -8,7 +9,8 @@ import { IconButton } from '@/components/Button';
 import { Segmented } from '@/components/Choices';
 import { Row, Stack } from '@/components/Layout';
 import type { ListRef } from '@/components/List';
-import type { MediaFilter } from '@/hooks/api/media';
+import { showSuccess } from '@/components/Toast';
+import { useServerClock, type MediaFilter } from '@/hooks/api/media';
 import { useCan } from '@/hooks/useAccount';
 import { useLinkParams } from '@/navigation/useLinkParams';
 import { GalleryFoot } from '../media/GalleryFoot';
@@ -18,12 +20,13 @@ import { useTagName } from '../media/useTagName';
 import { Composer } from './Composer';
 import { FilterSheet } from './FilterSheet';
 import { NoteFeed } from './NoteFeed';
-import type { FeedEntry } from './useFeed';
+import { BURST_MINUTES, type FeedEntry } from './useFeed';
 
 /** A job's feed of notes and its gallery, for Job Detail and the Crew Job alike. */
 export function NotesSection({ job }: { job: Job }) {
   const { t } = useTranslation();
   const tagName = useTagName();
+  const now = useServerClock();
   const isOffice = useCan('jobs.viewAll');
   const readsOffice = useCan('notes.office');
   const [params, setParams] = useLinkParams<'gallery'>();
@@ -46,8 +49,10 @@ export function NotesSection({ job }: { job: Job }) {
     setSheet(undefined);
   }
 
-  /** What was just added must come into view, or it would look lost. */
-  function reveal(audience: Audience) {
+  /** What was just added must come into view, or it would look lost. An older photo lands further down. */
+  function reveal(audience: Audience, takenAt?: Instant) {
+    if (takenAt && minutesBetween(takenAt, now()) > BURST_MINUTES)
+      showSuccess(t('media.added', { count: 1, number: job.number }), t('media.inOrderTaken'));
     setFilter((old) => (old.audience === audience ? { audience } : {}));
     feed.current?.scrollToOffset({ offset: 0, animated: true });
   }

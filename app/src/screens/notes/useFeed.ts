@@ -5,7 +5,7 @@ import { useGallery } from '@/hooks/api/media';
 import { useNotes } from '@/hooks/api/notes';
 import type { ShownMedia, ShownNote } from '@/offline/pendingNotes';
 
-const BURST_MINUTES = 15;
+export const BURST_MINUTES = 15;
 
 /** Files with no note that one person took close together. */
 export interface Burst extends Pick<

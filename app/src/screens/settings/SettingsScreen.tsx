@@ -36,7 +36,12 @@ export function SettingsScreen() {
   async function signOut() {
     const question = {
       title: t('shell.signOutUnsent', { count: count || officeDrafts.length }),
-      message: [count > 0 && t('shell.signOutUnsentBody'), officeDrafts.length > 0 && t('pending.officeDraftsGo')].filter(Boolean).join(' '),
+      message: [
+        count > 0 && t('shell.signOutUnsentBody'),
+        officeDrafts.length > 0 && t('pending.officeDraftsGo'),
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: t('shell.signOut'),
       danger: true,
     };
