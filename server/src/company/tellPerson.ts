@@ -1,5 +1,6 @@
 import type { User } from '@walkboard/domain/api/records/company';
 import type { Words } from '@walkboard/domain/language';
+import { smsPathTo } from '../messages/smsPath';
 import type { Scope } from '../scope';
 import type { Services } from '../services';
 
@@ -8,15 +9,14 @@ interface Letter {
   text: Words;
 }
 
-async function sendText({ db, company }: Scope, { sms, log }: Services, to: string | null, text: string) {
-  if (!sms || !to || !company.smsEnabled || !company.smsNumber) return false;
-  if (await db.selectFrom('sms_opt_outs').select('phone').where('phone', '=', to).executeTakeFirst())
-    return false;
+async function sendText(scope: Scope, services: Services, to: string | null, text: string) {
+  const path = await smsPathTo(scope, services, to);
+  if (typeof path === 'string') return false;
   try {
-    await sms.send({ from: company.smsNumber, to, text });
+    await path.send({ text });
     return true;
   } catch (error) {
-    log.warn({ err: error }, 'a text to an employee failed, so it goes by mail');
+    services.log.warn({ err: error }, 'a text to an employee failed, so it goes by mail');
     return false;
   }
 }
@@ -32,7 +32,7 @@ export async function tellPerson(
   letter: Letter,
 ): Promise<'sms' | 'email' | null> {
   const text = letter.text[language];
-  if (await sendText(scope, services, phone, text)) return 'sms';
+  if (scope.company.smsEnabled && (await sendText(scope, services, phone, text))) return 'sms';
   if (!email) return null;
   await services.mail.send({
     to: email,

@@ -11,7 +11,8 @@ import { visibleJob } from '../jobs/access';
 import { readJob } from '../jobs/readJobs';
 import { announce } from '../live/events';
 import { chatUrlOf, mailChatLink, selectLinks } from './chatLinks';
-import { sendSms, smsPathTo } from './sendSms';
+import { sendSms } from './sendSms';
+import { smsPathTo } from './smsPath';
 import { changeStatus, readMessage, selectMessages } from './store';
 
 export const messageHandlers: Handlers<typeof messageRoutes> = {

@@ -1,22 +1,10 @@
 import type { SmsFailure } from '@walkboard/domain/messages';
 import type { Task } from '../background/task';
 import { SmsRefused } from '../outside/sms';
-import { inTransaction, type Scope } from '../scope';
+import { inTransaction } from '../scope';
 import type { Services } from '../services';
+import { smsPathTo } from './smsPath';
 import { changeStatus } from './store';
-
-/** The way to text this number, or why there is none. */
-export async function smsPathTo({ db, company }: Scope, { sms }: Services, to: string | null) {
-  if (!sms) return 'no_gateway';
-  if (!company.smsNumber) return 'no_number';
-  if (!to) return 'no_phone';
-  const optedOut = await db
-    .selectFrom('sms_opt_outs')
-    .select('phone')
-    .where('phone', '=', to)
-    .executeTakeFirst();
-  return optedOut ? 'opted_out' : { gateway: sms, ends: { from: company.smsNumber, to } };
-}
 
 function receiptUrlOf({ settings }: Services, id: string, round: number) {
   const query = new URLSearchParams({ secret: settings.SMS_CALLBACK_SECRET ?? '', id, round: String(round) });
@@ -50,11 +38,7 @@ export const sendSms: Task<{ id: string }> = {
     if (typeof path === 'string') return settle({ status: 'failed', failure: path });
 
     try {
-      await path.gateway.send({
-        ...path.ends,
-        text: text.body,
-        receiptUrl: receiptUrlOf(services, id, text.round),
-      });
+      await path.send({ text: text.body, receiptUrl: receiptUrlOf(services, id, text.round) });
     } catch (error) {
       if (!(error instanceof SmsRefused || isLastAttempt)) throw error;
       services.log.warn({ err: error }, 'a text to a customer failed');
