@@ -29,11 +29,14 @@ export function channelFor(mode: Job['messageMode'], asked: Channel = 'sms'): Ch
   return mode === 'chat_only' ? 'chat' : asked;
 }
 
+/** A lead made from a text is named by its number, which is nothing to greet someone by. */
+export const nameToGreet = ({ name }: { name: string }) => (/\p{L}/u.test(name) ? name : null);
+
 const STOP_WORDS = ['STOP', 'QUIT', 'END', 'REVOKE', 'OPTOUT', 'CANCEL', 'UNSUBSCRIBE'];
 
 /** Only a text that is the word alone counts: "please stop at the bank" is a message. */
 export function consentIn(text: string): 'stop' | 'start' | null {
-  const word = text.replace(/[^a-z0-9]/gi, '').toUpperCase();
+  const word = text.replace(/[^\p{L}\p{N}]/gu, '').toUpperCase();
   if (STOP_WORDS.includes(word)) return 'stop';
   return word === 'START' ? 'start' : null;
 }

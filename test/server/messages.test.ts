@@ -133,6 +133,7 @@ test("STOP blocks one company's texts until START, and another company with the 
   await ours.text('start');
   await ours.text(' Opt out. ', { id: 'stop-1' });
   await ours.text('Please stop at the bank');
+  await ours.text('请在银行 stop');
   await ours.owner.call('retryMessage', { params: { id: blocked.id } });
   await ours.settles(blocked, { status: 'sent' });
 });
@@ -152,6 +153,15 @@ test("a text joins the next job, a stranger's makes a lead, and an employee's ma
     { id: job.id, count: 1 },
   ]);
   expect((await owner.call('listJobs', { query: { status: 'lead' } })).items).toHaveLength(1);
+});
+
+test('with no job ahead, a text joins the last move, in whatever order they were booked', async () => {
+  const { owner, text } = await conversation();
+  const from = '+12125550166';
+  const last = await bookMove(owner, { date: day(-2), customer: { phone: from } });
+  await bookMove(owner, { date: day(-30), customerId: last.customerId });
+  await text('A lamp is missing', { from });
+  expect((await owner.call('listUnreadReplies')).items).toMatchObject([{ id: last.id }]);
 });
 
 test("the customer's link shows that conversation alone, is mailed on request, and can be revoked", async () => {

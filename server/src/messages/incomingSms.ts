@@ -9,6 +9,9 @@ import { announce } from '../live/events';
 import type { Scope } from '../scope';
 import { addMessage } from './store';
 
+/** A job's move, or its cancellation if that came first. One with neither counts from when it was made. */
+const HAPPENED_AT = sql`coalesce(least(jobs."arrivalStart", jobs."closedAt"), jobs."createdAt")`;
+
 /** The running job of whoever has this number, else their next, else their latest. */
 function findJob({ db, company }: Scope, phone: string) {
   const today = toWallClock(nowInstant(), company.timezone).date;
@@ -26,6 +29,7 @@ function findJob({ db, company }: Scope, phone: string) {
         .where('date', '>=', today)
         .where('jobs.closedAt', 'is', null),
     )
+    .orderBy(HAPPENED_AT, 'desc')
     .orderBy('number', 'desc')
     .limit(1)
     .executeTakeFirst();
