@@ -24,30 +24,40 @@ async function call<Reply>(query: string, body?: object): Promise<Reply> {
   return (await response.json()) as Reply;
 }
 
+/** `crypto.randomUUID` is missing on a page that is not served over HTTPS. */
+function newId() {
+  const digit = () => ((crypto.getRandomValues(new Uint8Array(1))[0] ?? 0) % 16).toString(16);
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, digit);
+}
+
+function bubbleOf({ id, direction, body, createdAt }: ChatMessage) {
+  const bubble = create('li', { id, className: direction === 'in' ? 'mine' : 'theirs' });
+  bubble.append(
+    create('p', { textContent: body }),
+    create('time', { textContent: time.format(new Date(createdAt)) }),
+  );
+  return bubble;
+}
+
 function start(form: HTMLFormElement) {
   const [list, box, sendButton, notice] = [find('ol'), find('textarea'), find('button'), find('output')];
-  const shown = new Set<string>();
+  let wholeUpTo: string | undefined;
   let draft = { id: '', body: '' };
 
-  /** Reads back until it meets a message that is shown already. */
+  /** Reads back until it meets what is shown without a gap. Each page shows as it comes, newest first. */
   async function catchUp() {
-    const fresh: ChatMessage[] = [];
+    let newest: string | undefined;
+    let later: Element | null = null;
     for (let cursor: string | null = ''; cursor !== null;) {
-      const page: Page<ChatMessage> = await call(`?cursor=${cursor}`);
-      fresh.push(...page.items);
-      cursor = page.items.some(({ id }) => shown.has(id)) ? null : page.nextCursor;
+      const { items, nextCursor }: Page<ChatMessage> = await call(`?cursor=${cursor}`);
+      const last = list.lastElementChild;
+      for (const message of items)
+        later = document.getElementById(message.id) ?? list.insertBefore(bubbleOf(message), later);
+      if (list.lastElementChild !== last) list.lastElementChild?.scrollIntoView();
+      newest ??= items[0]?.id;
+      cursor = items.some(({ id }) => id === wholeUpTo) ? null : nextCursor;
     }
-    for (const { id, direction, body, createdAt } of fresh
-      .reverse()
-      .filter((message) => !shown.has(message.id))) {
-      const bubble = create('li', { className: direction === 'in' ? 'mine' : 'theirs' });
-      bubble.append(
-        create('p', { textContent: body }),
-        create('time', { textContent: time.format(new Date(createdAt)) }),
-      );
-      shown.add(id);
-      list.appendChild(bubble).scrollIntoView();
-    }
+    wholeUpTo = newest;
   }
 
   // A failed read is made up for by the next frame or reconnection.
@@ -62,7 +72,7 @@ function start(form: HTMLFormElement) {
 
   async function send() {
     // The same text keeps its id, so sending it again after a lost reply makes one message.
-    if (draft.body !== box.value) draft = { id: crypto.randomUUID(), body: box.value };
+    if (draft.body !== box.value) draft = { id: newId(), body: box.value };
     sendButton.disabled = box.readOnly = notice.hidden = true;
     try {
       await call('', draft);

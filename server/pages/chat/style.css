@@ -55,8 +55,11 @@ h1 {
   font-weight: 700;
 }
 
+/* Reversed, it scrolls from the bottom: the keyboard and earlier messages leave the newest in view. */
 main {
+  display: flex;
   flex: 1;
+  flex-direction: column-reverse;
   overflow-y: auto;
 }
 
@@ -73,7 +76,7 @@ ol:not(:empty) + p {
 }
 
 main > p {
-  padding: 32px 0;
+  margin: auto;
   text-align: center;
 }
 
@@ -103,6 +106,7 @@ time {
 form {
   display: flex;
   flex-wrap: wrap;
+  align-items: end;
   gap: 8px;
   border-top: 1px solid #7b879455;
 }
@@ -115,15 +119,19 @@ output {
 
 textarea {
   flex: 1;
-  padding: 8px 12px;
+  min-width: 0;
+  max-height: 30dvh;
+  padding: 10px 12px;
   border: 1px solid #7b8794;
   border-radius: 8px;
   background: none;
   color: inherit;
   resize: none;
+  field-sizing: content;
 }
 
 button {
+  min-height: 44px;
   padding: 0 20px;
   border: 0;
   border-radius: 8px;
