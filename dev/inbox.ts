@@ -1,6 +1,5 @@
 import type { Mail, Mailer } from '@walkboard/server/outside/mail';
-import escapeHtml from 'escape-html';
-import { devPage } from './page';
+import { devCard, devPage } from './page';
 
 /** Stands in for the mail server: keeps each mail, hands it to `onMail`, and shows them all on a page. */
 export function devInbox(onMail: (mail: Mail) => void) {
@@ -12,8 +11,7 @@ export function devInbox(onMail: (mail: Mail) => void) {
       return Promise.resolve();
     },
   };
-  const show = ({ to, subject, text }: Mail) =>
-    `<article><b>${escapeHtml(subject)}</b><br><small>To ${escapeHtml(to)}</small><p>${escapeHtml(text)}</p></article>`;
+  const show = ({ to, subject, text }: Mail) => devCard(subject, `To ${to}`, text);
   return {
     mailer,
     codeFor: (email: string) =>

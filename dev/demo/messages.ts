@@ -25,7 +25,8 @@ export async function addMessages({ db, owner, jobs }: Demo): Promise<void> {
     .execute();
   for (const body of STARTER_TEMPLATES.en) await owner.call('createTemplate', { body });
 
-  const acting = { ...(await scopeOf(db, owner.company.id)), actor: { ...owner.user, signInId: '' } };
+  const scope = await scopeOf(db, owner.company.id);
+  const acting = { ...scope, actor: { ...owner.user, signInId: '' } };
   const coming = jobs.filter(
     ({ status, arrivalStart, customer }) =>
       status === 'booked' && customer.phone && Date.parse(arrivalStart ?? '') > Date.now(),
@@ -34,6 +35,6 @@ export async function addMessages({ db, owner, jobs }: Demo): Promise<void> {
     const job = coming[index];
     if (!job?.customer.phone) return;
     await sendMessage(acting, { type: 'message.send', jobId: job.id, body });
-    await takeSms(acting, { from: job.customer.phone, text });
+    await takeSms(scope, { from: job.customer.phone, text });
   }
 }
