@@ -1,6 +1,6 @@
 import { at, bookMove } from '../support/moves';
 import { giveSmsNumber } from '../support/texting';
-import { button, expect, input, test, text } from './fixtures';
+import { button, expect, input, tab, test, text } from './fixtures';
 
 async function say(page, words) {
   await input(page, 'Message').fill(words);
@@ -81,6 +81,75 @@ test('office and customer end with the same thread, through a restart of the ser
     await expect(bubbles).toHaveCount(said.length);
   }
   await expect.poll(async () => (await owner.call('listUnreadReplies')).items).toEqual([]);
+});
+
+test('a half-written message outlasts another tab and a template, and one too long is held back', async ({
+  open,
+  company: { owner },
+}) => {
+  const job = await bookMove(owner);
+  for (const name of ['First', 'Second'])
+    await owner.call('createTemplate', { body: { name, body: `${name} for {customer}` } });
+  const page = await open(owner, `jobs/${job.id}?section=messages`);
+  await input(page, 'Message').fill('Sorry for the wait.');
+  await tab(page, 'Estimate').click();
+  await expect(input(page, 'Message')).toHaveCount(0);
+  await tab(page, 'Messages').click();
+  for (const name of ['First', 'Second']) {
+    await button(page, 'Use a template').click();
+    await page.getByRole('button', { name }).click();
+    await expect(input(page, 'Message')).toHaveValue(`Sorry for the wait.\n${name} for Carla Customer`);
+  }
+
+  await input(page, 'Message').fill('x'.repeat(1501));
+  await expect(page.getByRole('alert')).toContainText(/1,?500/);
+  await expect(button(page, 'Send')).toBeDisabled();
+});
+
+test('a long thread keeps its place as the screen shrinks and earlier messages load', async ({
+  open,
+  company: { owner },
+}) => {
+  const job = await bookMove(owner, { messageMode: 'chat_only' });
+  const { url } = await owner.call('createChatLink', { params: { id: job.id }, body: {} });
+  const said = Array.from({ length: 60 }, (_, index) => `Box ${index + 1}.`);
+  const socket = await owner.socket();
+  for (const body of said) socket.send({ type: 'message.send', jobId: job.id, body, channel: 'chat' });
+  await expect
+    .poll(async () => (await owner.call('listMessages', { params: { id: job.id } })).items[0]?.body)
+    .toBe('Box 60.');
+
+  const [office, customer] = [await open(owner, `jobs/${job.id}?section=messages`), await open(null, url)];
+  await expect(customer.getByRole('listitem')).toContainText(said);
+  for (const page of [office, customer]) {
+    await expect(text(page, 'Box 60.')).toBeInViewport();
+    await page.setViewportSize({ width: 390, height: 520 });
+    await expect(text(page, 'Box 60.')).toBeInViewport();
+  }
+  await button(office, 'Earlier messages').click();
+  await expect(office.getByRole('article')).toHaveCount(said.length);
+  await expect(text(office, 'Box 11.')).toBeInViewport();
+});
+
+test('a reply is not put under the name of the customer who got the job afterwards', async ({
+  open,
+  server,
+  company: { owner },
+}) => {
+  const [job, other] = [await bookMove(owner), await bookMove(owner, { customer: { name: 'Omar Other' } })];
+  const params = { id: job.id };
+  const { url } = await owner.call('createChatLink', { params, body: {} });
+  await server.guest.send('POST', `${new URL(url).pathname}/messages`, { body: 'Wrong person' });
+  await owner.call('updateJob', { params, body: { customerId: other.customerId } });
+  const page = await open(owner, `jobs/${job.id}?section=messages`);
+  await expect(page.getByRole('article')).toContainText("This job's earlier customer");
+});
+
+test('a customer known only by their number is not greeted by it', async ({ open, company: { owner } }) => {
+  const job = await bookMove(owner, { customer: { name: '(212) 555-0188' } });
+  const page = await open(owner, `jobs/${job.id}?section=messages`);
+  await input(page, 'Message').fill('Hi {customer}');
+  await expect(text(page, 'This job has no value for {customer}')).toBeVisible();
 });
 
 test('templates start from a few on offer, and an unknown variable is refused', async ({ open, company }) => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
 
@@ -21,6 +22,17 @@ test('a message goes over the socket, and the box empties once the server has it
   expect(await screen.findByText('See you soon, Carla Customer')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   expect(server.data.messages).toMatchObject([{ channel: 'chat' }]);
+});
+
+test('on a phone, the mode switch makes way for the keyboard', async () => {
+  const server = memoryServer();
+  const job = server.data.addJob();
+  await launch(server, { user: server.data.addUser('owner'), link: `jobs/${job.id}?section=messages` });
+  await screen.findByRole('radio', { name: 'Chat only' });
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 300 } }));
+  expect(screen.queryByRole('radio', { name: 'Chat only' })).toBeNull();
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(await screen.findByRole('radio', { name: 'Chat only' })).toBeOnTheScreen();
 });
 
 test("the map's web view loads the server's page, and gets its points as data", async () => {

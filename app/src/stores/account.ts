@@ -11,6 +11,7 @@ import { createQueryCache } from '@/offline/queryCache';
 import { cachePrefixOf, keepCacheStored } from '@/offline/storedCache';
 import { tieThumbnailsTo } from '@/offline/thumbnails';
 import type { Outside } from '@/outside';
+import { createMessageDrafts } from './messageDrafts';
 
 interface AccountOptions {
   token: string;
@@ -106,6 +107,7 @@ export async function openAccount(outside: Outside, { token, me, now, onMe, onEn
     outbox,
     socket,
     queryClient: cache.client,
+    messageDrafts: createMessageDrafts(),
     refreshMe,
 
     onFrame(listener: (frame: ServerFrame) => void) {

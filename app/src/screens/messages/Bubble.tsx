@@ -1,4 +1,5 @@
 import type { Message } from '@walkboard/domain/api/messages';
+import type { Job } from '@walkboard/domain/api/records/job';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -10,13 +11,14 @@ import { useRetryMessage } from '@/hooks/api/messages';
 import { useColors } from '@/hooks/useColors';
 import { useFormats } from '@/hooks/useFormats';
 
-export function Bubble({ message, customerName }: { message: Message; customerName: string }) {
+export function Bubble({ message, customer }: { message: Message; customer: Job['customer'] }) {
   const { t } = useTranslation();
   const colors = useColors();
   const formats = useFormats();
   const retry = useRetryMessage();
   const { id, channel, status, failure } = message;
   const isOurs = message.direction === 'out';
+  const customerName = message.customerId === customer.id ? customer.name : t('messages.formerCustomer');
   const facts = [
     t(`messages.channel.${channel}`),
     formats.dateTime(message.createdAt),

@@ -1,22 +1,33 @@
 import type { Job } from '@walkboard/domain/api/records/job';
-import { useEffect, useRef } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { useMarkRepliesRead, useMessages, useUnreadReplies } from '@/hooks/api/messages';
 import { useIsInSight } from '@/hooks/useIsInSight';
+import { useLayout } from '@/hooks/useLayout';
 import { Bubble } from './Bubble';
+import { FromBottom } from './FromBottom';
 import { SendBox } from './SendBox';
 import { ThreadHead } from './ThreadHead';
+
+function watchKeyboard(listener: () => void) {
+  const watches = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => watches.forEach((watch) => watch.remove());
+}
 
 export function MessagesSection({ job }: { job: Job }) {
   const { t } = useTranslation();
   const messages = useMessages(job.id);
   const newest = messages.data?.[0];
-  const scroller = useRef<ScrollView>(null);
-  const scrolledTo = useRef<string>(undefined);
+  // A phone has no room for the head, the keyboard and the message being answered.
+  const isKeyboardUp = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  const hasRoom = useLayout().isSplit || !isKeyboardUp;
 
   const { mutate: markRead } = useMarkRepliesRead();
   const hasUnread = useUnreadReplies().some(({ id }) => id === job.id);
@@ -25,23 +36,10 @@ export function MessagesSection({ job }: { job: Job }) {
     if (upTo) markRead({ params: { id: job.id }, body: { upTo } });
   }, [upTo, job.id, markRead]);
 
-  /** Earlier messages load above, and leave the view where it is. */
-  function followNewest() {
-    const state = `${newest?.id} ${newest?.status}`;
-    if (scrolledTo.current !== state) scroller.current?.scrollToEnd({ animated: false });
-    scrolledTo.current = state;
-  }
-
   return (
     <>
-      <ThreadHead job={job} />
-      <ScrollView
-        ref={scroller}
-        tabIndex={0}
-        onContentSizeChange={followNewest}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.thread}
-      >
+      {hasRoom && <ThreadHead job={job} />}
+      <FromBottom newestId={newest?.id}>
         {messages.hasNextPage && (
           <Button kind="plain" size="small" label={t('messages.earlier')} onPress={messages.fetchNextPage} />
         )}
@@ -56,18 +54,12 @@ export function MessagesSection({ job }: { job: Job }) {
             ) : (
               [...items]
                 .reverse()
-                .map((message) => (
-                  <Bubble key={message.id} message={message} customerName={job.customer.name} />
-                ))
+                .map((message) => <Bubble key={message.id} message={message} customer={job.customer} />)
             )
           }
         </Loaded>
-      </ScrollView>
+      </FromBottom>
       <SendBox job={job} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  thread: { flexGrow: 1, justifyContent: 'flex-end', gap: 12, padding: 16 },
-});

@@ -39,7 +39,7 @@ function useLinkActions(
       },
     },
     email: {
-      label: t('messages.link.email'),
+      label: customer.email ? t('messages.link.email') : t('messages.link.noEmail'),
       icon: 'mail-outline',
       disabled: !customer.email,
       async onPress() {
