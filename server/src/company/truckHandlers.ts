@@ -1,6 +1,6 @@
 import type { truckRoutes } from '@walkboard/domain/api/trucks';
 import { readPage } from '../db/paging';
-import { editRecord, findRepeat, lockRecord, newRecord } from '../db/records';
+import { createRecord, editRecord, lockRecord } from '../db/records';
 import type { Handlers } from '../http/handlers';
 import { announce } from '../live/events';
 import { releaseHolder } from '../plan/releaseHolder';
@@ -11,15 +11,8 @@ export const truckHandlers: Handlers<typeof truckRoutes> = {
     readPage(db.selectFrom('trucks').selectAll(), { ...query, by: ['name', 'id'] }),
 
   async createTruck(call) {
-    const { id, ...fields } = call.body;
-    const repeat = await findRepeat(call, 'trucks', id);
-    if (repeat) return repeat;
     await announce(call, 'trucks');
-    return call.db
-      .insertInto('trucks')
-      .values({ ...fields, ...newRecord(call, id) })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    return createRecord(call, 'trucks', call.body);
   },
 
   async updateTruck(call) {

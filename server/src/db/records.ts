@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { instantOf, laterOf, nowInstant, type Instant } from '@walkboard/domain/time';
-import type { Kysely, Updateable } from 'kysely';
+import type { Insertable, Kysely, Updateable } from 'kysely';
 import { idInUse, notFound, Refusal } from '../http/refusal';
 import type { Acting, Scope } from '../scope';
 import type { RecordTable, Row, Tables } from './tables';
@@ -40,6 +40,17 @@ export async function findRepeat<Table extends RecordTable>(
     .executeTakeFirst();
   if (row && row.createdBy !== acting.actor.id) throw idInUse();
   return row as Row<Table> | undefined;
+}
+
+/** The whole of a create that has nothing to check. */
+export async function createRecord<Table extends RecordTable>(
+  acting: Acting,
+  table: Table,
+  { id, ...fields }: Omit<Insertable<Tables[Table]>, keyof RecordColumns> & { id?: string },
+) {
+  const insert = recordsOf(acting).insertInto<string>(table).values({ ...fields, ...newRecord(acting, id) });
+  const row: unknown = (await findRepeat(acting, table, id)) ?? (await insert.returningAll().executeTakeFirstOrThrow());
+  return row as Row<Table>;
 }
 
 /** Reads a record and holds it until the transaction ends. 404 if the company has none with this id. */

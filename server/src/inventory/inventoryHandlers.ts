@@ -1,7 +1,7 @@
 import { DONE } from '@walkboard/domain/api/fields';
 import type { inventoryRoutes } from '@walkboard/domain/api/inventory';
 import { readPage } from '../db/paging';
-import { editRecord, findRepeat, lockRecord, newRecord } from '../db/records';
+import { createRecord, editRecord, lockRecord } from '../db/records';
 import type { Handlers } from '../http/handlers';
 import { visibleJob } from '../jobs/access';
 import { announce } from '../live/events';
@@ -13,15 +13,8 @@ export const inventoryHandlers: Handlers<typeof inventoryRoutes> = {
     readPage(db.selectFrom('catalog_items').selectAll(), { ...query, by: ['room', 'name', 'id'] }),
 
   async createCatalogItem(call) {
-    const { id, ...fields } = call.body;
-    const repeat = await findRepeat(call, 'catalog_items', id);
-    if (repeat) return repeat;
     await announce(call, 'catalog');
-    return call.db
-      .insertInto('catalog_items')
-      .values({ ...fields, ...newRecord(call, id) })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    return createRecord(call, 'catalog_items', call.body);
   },
 
   async updateCatalogItem(call) {

@@ -1,7 +1,7 @@
 import { DONE } from '@walkboard/domain/api/fields';
 import type { templateRoutes } from '@walkboard/domain/api/templates';
 import { readPage } from '../db/paging';
-import { editRecord, findRepeat, lockRecord, newRecord } from '../db/records';
+import { createRecord, editRecord, lockRecord } from '../db/records';
 import type { Handlers } from '../http/handlers';
 import { announce } from '../live/events';
 
@@ -10,15 +10,8 @@ export const templateHandlers: Handlers<typeof templateRoutes> = {
     readPage(db.selectFrom('templates').selectAll(), { ...query, by: ['name', 'id'] }),
 
   async createTemplate(call) {
-    const { id, ...fields } = call.body;
-    const repeat = await findRepeat(call, 'templates', id);
-    if (repeat) return repeat;
     await announce(call, 'templates');
-    return call.db
-      .insertInto('templates')
-      .values({ ...fields, ...newRecord(call, id) })
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    return createRecord(call, 'templates', call.body);
   },
 
   async updateTemplate(call) {
