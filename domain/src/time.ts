@@ -1,4 +1,8 @@
 import { tzOffset } from '@date-fns/tz';
+import { utc } from '@date-fns/utc';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 /** UTC, as `toISOString` writes it. All instants have this one form, so they compare and sort as text. */
 export type Instant = string;
@@ -44,8 +48,11 @@ export function overlaps(a: Span, b: Span): boolean {
   return a.start < b.end && b.start < a.end;
 }
 
+/** Plain dates are reckoned in UTC, where every day has 24 hours. */
+const plainDateOf = (value: number | Date): PlainDate => instantOf(value).slice(0, 10);
+
 export function addDays(date: PlainDate, days: number): PlainDate {
-  return instantOf(Date.parse(date) + days * DAY_MS).slice(0, 10);
+  return plainDateOf(Date.parse(date) + days * DAY_MS);
 }
 
 export function daysBetween(from: PlainDate, to: PlainDate): number {
@@ -54,7 +61,7 @@ export function daysBetween(from: PlainDate, to: PlainDate): number {
 
 /** Weeks start on Monday. */
 export function startOfWeek(date: PlainDate): PlainDate {
-  return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  return plainDateOf(startOfISOWeek(date, { in: utc }));
 }
 
 const lookUpOffset = (zone: string, at: number) => tzOffset(zone, new Date(at)) * MINUTE_MS;
@@ -113,7 +120,6 @@ export function datesSpan(date: PlainDate, days: number, zone: string): Span {
 }
 
 export function monthSpan(date: PlainDate, zone: string): Span {
-  const first = `${date.slice(0, 8)}01`;
-  const next = `${addDays(first, 31).slice(0, 8)}01`;
-  return datesSpan(first, daysBetween(first, next), zone);
+  const first = startOfMonth(date, { in: utc });
+return datesSpan(plainDateOf(first), getDaysInMonth(first), zone);
 }
