@@ -121,5 +121,5 @@ export function datesSpan(date: PlainDate, days: number, zone: string): Span {
 
 export function monthSpan(date: PlainDate, zone: string): Span {
   const first = startOfMonth(date, { in: utc });
-return datesSpan(plainDateOf(first), getDaysInMonth(first), zone);
+  return datesSpan(plainDateOf(first), getDaysInMonth(first), zone);
 }

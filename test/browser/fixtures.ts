@@ -3,7 +3,7 @@ import { startTestServer } from '../support/testServer';
 
 export { expect };
 
-export const SIZES = {
+const SIZES = {
   small: { width: 360, height: 640 },
   phone: { width: 390, height: 844 },
   upright: { width: 820, height: 1180 },

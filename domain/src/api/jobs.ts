@@ -8,7 +8,7 @@ import { ACCESS_KINDS, ADDRESS_KINDS, job, MESSAGE_MODES } from './records/job';
 import { defineRoutes } from './route';
 
 /** A job's reply holds the names of its customer, people and trucks. */
-export const JOB_TOPICS = ['jobs', 'customers', 'people', 'trucks'] as const;
+const JOB_TOPICS = ['jobs', 'customers', 'people', 'trucks'] as const;
 
 export const firstStatus = z.enum(['lead', 'estimated', 'booked']);
 export const MOST_ADDRESSES = 20;

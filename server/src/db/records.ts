@@ -48,8 +48,11 @@ export async function createRecord<Table extends RecordTable>(
   table: Table,
   { id, ...fields }: Omit<Insertable<Tables[Table]>, keyof RecordColumns> & { id?: string },
 ) {
-  const insert = recordsOf(acting).insertInto<string>(table).values({ ...fields, ...newRecord(acting, id) });
-  const row: unknown = (await findRepeat(acting, table, id)) ?? (await insert.returningAll().executeTakeFirstOrThrow());
+  const insert = recordsOf(acting)
+    .insertInto<string>(table)
+    .values({ ...fields, ...newRecord(acting, id) });
+  const row: unknown =
+    (await findRepeat(acting, table, id)) ?? (await insert.returningAll().executeTakeFirstOrThrow());
   return row as Row<Table>;
 }
 
