@@ -43,4 +43,4 @@ export async function startServerProcess(environment: Record<string, string>, op
   };
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+

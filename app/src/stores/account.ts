@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { Me } from '@walkboard/domain/api/auth';
 import { CLOSED_ACCESS_ENDED, type ServerFrame } from '@walkboard/domain/api/socket';
 import { can } from '@walkboard/domain/permissions';
@@ -9,7 +10,6 @@ import { openDrafts } from '@/offline/drafts';
 import { openOutbox } from '@/offline/outbox';
 import { createQueryCache } from '@/offline/queryCache';
 import { cachePrefixOf, keepCacheStored } from '@/offline/storedCache';
-import { tieThumbnailsTo } from '@/offline/thumbnails';
 import type { Outside } from '@/outside';
 import { createMessageDrafts } from './messageDrafts';
 
@@ -20,13 +20,15 @@ interface AccountOptions {
   onMe: (me: Me) => void;
   /** The server has ended this sign-in, or the company is inactive. */
   onEnded: (error: ApiError) => void;
+  /** Keeps the device's files in step with the cache, until what it returns is called. */
+  tieFilesTo?: (cache: QueryClient) => () => void;
 }
 
 /**
  * All that belongs to one sign-in: its client, cache, drafts, outbox and socket. The next sign-in gets new ones, so
  * a reply that arrives late has nowhere to land, and nothing queued can go out under another person's token.
  */
-export async function openAccount(outside: Outside, { token, me, now, onMe, onEnded }: AccountOptions) {
+export async function openAccount(outside: Outside, { token, me, now, onMe, onEnded, tieFilesTo }: AccountOptions) {
   const state = createStore(() => ({ me, reachable: true }));
   const cache = createQueryCache();
   const frameListeners = new Set<(frame: ServerFrame) => void>();
@@ -64,7 +66,7 @@ export async function openAccount(outside: Outside, { token, me, now, onMe, onEn
   }
 
   await keepCacheStored(cache.client, call, outside.storage, me.user, storing.signal);
-  const untieThumbnails = tieThumbnailsTo(cache.client);
+  const untieFiles = tieFilesTo?.(cache.client);
   const drafts = await openDrafts(outside, me.user);
   const outbox = await openOutbox({
     ...outside,
@@ -127,7 +129,7 @@ export async function openAccount(outside: Outside, { token, me, now, onMe, onEn
       socket.close();
       outbox.close();
       drafts.close();
-      untieThumbnails();
+      untieFiles?.();
       cache.client.clear();
     },
   };

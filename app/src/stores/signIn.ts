@@ -8,7 +8,7 @@ import { forgetDownloads } from '@/device/download';
 import { wipeOfficeDrafts } from '@/offline/drafts';
 import { wipeStoredCache } from '@/offline/storedCache';
 import { readJson } from '@/offline/storedJson';
-import { forgetThumbnails } from '@/offline/thumbnails';
+import { forgetThumbnails, tieThumbnailsTo } from '@/offline/thumbnails';
 import type { Outside } from '@/outside';
 import { openAccount, type Account } from './account';
 
@@ -48,6 +48,7 @@ export function createSignIn(parts: Outside) {
     current?.close();
     const options = {
       now: clock.now,
+ tieFilesTo: tieThumbnailsTo,
       onMe: (fresh: Me) => void storeMe(fresh),
       // A window that slept through a change of person must not sign the new one out.
       onEnded: (error: ApiError) =>
@@ -90,4 +91,4 @@ export function createSignIn(parts: Outside) {
   };
 }
 
-export type SignIn = ReturnType<typeof createSignIn>;
+

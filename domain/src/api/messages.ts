@@ -27,7 +27,7 @@ const thread = z.object({
   /** The customer's private link, once one has been made. */
   link: z.object({ url: z.string(), openedAt: out.instant.nullable() }).nullable(),
 });
-export type Thread = z.output<typeof thread>;
+
 
 export const messageRoutes = defineRoutes({
   listMessages: {
