@@ -42,5 +42,3 @@ export async function startServerProcess(environment: Record<string, string>, op
     },
   };
 }
-
-

@@ -28,7 +28,10 @@ interface AccountOptions {
  * All that belongs to one sign-in: its client, cache, drafts, outbox and socket. The next sign-in gets new ones, so
  * a reply that arrives late has nowhere to land, and nothing queued can go out under another person's token.
  */
-export async function openAccount(outside: Outside, { token, me, now, onMe, onEnded, tieFilesTo }: AccountOptions) {
+export async function openAccount(
+  outside: Outside,
+  { token, me, now, onMe, onEnded, tieFilesTo }: AccountOptions,
+) {
   const state = createStore(() => ({ me, reachable: true }));
   const cache = createQueryCache();
   const frameListeners = new Set<(frame: ServerFrame) => void>();

@@ -48,7 +48,7 @@ export function createSignIn(parts: Outside) {
     current?.close();
     const options = {
       now: clock.now,
- tieFilesTo: tieThumbnailsTo,
+      tieFilesTo: tieThumbnailsTo,
       onMe: (fresh: Me) => void storeMe(fresh),
       // A window that slept through a change of person must not sign the new one out.
       onEnded: (error: ApiError) =>
@@ -90,5 +90,3 @@ export function createSignIn(parts: Outside) {
     },
   };
 }
-
-

@@ -28,7 +28,6 @@ const thread = z.object({
   link: z.object({ url: z.string(), openedAt: out.instant.nullable() }).nullable(),
 });
 
-
 export const messageRoutes = defineRoutes({
   listMessages: {
     method: 'GET',
