@@ -50,11 +50,11 @@ for (const { turn, ...device } of DEVICES) {
   test(`every screen is accessible and fits: ${Object.values(device).join(', ')}`, async ({ open }) => {
     test.slow();
     const signIn = await open(null, '', { ...device, url: demo.url });
-    await visit(signIn, '');
+    await expect(signIn.getByRole('textbox')).toBeVisible();
     expect.soft(await faultsOn(signIn), 'sign-in').toEqual([]);
 
     const links = everyLink(await recordsToShow(demo.owner));
-    const page = await open(demo.owner, '', { ...device, url: demo.url });
+    const page = await open(demo.owner, 'settings', { ...device, url: demo.url });
     for (const link of links.filter((_, index) => index % 2 === turn)) {
       await visit(page, link);
       expect.soft(await faultsOn(page), link).toEqual([]);

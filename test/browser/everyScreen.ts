@@ -37,8 +37,15 @@ export function everyLink(records) {
     .map((path) => path.replace(/:(\w+)/g, (param, name) => records[name] ?? param));
 }
 
+/** Goes to a link as Back and Forward do, which spares starting the app again for each screen. */
 export async function visit(page, link) {
-  await page.goto(link);
+  const before = await page.getByRole('main').elementHandle();
+  await page.evaluate((path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app/${link}`);
+  await before.waitForElementState('hidden');
+  if (link.includes('section=')) await expect(page.getByRole('region', { name: /\d$/ })).toBeVisible();
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)/ })).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);

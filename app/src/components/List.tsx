@@ -58,7 +58,6 @@ export function List<Item extends { id: string }>({
 
   return (
     <View style={styles.list}>
-      <CacheAge query={query} />
       <FlashList
         ref={ref}
         data={query.data}
@@ -81,6 +80,7 @@ export function List<Item extends { id: string }>({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
+      <CacheAge query={query} />
     </View>
   );
 }

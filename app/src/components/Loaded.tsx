@@ -82,7 +82,7 @@ function useIsSlow({ fetchStatus, dataUpdatedAt }: Loadable<unknown>): boolean {
 }
 
 /** The age of cached data, shown while it cannot be renewed or renewing it is slow. */
-export function CacheAge({ query }: { query: Loadable<unknown> }) {
+export function CacheAge({ query, hanging }: { query: Loadable<unknown>; hanging?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -92,8 +92,7 @@ export function CacheAge({ query }: { query: Loadable<unknown> }) {
   const isWorthTelling = useOnline() ? query.error || (isSlow && !isPart) : !isPart;
   if (!isWorthTelling || query.data === undefined || !query.dataUpdatedAt) return null;
   return (
-    <View style={styles.hook}>
-      <Row gap={4} style={styles.age}>
+      <Row gap={4} justify="center" style={[styles.age, hanging && styles.hanging]}>
         {isSlow ? (
           <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} style={styles.spinner} />
         ) : (
@@ -102,8 +101,7 @@ export function CacheAge({ query }: { query: Loadable<unknown> }) {
         <Text variant="caption" lines={1} maxFontSizeMultiplier={1.2}>
           {t('common.lastSynced', { time: formats.dateTime(instantOf(query.dataUpdatedAt)) })}
         </Text>
-      </Row>
-    </View>
+</Row>
   );
 }
 
@@ -118,7 +116,7 @@ export function Loaded<Data>({
   if (query.data === undefined) return <NotLoaded query={query} />;
   return (
     <>
-      <CacheAge query={query} />
+      <CacheAge hanging query={query} />
       <IsInsideLoaded value>{children(query.data)}</IsInsideLoaded>
     </>
   );
@@ -126,15 +124,8 @@ export function Loaded<Data>({
 
 const useStyles = themedStyles((colors) => ({
   bone: { height: 84, borderRadius: RADIUS.medium, backgroundColor: colors.card },
+  age: { minHeight: 24, paddingHorizontal: 10, backgroundColor: colors.neutralTint },
   // It hangs over the content's top margin, so that nothing moves under a thumb as the signal comes and goes.
-  hook: { height: 0, zIndex: 1, alignItems: 'center', pointerEvents: 'none' },
-  age: {
-    height: 18,
-    maxWidth: '100%',
-    paddingHorizontal: 10,
-    borderBottomLeftRadius: RADIUS.small,
-    borderBottomRightRadius: RADIUS.small,
-    backgroundColor: colors.neutralTint,
-  },
+  hanging: { alignSelf: 'center', maxWidth: '100%', minHeight: 16, marginBottom: -16, zIndex: 1, pointerEvents: 'none', borderBottomLeftRadius: RADIUS.small, borderBottomRightRadius: RADIUS.small },
   spinner: { transform: [{ scale: 0.7 }] },
 }));
