@@ -128,7 +128,10 @@ test('the calendar, whose code loads later, recovers if the signal went before i
   await expect(text(page, 'Big Blue')).toBeVisible();
 });
 
-test("the calendar's code is fetched unasked, so it opens once the signal has gone", async ({ company, open }) => {
+test("the calendar's code is fetched unasked, so it opens once the signal has gone", async ({
+  company,
+  open,
+}) => {
   const page = await open(company.owner, '', { serviceWorkers: 'block' });
   await page.waitForFunction(() => performance.getEntries().some(({ name }) => name.includes('/parts-')));
   await page.context().setOffline(true);

@@ -92,16 +92,16 @@ export function CacheAge({ query, hanging }: { query: Loadable<unknown>; hanging
   const isWorthTelling = useOnline() ? query.error || (isSlow && !isPart) : !isPart;
   if (!isWorthTelling || query.data === undefined || !query.dataUpdatedAt) return null;
   return (
-      <Row gap={4} justify="center" style={[styles.age, hanging && styles.hanging]}>
-        {isSlow ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} style={styles.spinner} />
-        ) : (
-          <Icon name="time-outline" size={14} color="quiet" />
-        )}
-        <Text variant="caption" lines={1} maxFontSizeMultiplier={1.2}>
-          {t('common.lastSynced', { time: formats.dateTime(instantOf(query.dataUpdatedAt)) })}
-        </Text>
-</Row>
+    <Row gap={4} justify="center" style={[styles.age, hanging && styles.hanging]}>
+      {isSlow ? (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} style={styles.spinner} />
+      ) : (
+        <Icon name="time-outline" size={14} color="quiet" />
+      )}
+      <Text variant="caption" lines={1} maxFontSizeMultiplier={1.2}>
+        {t('common.lastSynced', { time: formats.dateTime(instantOf(query.dataUpdatedAt)) })}
+      </Text>
+    </Row>
   );
 }
 
@@ -126,6 +126,15 @@ const useStyles = themedStyles((colors) => ({
   bone: { height: 84, borderRadius: RADIUS.medium, backgroundColor: colors.card },
   age: { minHeight: 24, paddingHorizontal: 10, backgroundColor: colors.neutralTint },
   // It hangs over the content's top margin, so that nothing moves under a thumb as the signal comes and goes.
-  hanging: { alignSelf: 'center', maxWidth: '100%', minHeight: 16, marginBottom: -16, zIndex: 1, pointerEvents: 'none', borderBottomLeftRadius: RADIUS.small, borderBottomRightRadius: RADIUS.small },
+  hanging: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    minHeight: 16,
+    marginBottom: -16,
+    zIndex: 1,
+    pointerEvents: 'none',
+    borderBottomLeftRadius: RADIUS.small,
+    borderBottomRightRadius: RADIUS.small,
+  },
   spinner: { transform: [{ scale: 0.7 }] },
 }));

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrewJob } from '@/screens/crew/CrewJob';
 import { JobDetail, type JobSection } from '@/screens/jobs/JobDetail';
@@ -35,6 +35,8 @@ export function JobSplit({
   const { t } = useTranslation();
   const { openJobId: id, closeJob } = useOpenJob(view);
   useJobWithoutPane(view);
+  // The list is drawn first: nobody has asked for this job.
+  const shownId = useDeferredValue(standbyId, '');
   const detail =
     id &&
     (view === 'crew' ? (
@@ -44,7 +46,7 @@ export function JobSplit({
     ));
   return (
     <SplitView
-      detail={detail || (standbyId && <JobDetail jobId={standbyId} />)}
+      detail={detail || (shownId && <JobDetail jobId={shownId} />)}
       placeholder={wide ? undefined : { icon: 'cube-outline', title: t('shell.pickJob') }}
     >
       {children}
