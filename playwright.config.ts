@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/support/chromium';
+import { findChromium } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',

@@ -1,5 +1,5 @@
 import { exitWith } from '@walkboard/server/exitWith';
 import { administer } from '../dev/database';
-import { findChromium } from './support/chromium';
+import { findChromium } from '../dev/chromium';
 
 administer('select').then(findChromium).catch(exitWith);
