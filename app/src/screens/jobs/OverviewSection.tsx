@@ -60,7 +60,7 @@ export function OverviewSection({ job }: { job: Job }) {
           </Card>
           {isWon && <StatusCard job={job} />}
         </Stack>
-      </Row>{' '}
+      </Row>
     </Page>
   );
 }
