@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { jobWithNotes } from '../support/jobWithNotes';
 import { heic, unzip } from '../support/mediaFiles';
-import { button, expect, input, tab, test, text } from './fixtures';
+import { button, expect, input, signInThroughScreens, tab, test, text } from './fixtures';
 import {
   actOnNote,
   addCrewNote,
@@ -89,27 +89,64 @@ test('files with no note arrive in the open feed, a card to each burst, and the 
   await expect(page.getByRole('article')).toHaveText([/Slow payer/]);
 });
 
+async function withOfficeDraft(company, open) {
+  const { owner, job, write, upload } = await jobWithNotes(company);
+  await upload(owner, { noteId: (await write(owner, 'Claim form', { audience: 'office' })).id });
+  const dispatcher = await company.hire('dispatcher');
+  const link = `jobs/${job.id}?section=notes`;
+  const page = await open(dispatcher, link, { size: 'desktop' });
+  const kept = async () => ({
+    files: await countKept(page),
+    thumbnails: await countKept(page, ['keyval-store', 'keyval']),
+  });
+  await expectPicture(tiles(page));
+  await input(page, 'Office note').fill('Offer them 200');
+  await choose(page, ['Attach photos or videos'], fileOf('form.heic', heic()));
+  await expect(button(page, 'Attachment 1: Photo')).toBeVisible();
+  expect(await kept()).toEqual({ files: 1, thumbnails: 1 });
+  return { owner, dispatcher, page, link, kept };
+}
+
+async function signOut(page) {
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').last().click();
+}
+
 const ENDINGS = {
-  'the right to office notes': (owner, { id }) =>
+  'the right to office notes': ({ owner, dispatcher: { id } }) =>
     owner.call('updateUser', { params: { id }, body: { permissions: ['jobs.viewAll', 'dispatch'] } }),
-  'the sign-in': (_owner, person) => person.call('signOut'),
+  'a sign-out that warned of it': async ({ page }) => {
+    await page.goto('today');
+    await signOut(page);
+    await button(page.getByRole('dialog'), 'Sign out').click();
+  },
 };
 
 for (const [what, end] of Object.entries(ENDINGS)) {
   test(`office drafts and thumbnails leave the device with ${what}`, async ({ company, open }) => {
-    const { owner, job, write, upload } = await jobWithNotes(company);
-    await upload(owner, { noteId: (await write(owner, 'Claim form', { audience: 'office' })).id });
-    const dispatcher = await company.hire('dispatcher');
-    const page = await open(dispatcher, `jobs/${job.id}?section=notes`, { size: 'desktop' });
-    const kept = async () => [await countKept(page), await countKept(page, ['keyval-store', 'keyval'])];
-    await expectPicture(tiles(page));
-    await input(page, 'Office note').fill('Offer them 200');
-    await choose(page, ['Attach photos or videos'], fileOf('form.heic', heic()));
-    await expect(button(page, 'Attachment 1: Photo')).toBeVisible();
-    expect(await kept()).toEqual([1, 1]);
-
-    await end(owner, dispatcher);
-    await expect.poll(kept).toEqual([0, 0]);
-    await expect.poll(() => storedText(page)).not.toMatch(/Offer them|Claim form/);
+    const device = await withOfficeDraft(company, open);
+    await end(device);
+    await expect.poll(device.kept).toEqual({ files: 0, thumbnails: 0 });
+    await expect.poll(() => storedText(device.page)).not.toMatch(/Offer them|Claim form/);
   });
 }
+
+test('when the server ends a sign-in, an office draft waits unseen for its author', async ({ server, company, open }) => {
+  const { owner, dispatcher, page, link, kept } = await withOfficeDraft(company, open);
+  await dispatcher.call('signOut');
+  await expect.poll(kept).toEqual({ files: 1, thumbnails: 0 });
+  await expect.poll(() => storedText(page)).not.toMatch(/Claim form/);
+
+  await page.goto('');
+  await signInThroughScreens(page, owner.user.email, server.mail.codeFor);
+  await page.goto(link);
+  await expect(input(page, 'Office note')).toHaveValue('');
+  await expect(button(page, 'Attachment 1: Photo')).toHaveCount(0);
+  await page.goto('today');
+  await signOut(page);
+
+  await signInThroughScreens(page, dispatcher.user.email, server.mail.codeFor);
+  await page.goto(link);
+  await expect(input(page, 'Office note')).toHaveValue('Offer them 200');
+  await expect(button(page, 'Attachment 1: Photo')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { instantOf, type Instant } from '@walkboard/domain/time';
+import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage, Transport } from '@/outside';
 
 const KEY = 'clockOffset';
@@ -7,12 +8,13 @@ const PRECISION_MS = 2000;
 
 /** The device's clock, corrected by its last known offset from the server's. It keeps working offline. */
 export function createServerClock(storage: KeyValueStorage) {
-  let offset = 0;
+  const offset = createStore(() => 0);
   return {
-    now: (): Instant => instantOf(Date.now() + offset),
+    now: (): Instant => instantOf(Date.now() + offset.getState()),
+    onCorrected: offset.subscribe,
 
     async load() {
-      offset = Number(await storage.getItem(KEY));
+      offset.setState(Number(await storage.getItem(KEY)));
     },
 
     /** The same transport, learning the offset from its replies. */
@@ -23,9 +25,9 @@ export function createServerClock(storage: KeyValueStorage) {
         const response = await transport(request);
         const roundTrip = Date.now() - sentAt;
         const measured = (response.serverTime ?? NaN) - (sentAt + roundTrip / 2);
-        if (roundTrip < PRECISION_MS && Math.abs(measured - offset) > PRECISION_MS / 2) {
-          offset = Math.round(measured);
-          void storage.setItem(KEY, String(offset));
+        if (roundTrip < PRECISION_MS && Math.abs(measured - offset.getState()) > PRECISION_MS / 2) {
+          offset.setState(Math.round(measured));
+          void storage.setItem(KEY, String(offset.getState()));
         }
         return response;
       },

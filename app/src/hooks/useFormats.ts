@@ -7,6 +7,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useAccount, useMe } from './useAccount';
+import { useRuntime } from './useRuntime';
 
 /** Shared by every row on screen, since formats are costly to build. */
 const built = new WeakMap<Company, Partial<Record<Language, Formats>>>();
@@ -29,19 +30,22 @@ export function useCompanyFormats(): Formats {
   return useMemo(() => formatsFor(company, language), [company, language]);
 }
 
-/** The server's time, renewed at this interval and on return to the app. */
+/** The server's time, renewed at this interval, on return to the app, and when the device's clock proves wrong. */
 export function useNow(everyMs = 60_000): Instant {
   const { now } = useAccount();
+  const { onClockCorrected } = useRuntime().signIn;
   const [instant, setInstant] = useState(now);
   useEffect(() => {
     const renew = () => setInstant(now());
     const timer = setInterval(renew, everyMs);
     const appState = AppState.addEventListener('change', renew);
+    const stopHearing = onClockCorrected(renew);
     return () => {
       clearInterval(timer);
+      stopHearing();
       appState.remove();
     };
-  }, [now, everyMs]);
+  }, [now, onClockCorrected, everyMs]);
   return instant;
 }
 

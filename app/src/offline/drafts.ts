@@ -31,9 +31,11 @@ type Device = Pick<Outside, 'storage' | 'queuedFiles' | 'windows'>;
 
 export const DRAFT_ROOT = 'draft/';
 
-/** Crew drafts wait for their authors, unseen, as their outboxes do. */
-export async function wipeOfficeDrafts({ storage, queuedFiles }: Device): Promise<void> {
-  for (const key of await keysUnder(storage, DRAFT_ROOT)) {
+const prefixOf = ({ id }: User) => `${DRAFT_ROOT}${id}/`;
+
+/** Only this person's. Every other draft waits for its author, unseen, as their outbox does. */
+export async function wipeOfficeDrafts({ storage, queuedFiles }: Device, user: User): Promise<void> {
+  for (const key of await keysUnder(storage, prefixOf(user))) {
     const draft = await readJson<Draft>(storage, key);
     if (draft?.audience !== 'office') continue;
     await storage.removeItem(key);
@@ -44,7 +46,7 @@ export async function wipeOfficeDrafts({ storage, queuedFiles }: Device): Promis
 /** One person's drafts, by job. Every window shows the same ones, so none sends what another has sent. */
 export async function openDrafts(device: Device, user: User) {
   const { storage, windows } = device;
-  const prefix = `${DRAFT_ROOT}${user.id}/`;
+  const prefix = prefixOf(user);
   const state = createStore<Record<string, Draft>>(() => ({}));
 
   async function reload() {
@@ -53,7 +55,7 @@ export async function openDrafts(device: Device, user: User) {
   }
 
   async function holdTo(rights: User) {
-    if (!audiencesOf(rights).includes('office')) await wipeOfficeDrafts(device);
+    if (!audiencesOf(rights).includes('office')) await wipeOfficeDrafts(device, user);
     await reload();
   }
 

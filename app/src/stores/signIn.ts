@@ -37,7 +37,7 @@ export function createSignIn(parts: Outside) {
 
   async function wipeWhatWasRead() {
     void forgetThumbnails().finally(forgetDownloads);
-    await Promise.all([wipeStoredCache(storage), wipeOfficeDrafts(parts)]);
+    await wipeStoredCache(storage);
   }
 
   /** Follows what is stored: at start, and when another window signs in or out. */
@@ -60,7 +60,7 @@ export function createSignIn(parts: Outside) {
     if (!account) await wipeWhatWasRead();
   }
 
-  /** The outbox stays, for when its author signs in again. */
+  /** The outbox and drafts stay, for when their author signs in again. */
   async function end(endedBy: ApiError | null) {
     state.getState().account?.close();
     await Promise.all([tokenStore.clear(), storage.removeItem(ME_KEY), wipeWhatWasRead()]);
@@ -71,6 +71,7 @@ export function createSignIn(parts: Outside) {
   return {
     state,
     restore,
+    onClockCorrected: clock.onCorrected,
     callAsGuest: createClient(outside.transport),
 
     async begin({ token, ...me }: Me & { token: string }) {
@@ -80,12 +81,12 @@ export function createSignIn(parts: Outside) {
       windows.tell('signIn');
     },
 
+    /** The person has been warned by now that their office drafts go too. */
     async signOut() {
+      const { account } = state.getState();
+      if (account) await wipeOfficeDrafts(parts, account.state.getState().me.user);
       // Offline, the server's side of the sign-in is left to idle out; this device no longer holds its token.
-      state
-        .getState()
-        .account?.call('signOut', {})
-        .catch(() => undefined);
+      account?.call('signOut', {}).catch(() => undefined);
       await end(null);
     },
   };
