@@ -72,3 +72,22 @@ test('an office user gets My Jobs on being assigned', async ({ company: { owner 
   await tab(page, 'My Jobs').click();
   await expect(text(page, 'You lead')).toBeVisible();
 });
+
+test('on a tablet, My Jobs opens with the first move beside it, until the person is taken off', async ({ company, open }) => {
+  const { owner, helper } = await smallFirm(company);
+  const first = await assign(owner, await bookMove(owner, { date: day(1) }), [helper]);
+  await assign(owner, await bookMove(owner, { date: day(2) }), [helper]);
+  const page = await open(helper, '', { size: 'tablet' });
+  await expect(page.getByRole('region', { name: 'Job #1' })).toContainText('Start clock');
+  await owner.call('deleteAssignment', { params: { id: first.id } });
+  await expect(page.getByRole('region', { name: 'Job #2' })).toBeVisible();
+});
+
+test("a device whose date is wrong follows the server's from its next reply", async ({ company, open }) => {
+  const { owner, helper } = await smallFirm(company);
+  await assign(owner, await bookMove(owner), [helper]);
+  const page = await open(helper, 'about:blank');
+  await page.clock.setSystemTime(at(day(-1), '12:00'));
+  await page.goto('my-jobs');
+  await expect(heading(page, 'Today')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '@/hooks/useLayout';
 import { CrewJob } from '@/screens/crew/CrewJob';
 import { JobDetail, type JobSection } from '@/screens/jobs/JobDetail';
 import { SplitView } from './SplitView';
@@ -17,6 +18,13 @@ function useJobWithoutPane(view: 'office' | 'crew') {
     openJob(id, section as JobSection | undefined);
   });
   useEffect(() => void (unseenId && show(unseenId)), [unseenId]);
+}
+
+/** The first job offered, if there is a right pane. It stays until it `isGone`, so the pane holds still. */
+export function useStandbyId(offeredId: string | undefined, isGone?: (id: string) => boolean) {
+  const [id, setId] = useState<string>();
+  if (id !== offeredId && (!id || isGone?.(id))) setId(offeredId);
+  return useLayout().isSplit ? id : undefined;
 }
 
 /** A tab whose right pane is the job that `useOpenJob` opened. With `wide`, it has the whole width until then. */
@@ -37,16 +45,10 @@ export function JobSplit({
   useJobWithoutPane(view);
   // The list is drawn first: nobody has asked for this job.
   const shownId = useDeferredValue(standbyId, '');
-  const detail =
-    id &&
-    (view === 'crew' ? (
-      <CrewJob key={id} jobId={id} />
-    ) : (
-      <JobDetail key={id} jobId={id} onClose={closeJob} />
-    ));
+  const Pane = view === 'crew' ? CrewJob : JobDetail;
   return (
     <SplitView
-      detail={detail || (shownId && <JobDetail jobId={shownId} />)}
+      detail={id ? <Pane key={id} jobId={id} onClose={closeJob} /> : shownId && <Pane jobId={shownId} />}
       placeholder={wide ? undefined : { icon: 'cube-outline', title: t('shell.pickJob') }}
     >
       {children}

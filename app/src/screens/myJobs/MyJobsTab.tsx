@@ -10,7 +10,7 @@ import { useMyJobs } from '@/hooks/api/myJobs';
 import { useMe } from '@/hooks/useAccount';
 import { useDayName } from '@/hooks/useDayName';
 import { useFormats, useToday } from '@/hooks/useFormats';
-import { JobSplit } from '@/navigation/JobSplit';
+import { JobSplit, useStandbyId } from '@/navigation/JobSplit';
 import { useOpenJob } from '@/navigation/useOpenJob';
 import { RunningClockBanner } from '../crew/RunningClockBanner';
 import { Notices } from './Notices';
@@ -34,9 +34,12 @@ export function MyJobsTab() {
     opensDate: shifts[index - 1]?.date !== shift.date,
   }));
   const isDayOff = (shifts?.[0]?.date ?? today) > today;
+  const shiftOn = (jobId: string | null) => shifts?.find(({ job }) => job.id === jobId);
+  const atHand = shiftOn(clockJobId) ?? shifts?.find(({ job }) => job.status !== 'completed') ?? shifts?.[0];
+  const standbyId = useStandbyId(atHand?.job.id, (jobId) => !shiftOn(jobId));
 
   return (
-    <JobSplit view="crew">
+    <JobSplit view="crew" standbyId={standbyId}>
       <ListTitle title={t('shell.tab.MyJobs')}>
         <Text variant="small">{formats.date(today)}</Text>
       </ListTitle>
@@ -70,7 +73,7 @@ export function MyJobsTab() {
               job={job}
               assignment={assignment}
               withDate={!date}
-              selected={job.id === openJobId}
+              selected={job.id === (openJobId ?? standbyId)}
               onPress={() => openJob(job.id)}
             />
           </Stack>

@@ -1,6 +1,5 @@
 import type { Job } from '@walkboard/domain/api/records/job';
 import { addDays, type PlainDate } from '@walkboard/domain/time';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row, Stack } from '@/components/Layout';
@@ -10,8 +9,7 @@ import { Text } from '@/components/Text';
 import { useJobsOn } from '@/hooks/api/jobs';
 import { useDayName } from '@/hooks/useDayName';
 import { useFormats, useToday } from '@/hooks/useFormats';
-import { useLayout } from '@/hooks/useLayout';
-import { JobSplit } from '@/navigation/JobSplit';
+import { JobSplit, useStandbyId } from '@/navigation/JobSplit';
 import { useOpenJob } from '@/navigation/useOpenJob';
 import { MoneyTiles } from '../billing/MoneyTiles';
 import { AttentionSummary } from '../calendar/AttentionSummary';
@@ -48,14 +46,6 @@ function useTwoDays(date: PlainDate): Loadable<Entry[]> {
   };
 }
 
-/** Fills a wide screen's right pane. It stays the same job, so the pane never changes under someone's hands. */
-function useFirstMoveId(entries: Entry[] | undefined): string | undefined {
-  const [id, setId] = useState<string>();
-  const first = entries?.find((entry) => 'job' in entry)?.job.id;
-  if (first && !id) setId(first);
-  return useLayout().isSplit ? id : undefined;
-}
-
 function DateHeading({ date, count }: { date: PlainDate; count: number }) {
   const { t } = useTranslation();
   return (
@@ -73,7 +63,7 @@ export function TodayTab() {
   const today = useToday();
   const { openJob, openJobId } = useOpenJob();
   const entries = useTwoDays(today);
-  const firstId = useFirstMoveId(entries.data);
+  const firstId = useStandbyId(entries.data?.find((entry) => 'job' in entry)?.job.id);
   const add = useJobActions().add();
   const title = useFormats().datePart(today, { weekday: 'long', month: 'short', day: 'numeric' });
   return (
