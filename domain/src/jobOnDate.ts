@@ -29,11 +29,17 @@ export function nearestDate({ days }: Job, today: PlainDate): PlainDate | undefi
   return (days.find(({ date }) => date >= today) ?? days.at(-1))?.date;
 }
 
+/** A move that is closed out early gives up its later dates. */
+export function isOverBefore({ closedAt }: Pick<Job, 'closedAt'>, date: PlainDate, zone: string): boolean {
+  return !!closedAt && toWallClock(closedAt, zone).date < date;
+}
+
 /** The moves that take place on a date, in order of time. */
 export function movesOn(jobs: Job[], date: PlainDate, zone: string): Job[] {
   return jobs
     .flatMap((job) => {
-      const start = job.status !== 'cancelled' && jobOnDate(job, date, zone)?.window.start;
+      const isOn = job.status !== 'cancelled' && !isOverBefore(job, date, zone);
+      const start = isOn && jobOnDate(job, date, zone)?.window.start;
       return start ? { job, start: Date.parse(start) } : [];
     })
     .sort((a, b) => a.start - b.start || a.job.number - b.job.number)

@@ -1,4 +1,5 @@
 import type { Assignment, Job } from './api/records/job';
+import { isOverBefore } from './jobOnDate';
 import { datesSpan, toWallClock, addDays, type PlainDate } from './time';
 
 interface OwnShift {
@@ -24,7 +25,8 @@ export function ownShifts(
     const own = job.assignments.filter(({ userIds }) => userIds.includes(userId));
     const coming = own
       .filter(({ start }) => start >= yesterday.end)
-      .map((assignment) => ({ job, assignment, date: toWallClock(assignment.start, zone).date }));
+      .map((assignment) => ({ job, assignment, date: toWallClock(assignment.start, zone).date }))
+      .filter(({ date }) => !isOverBefore(job, date, zone));
     const earlier = own.filter(({ start }) => start < yesterday.end).at(-1);
     if (!earlier || job.status === 'completed') return coming;
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { afterEach, expect, test, vi } from 'vitest';
 import { assign, at, bookMove, day } from '../support/moves';
 import { serverForFile } from '../support/serverForFile';
+import { sign } from '../support/work';
 
 const server = await serverForFile();
 afterEach(() => vi.useRealTimers());
@@ -144,4 +145,25 @@ test("a notice goes by SMS in the person's language, and a mail that fails is tr
     { to: '+12125550177', text: expect.stringContaining('Te asignaron') },
   ]);
   expect(lettersTo(helper)).toHaveLength(1);
+});
+
+test("a move that is closed out a day early gives up tomorrow, and tells tomorrow's crew", async () => {
+  const { owner, hire, helper, job } = await setUp(day());
+  const params = { id: job.id };
+  const unloader = await hire('helper');
+  const second = await owner.call('createDay', { params, body: { date: day(1) } });
+  await assign(owner, job, [helper]);
+  await assign(owner, job, [unloader], { jobDayId: second.id });
+  await sign(owner, job);
+  await owner.call('closeOut', { params });
+
+  expect(await helper.call('getMyJobs')).toMatchObject({ jobs: [params], notices: [] });
+  expect(await unloader.call('getMyJobs')).toMatchObject({
+    jobs: [],
+    notices: [{ kind: 'removed', date: day(1) }],
+  });
+  await endBurst(owner);
+  expect(lettersTo(unloader)).toMatchObject([{ text: expect.stringContaining('You are off job #1') }]);
+  const week = JSON.stringify(await owner.call('getCalendar', { query: { from: day() } }));
+  expect([week.includes(job.days[0].id), week.includes(second.id)]).toEqual([true, false]);
 });

@@ -1,4 +1,5 @@
 import type { Outlook } from '@walkboard/domain/attention/outlook';
+import { isOverBefore } from '@walkboard/domain/jobOnDate';
 import { addDays, datesSpan, type PlainDate, type Span } from '@walkboard/domain/time';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -35,6 +36,7 @@ const readDays = compiledOnce((db, args: Span & Record<'eve' | 'lastDate', Plain
       'arrivalEnd',
       'number as jobNumber',
       'status',
+      'closedAt',
       'moversCount',
       'volumeCuFt',
     ])
@@ -79,12 +81,17 @@ const readPeople = compiledOnce((db) =>
 
 /** The company's plan over `dates` dates. */
 export async function readOutlook(scope: Scope, from: PlainDate, dates: number): Promise<Outlook> {
-  const span = datesSpan(from, dates, scope.company.timezone);
-  const [days, busy, trucks, people] = await Promise.all([
+  const zone = scope.company.timezone;
+  const span = datesSpan(from, dates, zone);
+  const [planned, busy, trucks, people] = await Promise.all([
     readDays(scope, { ...span, eve: addDays(from, -1), lastDate: addDays(from, dates - 1) }),
     readBusySpans(scope, span),
     readTrucks(scope, {}),
     readPeople(scope, {}),
   ]);
+  // Comparing instants first spares nearly every day the costly change of zone.
+  const days = planned.filter(
+    (day) => !day.closedAt || day.start <= day.closedAt || !isOverBefore(day, day.date, zone),
+  );
   return { days, busy, trucks, people };
 }

@@ -14,7 +14,9 @@ import { forbidden, notFound, Refusal } from '../http/refusal';
 import { deliverableJob, visibleJob } from '../jobs/access';
 import { readJob } from '../jobs/readJobs';
 import { announce } from '../live/events';
-import type { Scope } from '../scope';
+import { noteCloseOut } from '../myJobs/noteCrewChanges';
+import { readPlan } from '../plan/storedPlan';
+import type { Acting } from '../scope';
 import { isSigned } from './contracts';
 import { endOpenEntries } from './endOpenEntries';
 import { checkMadeInTime, notWorkable } from './lateness';
@@ -29,7 +31,7 @@ const entriesOf = compiledOnce((db, { id }: { id: string }) =>
   selectEntries(db).where('jobId', '=', id).orderBy('start'),
 );
 
-async function complete(scope: Scope, job: Row<'jobs'>) {
+async function complete(scope: Acting, job: Row<'jobs'>) {
   if (!(await isSigned(scope, job.id)))
     throw new Refusal(409, 'contract_not_signed', { en: 'Contract not signed', es: 'Contrato sin firmar' });
   if (!isWorkable(job.status)) throw notWorkable(job);
@@ -47,6 +49,7 @@ async function complete(scope: Scope, job: Row<'jobs'>) {
     .where('id', '=', job.id)
     .execute();
   await endOpenEntries(scope, job.id);
+  await noteCloseOut(scope, job, (await readPlan(scope, job.id)).assignments);
   await announce(scope, 'jobs', { jobId: job.id });
 }
 

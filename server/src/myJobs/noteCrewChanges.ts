@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { BURST_MINUTES, newsOf, type Shift } from '@walkboard/domain/notices';
 import { addMinutes, nowInstant, toWallClock } from '@walkboard/domain/time';
 import { enqueue } from '../background/task';
+import { isAnyOf } from '../db/expressions';
 import type { Row } from '../db/tables';
 import type { Acting } from '../scope';
 import { todayOf } from './readNotices';
@@ -59,4 +60,23 @@ export async function noteCrewChanges(
       { userIds, changedAt },
       { runAt: addMinutes(changedAt, BURST_MINUTES) },
     );
+}
+
+/** A completed job awaits no answer from its crews, and those of its later dates are told that they are off. */
+export async function noteCloseOut(
+  acting: Acting,
+  job: Pick<Row<'jobs'>, 'id'>,
+  crews: Row<'assignments'>[],
+): Promise<void> {
+  const userIds = crews.flatMap((crew) => crew.userIds);
+  await acting.db
+    .updateTable('crew_changes')
+    .set({ answeredAt: nowInstant(), awaitsSending: false })
+    .where('jobId', '=', job.id)
+    .where('answeredAt', 'is', null)
+    .where(isAnyOf('userId', userIds))
+    .execute();
+  const today = todayOf(acting);
+  const worked = crews.filter(({ start }) => toWallClock(start, acting.company.timezone).date <= today);
+  await noteCrewChanges(acting, job, { before: crews, after: worked });
 }
