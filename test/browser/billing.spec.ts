@@ -204,7 +204,7 @@ test('an extra that arrives after the job was closed is marked late, and counts'
   const body = { label: 'Long carry', qty: 1, unitCents: 2500, createdAt: job.updatedAt };
   await owner.call('addExtra', { params: job, body });
   const page = await open(owner, `jobs/${job.id}?section=estimate`);
-  await expect(page.getByRole('button', { name: /^Long carry.*Late/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Long carry.*Received late/ })).toBeVisible();
   await expect(figure(page, 'Total: $125.00')).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import { assign, at, bookMove, day } from '../support/moves';
 import { smallFirm } from '../support/smallFirm';
+import { crewedMove, sign } from '../support/work';
 import { button, expect, tab, test, text } from './fixtures';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -73,7 +74,10 @@ test('an office user gets My Jobs on being assigned', async ({ company: { owner 
   await expect(text(page, 'You lead')).toBeVisible();
 });
 
-test('on a tablet, My Jobs opens with the first move beside it, until the person is taken off', async ({ company, open }) => {
+test('on a tablet, My Jobs opens with the first move beside it, until the person is taken off', async ({
+  company,
+  open,
+}) => {
   const { owner, helper } = await smallFirm(company);
   const first = await assign(owner, await bookMove(owner, { date: day(1) }), [helper]);
   await assign(owner, await bookMove(owner, { date: day(2) }), [helper]);
@@ -90,4 +94,26 @@ test("a device whose date is wrong follows the server's from its next reply", as
   await page.clock.setSystemTime(at(day(-1), '12:00'));
   await page.goto('my-jobs');
   await expect(heading(page, 'Today')).toBeVisible();
+});
+
+test('an owner on the crew goes from the job to their clock, and once it is done to its balance', async ({
+  company,
+  open,
+}) => {
+  const { owner, job, params } = await crewedMove(company);
+  await assign(owner, job, [owner]);
+  const page = await open(owner, `jobs/${job.id}`);
+  await expect(text(page, 'No answer yet')).toHaveCount(3);
+  await button(page, 'Open clock').click();
+  await button(page, 'Start clock').click();
+  await button(page, 'Back').click();
+  await expect(text(page, 'No answer yet')).toHaveCount(2);
+
+  await owner.call('stopClockOf', { params: { ...params, userId: owner.id } });
+  await sign(owner, job);
+  await owner.call('closeOut', { params });
+  await expect(text(page, '$600.00 is still due.')).toBeVisible();
+  await expect(text(page, 'No answer yet')).toHaveCount(0);
+  await button(page, 'Open Payments').click();
+  await expect(button(page, 'Add payment')).toBeVisible();
 });

@@ -96,8 +96,8 @@ async function withOfficeDraft(company, open) {
   const link = `jobs/${job.id}?section=notes`;
   const page = await open(dispatcher, link, { size: 'desktop' });
   const kept = async () => ({
-    files: await countKept(page),
-    thumbnails: await countKept(page, ['keyval-store', 'keyval']),
+    thumbnails: await countKept(page),
+    files: await countKept(page, ['keyval-store', 'keyval']),
   });
   await expectPicture(tiles(page));
   await input(page, 'Office note').fill('Offer them 200');
@@ -131,7 +131,11 @@ for (const [what, end] of Object.entries(ENDINGS)) {
   });
 }
 
-test('when the server ends a sign-in, an office draft waits unseen for its author', async ({ server, company, open }) => {
+test('when the server ends a sign-in, an office draft waits unseen for its author', async ({
+  server,
+  company,
+  open,
+}) => {
   const { owner, dispatcher, page, link, kept } = await withOfficeDraft(company, open);
   await dispatcher.call('signOut');
   await expect.poll(kept).toEqual({ files: 1, thumbnails: 0 });

@@ -13,6 +13,8 @@ export const myJobs = texts({
     driver: 'Driver',
     youLead: 'You lead',
     youDrive: 'You drive',
+    onCrew: 'You are on this crew.',
+    openClock: 'Open clock',
     notice: {
       added: 'You are on #{{number}}',
       moved: '#{{number}} has changed',
@@ -37,6 +39,8 @@ export const myJobs = texts({
     driver: 'Conductor',
     youLead: 'Estás a cargo',
     youDrive: 'Tú conduces',
+    onCrew: 'Estás en este equipo.',
+    openClock: 'Abrir reloj',
     notice: {
       added: 'Te asignaron al #{{number}}',
       moved: 'Hay cambios en el #{{number}}',

@@ -29,9 +29,7 @@ export function EstimateSection({ job }: { job: Job }) {
       {(estimate) => (
         <Page>
           <RecalculateWarning estimate={estimate} onPress={query.refetch} />
-          {estimate.lines.some((line) => line.late) && (
-            <Banner tone="warning" text={t('billing.lateExtras')} />
-          )}
+          {estimate.lines.some((line) => line.late) && <Banner tone="warning" text={t('crew.lateHint')} />}
           <Card
             flush
             icon="receipt-outline"
@@ -69,7 +67,7 @@ export function EstimateSection({ job }: { job: Job }) {
               cents={estimate.taxCents}
             />
             <Rule />
-            <Balance estimate={estimate} />
+            <Balance estimate={estimate} status={job.status} />
           </Card>
           {estimate.lines.length > 0 && <NextStep job={job} />}
           {editing === 'taxRate' ? (

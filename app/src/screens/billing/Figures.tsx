@@ -1,5 +1,6 @@
 import type { Estimate } from '@walkboard/domain/api/billing';
 import { addsUp } from '@walkboard/domain/money';
+import type { JobStatus } from '@walkboard/domain/status';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Row } from '@/components/Layout';
@@ -22,7 +23,13 @@ export function Figure({ label, cents, strong }: { label: string; cents: number;
   );
 }
 
-export function Balance({ estimate: { totalCents, paidCents, dueCents } }: { estimate: Estimate }) {
+export function Balance({
+  estimate: { totalCents, paidCents, dueCents },
+  status,
+}: {
+  estimate: Estimate;
+  status: JobStatus;
+}) {
   const { t } = useTranslation();
   const { money } = useFormats();
   return (
@@ -30,6 +37,7 @@ export function Balance({ estimate: { totalCents, paidCents, dueCents } }: { est
       <Figure strong label={t('billing.total')} cents={totalCents} />
       <Figure label={t('billing.paid')} cents={paidCents} />
       <Figure strong label={t('billing.due')} cents={dueCents} />
+      {status === 'cancelled' && dueCents > 0 && <Banner tone="neutral" text={t('billing.notOwed')} />}
       {paidCents > 0 && dueCents === 0 && <Banner tone="good" text={t('billing.paidInFull')} />}
       {paidCents > 0 && dueCents < 0 && (
         <Banner tone="warning" text={t('billing.overpaid', { amount: money(-dueCents) })} />

@@ -31,7 +31,7 @@ export function LineRow({ line, onEdit }: { line: EstimateLine; onEdit: () => vo
         trailing={
           <>
             <Text variant="strong">{money(line.amountCents)}</Text>
-            {line.late && <Chip tone="warning" icon="time-outline" label={t('billing.late')} />}
+            {line.late && <Chip tone="warning" icon="time-outline" label={t('crew.late')} />}
           </>
         }
         onPress={onEdit}

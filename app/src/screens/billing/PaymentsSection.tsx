@@ -33,7 +33,7 @@ export function PaymentsSection({ job }: { job: Job }) {
       {estimate && (
         <Card icon="calculator-outline" title={t('billing.balance')}>
           <RecalculateWarning estimate={estimate} onPress={refetch} />
-          <Balance estimate={estimate} />
+          <Balance estimate={estimate} status={job.status} />
         </Card>
       )}
       <NeedsConnection />

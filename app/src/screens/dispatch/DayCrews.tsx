@@ -50,7 +50,7 @@ export function DayCrews({ job, day, underHours }: Props) {
           clashes={clashes.filter(({ assignmentId }) => assignmentId === crew.id).map(({ other }) => other)}
           hidesHours={underHours && crew.start === day.start && crew.end === day.end}
           menuFor={mayChange ? (member, onClose) => menuFor(crew.id, member, onClose) : undefined}
-          badgeFor={(userId) => <UnansweredChip jobId={job.id} userId={userId} />}
+          badgeFor={(userId) => <UnansweredChip jobId={job.id} userId={userId} date={day.date} />}
         />
       ))}
       {!hasCrew && (

@@ -9,7 +9,9 @@ import { Card } from '@/components/Card';
 import { Row, Stack } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Page } from '@/components/Screen';
+import { StillDue } from '../billing/StillDue';
 import { ContactRows } from '../customers/ContactRows';
+import { OwnCrewBanner } from '../myJobs/OwnCrewBanner';
 import { UnansweredRemovals } from '../myJobs/UnansweredRemovals';
 import { PinnedNotes } from '../notes/PinnedNotes';
 import { AddressList } from './AddressList';
@@ -36,6 +38,8 @@ export function OverviewSection({ job }: { job: Job }) {
   return (
     <Page>
       <UnansweredRemovals job={job} />
+      <OwnCrewBanner job={job} />
+      <StillDue job={job} />
       <Row wrap gap={16} align="flex-start">
         <Stack gap={16} style={styles.column}>
           {!isWon && <StatusCard job={job} />}

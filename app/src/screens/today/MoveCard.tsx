@@ -7,7 +7,7 @@ import { Chip, StatusChip } from '@/components/Chip';
 import { Row, Rule, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useMe } from '@/hooks/useAccount';
-import { useFormats } from '@/hooks/useFormats';
+import { useFormats, useToday } from '@/hooks/useFormats';
 import { CrewStageChip } from '../crew/CrewStageChip';
 import { ADDRESS_ICONS } from '../jobs/AddressList';
 import { CrewNames } from '../jobs/CrewNames';
@@ -35,6 +35,7 @@ function Ends({ addresses }: { addresses: Address[] }) {
 export function MoveCard({ job, date, selected, onPress }: Props) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const today = useToday();
   const part = jobOnDate(job, date, useMe().company.timezone);
   if (!part) return null;
 
@@ -71,7 +72,7 @@ export function MoveCard({ job, date, selected, onPress }: Props) {
                 {crew.truckName ?? t('jobs.noTruck')}
               </Text>
             </IconLine>
-            <CrewStageChip jobId={job.id} userIds={crew.userIds} />
+            {date <= today && <CrewStageChip jobId={job.id} userIds={crew.userIds} />}
           </Row>
           <CrewNames status={job.status} crews={[crew]} />
         </Stack>
