@@ -5,6 +5,7 @@ import { LARGEST_BYTES, megabytesOf } from '@walkboard/domain/media';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import type { FileStore, StagedFile } from '../outside/files';
+import { paced } from './paced';
 import { invalid, Refusal } from './refusal';
 
 /** A file's bytes as they arrive. It ends well only if the whole request was in order. */
@@ -139,7 +140,7 @@ export async function receiveFile<Result>(
     }
   }
 
-  const staged = await services.files.stage(upTo(limit));
+  const staged = await services.files.stage(paced(upTo(limit)));
   try {
     return await use({ ...staged, mimeType: type.mime, extension: type.ext });
   } finally {
