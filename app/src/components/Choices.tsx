@@ -71,6 +71,9 @@ export function SectionTabs<Value extends string>({ label, options, value, onCha
   const offset = offsets[value ?? ''] ?? 0;
   useEffect(() => void scroller.current?.scrollTo({ x: Math.max(0, offset - 120) }), [offset]);
 
+  const [widths, setWidths] = useState({ whole: 0, passed: 0, seen: 0 });
+  const measure = (changes: Partial<typeof widths>) => setWidths((known) => ({ ...known, ...changes }));
+
   const tab = (option: Option<Value>) => (
     <Touchable
       key={option.value}
@@ -98,11 +101,26 @@ export function SectionTabs<Value extends string>({ label, options, value, onCha
           ))}
         </View>
       ) : (
-        <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
-          <View role="tablist" aria-label={label} style={styles.tabs}>
-            {options.map(tab)}
-          </View>
-        </ScrollView>
+        <>
+          <ScrollView
+            ref={scroller}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={100}
+            onLayout={({ nativeEvent: { layout } }) => measure({ seen: layout.width })}
+            onContentSizeChange={(whole) => measure({ whole })}
+            onScroll={({ nativeEvent: { contentOffset } }) => measure({ passed: contentOffset.x })}
+          >
+            <View role="tablist" aria-label={label} style={styles.tabs}>
+              {options.map(tab)}
+            </View>
+          </ScrollView>
+          {widths.whole - widths.passed - widths.seen > 8 && (
+            <View style={styles.more}>
+              <Icon name="chevron-forward" size={18} />
+            </View>
+          )}
+        </>
       )}
     </View>
   );
@@ -124,6 +142,17 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.small,
   },
   chosenSegment: { backgroundColor: colors.accent },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    backgroundColor: colors.page,
+    boxShadow: `-8px 0 8px ${colors.page}`,
+    pointerEvents: 'none',
+  },
   bar: { borderBottomWidth: 1, borderColor: colors.rule },
   tabs: { flexDirection: 'row', paddingHorizontal: 8 },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
