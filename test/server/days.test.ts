@@ -1,6 +1,6 @@
 import { addDays, minutesBetween } from '@walkboard/domain/time';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { at } from '../support/moves';
+import { at, bookMove } from '../support/moves';
 import { serverForFile } from '../support/serverForFile';
 import { hours, newYard, TUESDAY } from '../support/yard';
 
@@ -184,4 +184,15 @@ describe('a reschedule', () => {
     const { body } = await yard.change('rescheduleJob', job, { date: THURSDAY, keepCrew: false });
     expect(body).toMatchObject({ ...arriving(THURSDAY, '09:00'), assignments: [] });
   });
+});
+
+test("a completed job's days cannot be removed", async () => {
+  const { owner } = await server.newCompany();
+  const { id } = await bookMove(owner, { date: '2031-05-05' });
+  const second = await owner.call('createDay', {
+    params: { id },
+    body: { date: '2031-05-06', stage: 'unloading', startTime: '09:00', endTime: '12:00' },
+  });
+  await server.db.updateTable('jobs').set({ status: 'completed' }).where('id', '=', id).execute();
+  expect((await owner.send('DELETE', `/days/${second.id}`)).body.code).toBe('job_closed');
 });

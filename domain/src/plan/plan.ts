@@ -32,9 +32,13 @@ export function dayAfter<Day extends PlanDay>(
   return inOrder(days).find(({ id, start }) => id !== day.id && start > day.start);
 }
 
-/** A job with an arrival window always has a day. */
-export function canLoseDay({ arrivalStart, days }: Pick<Job, 'arrivalStart'> & Pick<Plan, 'days'>): boolean {
-  return !arrivalStart || days.length > 1;
+/** A job with an arrival window always has a day, and a completed job's days are the record of who worked. */
+export function canLoseDay({
+  status,
+  arrivalStart,
+  days,
+}: Pick<Job, 'status' | 'arrivalStart'> & Pick<Plan, 'days'>): boolean {
+  return status !== 'completed' && (!arrivalStart || days.length > 1);
 }
 
 export function crewsOf<Crew extends PlanAssignment>(plan: { assignments: Crew[] }, dayId: string): Crew[] {

@@ -97,8 +97,9 @@ export const planHandlers: Handlers<typeof planRoutes> = {
       call,
       ['job_days', params.id],
       { ...query, ...body },
-      (plan, { arrivalStart }) => {
-        if (!canLoseDay({ arrivalStart, days: plan.days })) throw lastDay();
+      (plan, stored) => {
+        if (!canLoseDay({ ...stored, ...plan }))
+          throw stored.status === 'completed' ? jobClosed() : lastDay();
         const days = plan.days.filter(({ id }) => id !== params.id);
         return { days, assignments: plan.assignments.filter(({ jobDayId }) => jobDayId !== params.id) };
       },
