@@ -1,4 +1,5 @@
 import type { Company, User } from '@walkboard/domain/api/records/company';
+import { nowInstant, toWallClock, type PlainDate } from '@walkboard/domain/time';
 import pg from 'pg';
 import { scopedTo } from './db/companyScope';
 import type { Db } from './db/connection';
@@ -22,6 +23,10 @@ export interface Acting extends Scope {
 export async function scopeOf(db: Db, companyId: string) {
   const scoped = scopedTo(db, companyId);
   return { db: scoped, company: await scoped.selectFrom('companies').selectAll().executeTakeFirstOrThrow() };
+}
+
+export function todayOf({ company }: Scope): PlainDate {
+  return toWallClock(nowInstant(), company.timezone).date;
 }
 
 export function isIdCollision(error: unknown): boolean {

@@ -1,13 +1,13 @@
-import { monthSpan, nowInstant, toWallClock, type Span } from '@walkboard/domain/time';
+import { monthSpan, type Span } from '@walkboard/domain/time';
 import { expressionBuilder, sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import { readPage } from '../db/paging';
 import type { Tables } from '../db/tables';
-import type { Scope } from '../scope';
+import { todayOf, type Scope } from '../scope';
 import { selectPayments } from './payments';
 
-function thisMonth({ company: { timezone } }: Scope): Span {
-  return monthSpan(toWallClock(nowInstant(), timezone).date, timezone);
+function thisMonth(scope: Scope): Span {
+  return monthSpan(todayOf(scope), scope.company.timezone);
 }
 
 function receivedIn({ start, end }: Span) {

@@ -5,12 +5,13 @@ import { DAYS_IN_A_WEEK } from '@walkboard/domain/calendar/columns';
 import { weekOf } from '@walkboard/domain/calendar/weekOf';
 import { addDays, nowInstant, startOfWeek, toWallClock } from '@walkboard/domain/time';
 import type { Handlers } from '../http/handlers';
+import { todayOf } from '../scope';
 import { moveBlock } from './moveBlock';
 import { readOutlook } from './readOutlook';
 
 export const calendarHandlers: Handlers<typeof calendarRoutes> = {
   async getCalendar(call) {
-    const from = call.query.from ?? startOfWeek(toWallClock(nowInstant(), call.company.timezone).date);
+    const from = call.query.from ?? startOfWeek(todayOf(call));
     return weekOf(await readOutlook(call, from, DAYS_IN_A_WEEK), from);
   },
 

@@ -1,20 +1,21 @@
 import { createHash } from 'node:crypto';
 import { consentIn } from '@walkboard/domain/messages';
 import { formatPhone, normalPhone } from '@walkboard/domain/phone';
-import { nowInstant, toWallClock } from '@walkboard/domain/time';
+import { nowInstant } from '@walkboard/domain/time';
 import { sql } from 'kysely';
 import { newRecord } from '../db/records';
 import { nextJobNumber } from '../jobs/numbers';
 import { announce } from '../live/events';
-import type { Scope } from '../scope';
+import { todayOf, type Scope } from '../scope';
 import { addMessage } from './store';
 
 /** A job's move, or its cancellation if that came first. One with neither counts from when it was made. */
 const HAPPENED_AT = sql`coalesce(least(jobs."arrivalStart", jobs."closedAt"), jobs."createdAt")`;
 
 /** The running job of whoever has this number, else their next, else their latest. */
-function findJob({ db, company }: Scope, phone: string) {
-  const today = toWallClock(nowInstant(), company.timezone).date;
+function findJob(scope: Scope, phone: string) {
+  const { db } = scope;
+  const today = todayOf(scope);
   return db
     .selectFrom('jobs')
     .innerJoin('customers', 'customers.id', 'jobs.customerId')

@@ -11,7 +11,8 @@ import { notFound } from '../http/refusal';
 import { visibleJob } from '../jobs/access';
 import { selectJobs } from '../jobs/readJobs';
 import { announce } from '../live/events';
-import { readOwnNotices, readUnanswered, todayOf } from './readNotices';
+import { todayOf } from '../scope';
+import { readOwnNotices, readUnanswered } from './readNotices';
 
 const DAYS_AHEAD = 7;
 

@@ -4,8 +4,7 @@ import { addMinutes, nowInstant, toWallClock } from '@walkboard/domain/time';
 import { enqueue } from '../background/task';
 import { isAnyOf } from '../db/expressions';
 import type { Row } from '../db/tables';
-import type { Acting } from '../scope';
-import { todayOf } from './readNotices';
+import { todayOf, type Acting } from '../scope';
 import { sendNotices } from './tasks';
 
 function shiftsByPerson(assignments: Row<'assignments'>[], zone: string): Map<string, Shift[]> {

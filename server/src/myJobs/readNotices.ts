@@ -1,12 +1,10 @@
 import type { Notice } from '@walkboard/domain/api/myJobs';
 import { groupBy } from '@walkboard/domain/groupBy';
 import { newsOfChanges, type CrewChange } from '@walkboard/domain/notices';
-import { nowInstant, toWallClock, type PlainDate } from '@walkboard/domain/time';
+import type { PlainDate } from '@walkboard/domain/time';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Db } from '../db/connection';
-import type { Acting, Scope } from '../scope';
-
-export const todayOf = ({ company }: Scope) => toWallClock(nowInstant(), company.timezone).date;
+import { todayOf, type Acting, type Scope } from '../scope';
 
 /** The changes that still matter, oldest first. */
 export function selectChanges(db: Db, today: PlainDate) {

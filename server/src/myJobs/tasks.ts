@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import type { Task } from '../background/task';
 import { tellPerson } from '../company/tellPerson';
 import { isAnyOf } from '../db/expressions';
-import type { Scope } from '../scope';
+import { todayOf, type Scope } from '../scope';
 import type { Services } from '../services';
 import { noticeLetter } from './noticeLetter';
-import { selectChanges, sumUp, todayOf } from './readNotices';
+import { selectChanges, sumUp } from './readNotices';
 
 async function sendTo(scope: Scope, services: Services, userId: string, changedAt: Instant): Promise<void> {
   const { db, company } = scope;
