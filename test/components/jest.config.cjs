@@ -19,7 +19,13 @@ function project(platform) {
       pattern.replace('|expo|', '|expo|@formatjs|'),
     ),
     clearMocks: true,
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/app/src/$1',
+      // The sources, as Metro takes them. Babel cannot make worklets of the compiled package's callbacks.
+      '^(react-native-gesture-handler)$': '$1/src',
+      '^(react-native-gesture-handler)/jest-utils$': '$1/src/jestUtils',
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/components/setup.ts'],
   };
 }

@@ -56,6 +56,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-// Jest loads this from the compiled package, whose gesture callbacks Babel cannot make into worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('./PlainList').PlainList }));

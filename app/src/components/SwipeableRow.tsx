@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A swipe from the screen's edge means Back on iOS, and the stack gives it no precedence over a row's own. */
+const CLEAR_OF_EDGE = { left: -32 };
+
 function Shortcut({ label, icon, danger, onPress, row }: Action & { row: SwipeableMethods }) {
   const { run } = useAction(() => {
     row.close();
@@ -45,6 +48,7 @@ export function SwipeableRow({ actions, ground = 'page', children }: SwipeRowPro
   );
   return (
     <Swipeable
+      hitSlop={CLEAR_OF_EDGE}
       overshootRight={false}
       renderRightActions={shortcuts}
       childrenContainerStyle={{ backgroundColor: useColors()[ground] }}

@@ -37,6 +37,7 @@ export function useGridGestures({ width, onTurn, onLift, onAim, onDrop }: Handle
   }
 
   const drag = Gesture.Pan()
+    .withTestId('block-drag')
     .manualActivation(true)
     .onTouchesDown(({ allTouches: [touch] }) => {
       if (touch) down.set({ x: touch.absoluteX, y: touch.absoluteY, at: Date.now() });
