@@ -31,6 +31,11 @@ export function jobSearchWords(typed: string, country: string): string[] {
   return kept.length > 0 ? kept : words;
 }
 
+/** The 14 of "14 Maple". Only if no job has such a house is it taken as part of a longer number, or of a phone. */
+export function searchedHouseNumber([first = '', second = '']: string[]): string | null {
+  return /^\d{1,5}$/.test(first) && /\p{L}/u.test(second) ? first : null;
+}
+
 /** "#12" can only mean job 12. A bare "12" may also be part of an address or a phone. */
 export function searchedJobNumber(typed: string): { number: number; isCertain: boolean } | null {
   const [, mark, digits] = /^((?:job|trabajo)?\s*#?)\s*([1-9]\d{0,8})$/i.exec(typed.trim()) ?? [];

@@ -124,3 +124,13 @@ test('every kind of list comes 50 to a page, with each record once', async () =>
     expect(new Set([...first.items, ...rest.items].map(({ id }) => id)).size).toBe(53);
   }
 });
+
+test('a house number finds that house, and longer numbers only if there is no such house', async () => {
+  const { owner: office } = await server.newCompany();
+  const customer = { name: 'Ida Kim', phone: '212 555 0914' };
+  for (const line of ['14 Maple St', '140 Maple St', '214 Maple St', '14B Maple St', '31-18 Maple St'])
+    await bookMove(office, { customer, addresses: from(line) });
+  expect(await numbers({ q: '14 Maple Street' }, office)).toEqual([4, 1]);
+  expect(await numbers({ q: '18 maple' }, office)).toEqual([5]);
+  expect(await numbers({ q: '0914 kim' }, office)).toEqual([5, 4, 3, 2, 1]);
+});

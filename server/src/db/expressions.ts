@@ -29,3 +29,9 @@ export function holdsTyped(folded: Expression<string>, typed: string) {
   // As a subquery, the pattern is made once, and not for each row.
   return sql<SqlBool>`${folded} like (select '%' || fold(${typed.replace(/[\\%_]/g, '\\$&')}) || '%')`;
 }
+
+/** Whether such text, in the "C" collation, starts with what a person typed. As a range, an index can serve it. */
+export function startsWithTyped(folded: Expression<string>, typed: string) {
+  const LAST_CHARACTER = '\u{10ffff}';
+  return sql<SqlBool>`(${folded} between (select fold(${typed})) and (select fold(${typed + LAST_CHARACTER})))`;
+}

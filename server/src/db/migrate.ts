@@ -11,6 +11,7 @@ import notes from './migrations/006_notes';
 import billing from './migrations/007_billing';
 import crew from './migrations/008_crew';
 import messages from './migrations/009_messages';
+import searchKeys from './migrations/010_search_keys';
 
 /** Add to the end. A migration that has been released is never edited. */
 const SCRIPTS = {
@@ -23,6 +24,7 @@ const SCRIPTS = {
   '007_billing': billing,
   '008_crew': crew,
   '009_messages': messages,
+  '010_search_keys': searchKeys,
 };
 
 const migrations = Object.fromEntries(

@@ -3,20 +3,21 @@ import type { jobRoutes } from '@walkboard/domain/api/jobs';
 import type { Job } from '@walkboard/domain/api/records/job';
 import { jobAsSeenBy } from '@walkboard/domain/jobView';
 import { can } from '@walkboard/domain/permissions';
-import { searchedJobNumber, jobSearchWords } from '@walkboard/domain/search';
+import { jobSearchWords, searchedHouseNumber, searchedJobNumber } from '@walkboard/domain/search';
 import { sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Db } from '../db/connection';
 import { isAnyOf, listedBy } from '../db/expressions';
-import { readPage } from '../db/paging';
-import { holdsWords, readMatches } from '../db/readMatches';
+import { readPage, withRecords } from '../db/paging';
+import { readMatches } from '../db/readMatches';
+import { allWords, withWholeNumber } from '../db/sought';
 import type { Call } from '../http/handlers';
 import { stintsOf } from './access';
 import { selectJobs } from './readJobs';
 
 type Listing = Call<typeof jobRoutes.listJobs>;
 
-const ABOVE_EVERY_NUMBER = 2 ** 31 - 1;
+const PART_SIZE = Math.ceil(PAGE_SIZE / 3);
 /** A crew that could search by contacts could work them out, a character at a time. */
 const WITHOUT_CONTACTS = sql<string>`split_part("searchText", chr(10), 1)`;
 
@@ -45,31 +46,43 @@ const jobsByIds = compiledOnce((db, { ids }: { ids: string[] }) =>
   selectJobs(db).where(isAnyOf('jobs.id', ids)),
 );
 
-function findIds({ db, actor, company, query }: Listing): Promise<Page<{ id: string }>> {
+/** Putting jobs together is most of a page's cost, so a full page is read on three connections at once. */
+async function readInParts(call: Listing, ids: string[]): Promise<Job[]> {
+  const parts = [];
+  for (let at = 0; at < ids.length; at += PART_SIZE)
+    parts.push(jobsByIds(call, { ids: ids.slice(at, at + PART_SIZE) }));
+  return (await Promise.all(parts)).flat();
+}
+
+async function findIds(call: Listing): Promise<Page<{ id: string }>> {
+  const { db, actor, company, query } = call;
   const { cursor, date, status, customerId, q = '' } = query;
   const isOffice = can(actor, 'jobs.viewAll');
-  let jobs = db
+  let rows = db
     .selectFrom('jobs')
-    .select('id')
+    .select(['id', 'companyId', 'number', 'searchText'])
     .$if(!isOffice, (all) => all.innerJoin(numbersWorkedBy(db, actor.id), 'worked.jobNumber', 'number'));
-  if (status) jobs = jobs.where('status', '=', status);
-  if (customerId) jobs = jobs.where('customerId', '=', customerId);
-  if (date) jobs = jobs.where(hasDayOn(db, date));
+  if (status) rows = rows.where('status', '=', status);
+  if (customerId) rows = rows.where('customerId', '=', customerId);
+  if (date) rows = rows.where(hasDayOn(db, date));
 
   const paging = { cursor, by: ['number'], direction: 'desc' } as const;
   const words = jobSearchWords(q, company.country);
   const named = searchedJobNumber(q);
-  if (named?.isCertain) return readPage(jobs.select('number').where('number', '=', named.number), paging);
+  if (named?.isCertain) return readPage(rows.where('number', '=', named.number), paging);
 
-  const rows = jobs.select(['searchText', 'number']);
-  const search = { ...paging, words, matches: holdsWords(words, isOffice ? undefined : WITHOUT_CONTACTS) };
-  if (!named) return readMatches(db, { ...search, rows });
-  return readMatches(db, {
+  const text = isOffice ? sql.ref<string>('searchText') : WITHOUT_CONTACTS;
+  const search = { ...paging, rows, sought: allWords(words, text) };
+  const house = searchedHouseNumber(words);
+  if (house) {
+    const page = await readMatches(call, { ...search, sought: withWholeNumber(search.sought, house, text) });
+    if (page.items.length > 0) return page;
+  }
+  if (!named) return readMatches(call, search);
+  return readMatches(call, {
     ...search,
+    first: rows.where('number', '=', named.number),
     rows: rows.where('number', '<>', named.number),
-    also: jobs
-      .select(['searchText', sql.lit(ABOVE_EVERY_NUMBER).as('number')])
-      .where('number', '=', named.number),
   });
 }
 
@@ -80,10 +93,7 @@ async function readJobs(call: Listing): Promise<Page<Job>> {
     const items = await jobsOnDate(call, { date });
     if (items.length <= PAGE_SIZE) return { items, nextCursor: null };
   }
-  const page = await findIds(call);
-  const ids = page.items.map(({ id }) => id);
-  const jobs = ids.length > 0 ? await jobsByIds(call, { ids }) : [];
-  return { ...page, items: jobs.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
+  return withRecords(await findIds(call), (ids) => readInParts(call, ids));
 }
 
 export async function listJobs(call: Listing): Promise<Page<Job>> {
