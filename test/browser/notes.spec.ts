@@ -70,6 +70,27 @@ test("the office sees a note as new, finds it by search, and downloads the job's
   await expect(text(page, '2 new notes')).toBeHidden();
 });
 
+test('a note that arrives while the page is hidden counts as read once the person is back', async ({
+  company,
+  open,
+}) => {
+  const { owner, helper, job, write } = await jobWithNotes(company);
+  const page = await open(helper, `my-jobs/${job.id}?section=notes`);
+  const unread = async () => (await helper.call('getUnreadNotes')).jobs;
+  const setVisibility = (state) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await expect(text(page, 'No notes yet')).toBeVisible();
+  await setVisibility('hidden');
+  await write(owner, 'Use the side door');
+  await expect(note(page, 'Use the side door')).toBeVisible();
+  expect(await unread()).toHaveLength(1);
+  await setVisibility('visible');
+  await expect.poll(unread).toEqual([]);
+});
+
 test('files with no note arrive in the open feed, a card to each burst, and the office filters by audience', async ({
   company,
   open,

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { isReadableBy, type Audience } from '@walkboard/domain/notes';
 import type { Instant } from '@walkboard/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 import { queuedNote, withEdits, withQueued, type ShownNote } from '@/offline/pendingNotes';
 import { useAccount, useMe } from '../useAccount';
+import { useIsInSight } from '../useIsInSight';
 import { useEditTime, usePages, useReply, useWholeList, useWrite } from './core';
 import { showing, useMediaOverlay, type NumberedJob } from './media';
 import { useOutbox, useQueued } from './outbox';
@@ -82,9 +81,9 @@ export function useUnreadNotes(jobId: string) {
 export function useMarkNotesRead(jobId: string, showsAll: boolean): void {
   const { call, queryClient } = useAccount();
   const upTo = useUnreadNotes(jobId)?.latestAt;
-  const isSeen = useIsFocused() && showsAll;
+  const isSeen = useIsInSight() && showsAll;
   useEffect(() => {
-    if (!upTo || !isSeen || AppState.currentState === 'background') return;
+    if (!upTo || !isSeen) return;
     call('markNotesRead', { params: { id: jobId }, body: { upTo } })
       .then(() => queryClient.invalidateQueries({ queryKey: ['getUnreadNotes'] }))
       // The notes then stay unread until they are next loaded.
