@@ -42,6 +42,7 @@ test('photos of every EXIF orientation, CMYK and progressive ones are upright an
     quarters().toColourspace('cmyk').withIccProfile('cmyk').jpeg(),
     quarters().jpeg({ progressive: true }),
     quarters().png(),
+    quarters(400).tiff({ compression: 'none' }),
   ];
   for (const [index, steps] of STORED_AS.entries()) {
     let picture = quarters();

@@ -99,6 +99,13 @@ export async function withUpload<Result>(
   }
 }
 
+/** file-type gives up on a TIFF whose directory lies beyond `head`, and most programs write it at the end. */
+async function typeOf(head: Buffer) {
+  const type = await fileTypeFromBuffer(head).catch(() => undefined);
+  const isTiff = ['II*\0', 'MM\0*'].includes(head.toString('latin1', 0, 4));
+  return type ?? (isTiff ? { mime: 'image/tiff', ext: 'tif' } : undefined);
+}
+
 interface Accepted {
   /** The most bytes that a file of this type may have, or undefined if the type is not taken. */
   limitFor: (mimeType: string) => number | undefined;
@@ -126,7 +133,7 @@ export async function receiveFile<Result>(
     if (next.done) break;
     head = Buffer.concat([head, next.value]);
   }
-  const type = await fileTypeFromBuffer(head).catch(() => undefined);
+  const type = await typeOf(head);
   const limit = type && limitFor(type.mime);
   if (!type || !limit) throw new Refusal(415, 'unsupported_type', wrongType);
 
