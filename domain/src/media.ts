@@ -31,6 +31,10 @@ export function mayChangeMedia(person: Rights & { id: string }, uploaderId: stri
   return person.id === uploaderId || can(person, MODERATES);
 }
 
+export function downloadStemOf(jobNumber: number, fileId: string): string {
+  return `job-${jobNumber}-${fileId.slice(0, 8)}`;
+}
+
 export function downloadNameOf(job: { number: number }, file: { id: string; extension: string }): string {
-  return `job-${job.number}-${file.id.slice(0, 8)}.${file.extension}`;
+  return `${downloadStemOf(job.number, file.id)}.${file.extension}`;
 }

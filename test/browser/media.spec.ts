@@ -1,4 +1,4 @@
-import { truncate, writeFile } from 'node:fs/promises';
+import { stat, truncate, writeFile } from 'node:fs/promises';
 import { LARGEST_BYTES } from '@walkboard/domain/media';
 import { jobWithNotes } from '../support/jobWithNotes';
 import { clip, heic, quarters, seenAt, stamped, UPRIGHT, video } from '../support/mediaFiles';
@@ -56,7 +56,7 @@ test('a desktop browser takes a HEIC that is chosen, renamed, dropped or pasted'
   for (const tile of await tiles(page).all()) await expectPicture(tile);
 });
 
-test('a video one byte over the limit is refused in the app, with its size', async ({
+test('a video one byte over the limit is refused in the app, with its size, and a recording can be saved', async ({
   company,
   open,
 }, info) => {
@@ -68,6 +68,10 @@ test('a video one byte over the limit is refused in the app, with its size', asy
   await choose(page, ['Add photos or videos', 'Choose from library'], path);
   await expect(page.getByRole('dialog')).toContainText('This video is 200.1 MB, and the limit is 200 MB.');
   await button(page, 'OK').click();
+
+  await choose(page, ['Add photos or videos', 'Record video'], path);
+  const [copy] = await Promise.all([page.waitForEvent('download'), button(page, 'Save a copy').click()]);
+  expect((await stat(await copy.path())).size).toBe(LARGEST_BYTES.video + 1);
   await expect(text(page, 'No photos or videos yet')).toBeVisible();
 });
 

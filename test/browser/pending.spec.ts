@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { jobWithNotes } from '../support/jobWithNotes';
 import { quarters } from '../support/mediaFiles';
 import { button, expect, input, test, text } from './fixtures';
@@ -47,7 +48,10 @@ test('two tabs share one draft, so it cannot be sent twice', async ({ company, o
   await expect.poll(() => notesFor(owner)).toMatchObject([{ attachments: [{ type: 'photo' }] }]);
 });
 
-test('a note written after being taken off says so, and holds up its photo', async ({ company, open }) => {
+test('a note written after being taken off says so, and holds up its photo, which can be saved', async ({
+  company,
+  open,
+}) => {
   const { helper, job, takeHelperOff } = await jobWithNotes(company);
   const page = await open(helper, `my-jobs/${job.id}?section=notes`);
   await attachPhoto(page);
@@ -63,4 +67,8 @@ test('a note written after being taken off says so, and holds up its photo', asy
   await expect(text(page, 'You were taken off this job')).toBeVisible();
   await expect(text(page, 'This goes once the item above it is sent.')).toBeVisible();
   await expect(text(page, 'go out by themselves')).toBeHidden();
+
+  const [copy] = await Promise.all([page.waitForEvent('download'), button(page, 'Save a copy').click()]);
+  expect(copy.suggestedFilename()).toMatch(/^job-1-\w{8}\.jpe?g$/);
+  expect(await readFile(await copy.path())).toEqual(await quarters().jpeg().toBuffer());
 });

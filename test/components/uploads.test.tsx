@@ -1,12 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { httpTransport } from '@/api/httpTransport';
+import { saveCopy } from '@/device/download';
 import { queuedFile, queuedFiles } from '@/device/queuedFiles';
 import { memoryDevice } from '../../dev/memoryDevice';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
 import { setAppState } from './phone';
 import { addFiles, cachedFile } from './picker';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const transport = httpTransport('https://walkboard.test');
 // The library's own stand-in for its native half, which jest-expo loads in the same way.
@@ -71,6 +75,14 @@ test('a photo is queued, the documents folder moves, the app restarts: it upload
     },
   ]);
   await waitFor(() => expect(new Directory(moved, 'outbox').list()).toEqual([]));
+});
+
+test('the share sheet gets a copy of an unsent file, which outlasts discarding it', async () => {
+  queuedFile('dent.jpg').write('a dent');
+  await saveCopy(await queuedFiles.uriOf('dent.jpg'), 'job-1-dent');
+  await queuedFiles.discard('dent.jpg');
+  const shared = new File(shareAsync.mock.lastCall[0]);
+  expect([shared.name, shared.textSync()]).toEqual(['job-1-dent.jpg', 'a dent']);
 });
 
 describe('an upload that makes no progress', () => {

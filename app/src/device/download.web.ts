@@ -6,3 +6,6 @@ export function download(address: string, fileName: string, onFetched?: () => vo
   onFetched?.();
   return Promise.resolve();
 }
+
+/** The browser adds the extension that the file's type calls for. */
+export const saveCopy = (uri: string, stem: string): Promise<void> => download(uri, stem);

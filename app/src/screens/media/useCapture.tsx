@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirm } from '@/components/Dialog';
 import { Icon, type IconName } from '@/components/Icon';
+import { showFailure } from '@/components/Toast';
 import { FONTS, RADIUS } from '@/constants/theme';
+import { saveCopy } from '@/device/download';
 import type { MediaSource, PickedFile, ReadyFile } from '@/device/pickedFile';
 import { hasCamera, pickMedia } from '@/device/pickMedia';
 import { useServerClock } from '@/hooks/api/media';
@@ -72,22 +74,25 @@ export function useCapture() {
     return undefined;
   }
 
+  /** What the camera has just made is in no library, so it is gone unless it is saved now. */
+  async function explain(refusals: string[], onlyCopy: PickedFile | undefined) {
+    const file = await onlyCopy?.prepare().catch(() => null);
+    const buttons = file
+      ? { confirmLabel: t('media.saveCopy'), cancelLabel: t('common.discard') }
+      : { confirmLabel: t('common.ok'), cancelLabel: null };
+    const title = t('media.refused', { count: refusals.length });
+    const agrees = await confirm({ title, message: refusals.join('\n\n'), ...buttons });
+    if (file && agrees) await saveCopy(file.uri, t(`media.${file.type}`));
+  }
+
   /** One bad file does not stop the others. Gives the number that were kept. */
-  async function take(files: PickedFile[], keep: Keep): Promise<number> {
+  async function take(files: PickedFile[], keep: Keep, { fromCamera = false } = {}): Promise<number> {
     const refusals: string[] = [];
     for (const file of files) {
       const reason = await takeOne(file, keep).catch(() => t('media.notKept'));
       if (reason) refusals.push([file.name, reason].filter(Boolean).join('\n'));
     }
-    if (refusals.length > 0) {
-      const title = t('media.refused', { count: refusals.length });
-      void confirm({
-        title,
-        message: refusals.join('\n\n'),
-        confirmLabel: t('common.ok'),
-        cancelLabel: null,
-      });
-    }
+    if (refusals.length > 0) explain(refusals, fromCamera ? files[0] : undefined).catch(showFailure);
     return files.length - refusals.length;
   }
 
@@ -95,7 +100,10 @@ export function useCapture() {
     const source = await chooseSource();
     const picked = source ? await pickMedia(source) : [];
     // What was just taken is dated by the server's clock: its own stamp is the device's, which may be wrong.
-    if (picked !== 'denied') return take(picked, source === 'library' ? keep : (file) => keep(file, now()));
+    if (picked !== 'denied')
+      return source === 'library'
+        ? take(picked, keep)
+        : take(picked, (file) => keep(file, now()), { fromCamera: true });
     const agrees = await confirm({
       title: t(source === 'library' ? 'media.denied.library' : 'media.denied.camera'),
       message: t('media.denied.why'),

@@ -19,6 +19,7 @@ import { useFormats } from '@/hooks/useFormats';
 import type { OutboxItem, OutboxKind } from '@/offline/outboxItem';
 import { StandingChips } from '../notes/marks';
 import { useConfirmDiscard, useDiscard } from './useDiscard';
+import { useSaveCopy } from './useSaveCopy';
 
 const ICONS: Record<OutboxKind | 'draft', IconName> = {
   draft: 'create-outline',
@@ -89,6 +90,8 @@ export function PendingCard({ item, isHeldUp }: { item: OutboxItem; isHeldUp?: b
   const outbox = useOutbox();
   const discard = useDiscard();
   const trouble = useServerTrouble(item.id);
+  const isStuck = !!item.refusal || isHeldUp;
+  const saveCopy = useSaveCopy(isStuck ? item : undefined);
   return (
     <UnsentCard
       kind={item.kind}
@@ -100,13 +103,14 @@ export function PendingCard({ item, isHeldUp }: { item: OutboxItem; isHeldUp?: b
       onDiscard={() => discard(item.id)}
     >
       {!!item.summary && (
-        <Text selectable lines={item.refusal || isHeldUp ? undefined : 3}>
+        <Text selectable lines={isStuck ? undefined : 3}>
           {item.summary}
         </Text>
       )}
       {!!item.refusal && <Banner tone="danger" text={item.refusal} />}
       {!!trouble && <Banner tone="warning" text={trouble} />}
       {isHeldUp && <Text variant="small">{t('pending.heldUp')}</Text>}
+      {saveCopy && <Button kind="outlined" size="small" {...saveCopy} />}
     </UnsentCard>
   );
 }

@@ -36,7 +36,7 @@ export function VideoSlide({ media, autoPlay }: { media: ShownMedia; autoPlay: b
     );
   }
 
-  const failure = t(download ? 'media.unplayable' : 'media.unplayableUnsent');
+  const failure = t(media.url ? 'media.unplayable' : 'media.unplayableUnsent');
   const notice = state === 'failed' ? failure : needsConnection && t('media.videoOffline');
   return (
     <View style={styles.cover}>
