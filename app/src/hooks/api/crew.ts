@@ -9,6 +9,7 @@ import type { Call } from '@/api/client';
 import type { OutboxItem, OutboxKind } from '@/offline/outboxItem';
 import { replyQuery, wholeListQuery } from '@/offline/routeQueries';
 import { useAccount } from '../useAccount';
+import { useFormats } from '../useFormats';
 import { useReply, useWrite } from './core';
 import { useOutbox, useQueued, useUnsent } from './outbox';
 
@@ -57,6 +58,7 @@ export type WorkSummary = NonNullable<ReturnType<typeof useWorkSummary>['data']>
 export type Extra = WorkSummary['extras'][number];
 
 export function useAddExtra({ id: jobId, number: jobNumber }: Job) {
+  const formats = useFormats();
   const { now, outbox } = useAccount();
   return (fields: z.output<typeof extraFields>) => {
     const id = randomUUID();
@@ -66,7 +68,7 @@ export function useAddExtra({ id: jobId, number: jobNumber }: Job) {
       kind: 'extra',
       jobId,
       jobNumber,
-      summary: fields.label,
+      summary: `${fields.label} · ${formats.number(fields.qty)} × ${formats.money(fields.unitCents)}`,
       route: 'addExtra',
       input,
     });

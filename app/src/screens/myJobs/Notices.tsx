@@ -3,7 +3,6 @@ import type { Job } from '@walkboard/domain/api/records/job';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NeedsConnection } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
@@ -84,6 +83,7 @@ function NoticeCard({ notice, jobs, onOpen }: Props & { notice: Notice }) {
 /** The changes that the person has not yet answered, soonest first. */
 export function Notices({ notices, ...props }: Props & { notices: Notice[] }) {
   const { t } = useTranslation();
+  const online = useOnline();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? notices : notices.slice(0, SHOWN_AT_FIRST);
   return (
@@ -100,7 +100,7 @@ export function Notices({ notices, ...props }: Props & { notices: Notice[] }) {
           onPress={() => setShowsAll(true)}
         />
       )}
-      {notices.length > 0 && <NeedsConnection />}
+      {notices.length > 0 && !online && <Text variant="small">{t('myJobs.answerOffline')}</Text>}
     </Stack>
   );
 }
