@@ -90,6 +90,20 @@ test("a helper reads only their own entries, and cannot stop another's clock or 
   await expect(tap(helper, job, 'stop', undefined, id)).rejects.toThrow(/409/);
 });
 
+test("a foreman stops another's clock at an earlier time, but not before its entry began", async () => {
+  const { foreman, helper, job } = await newMove();
+  await tap(helper, job, 'start', time('09:00'));
+  await tap(helper, job, 'unloading', time('14:00'));
+  const params = { id: job.id, userId: helper.id };
+  const stopAt = (wallTime) => foreman.call('stopClockOf', { params, body: { at: time(wallTime) } });
+  await expect(stopAt('13:00')).rejects.toThrow(/400/);
+  await stopAt('17:30');
+  expect(lengths(await entriesOf(helper, job))).toEqual([
+    ['work', 300],
+    ['unloading', 210],
+  ]);
+});
+
 test('someone taken off a job delivers their earlier taps and can still stop, but starts nothing new', async () => {
   const { owner, helper, job, assignment } = await newMove();
   await owner.call('deleteAssignment', { params: { id: assignment.id } });

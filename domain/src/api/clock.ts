@@ -38,8 +38,9 @@ export const clockRoutes = defineRoutes({
   stopClockOf: {
     method: 'POST',
     path: '/jobs/:id/clocks/:userId/stop',
-    summary: "Stop a person's clock, if it is running on this job",
+    summary: "Stop a person's clock, if it is running on this job: now, or at an earlier time",
     access: 'jobs.run',
+    body: z.object({ at: field.instant.optional() }),
     reply: out.done,
   },
   getMyClock: {

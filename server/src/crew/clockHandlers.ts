@@ -40,7 +40,7 @@ export const clockHandlers: Handlers<typeof clockRoutes> = {
 
   async stopClockOf(call) {
     const job = await visibleJob(call, call.params.id);
-    await stopClock(call, job.id, call.params.userId);
+    await stopClock(call, job.id, call.params.userId, call.body.at);
     return DONE;
   },
 

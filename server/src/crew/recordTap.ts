@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { clockAfter, deriveEntries, positionOf, type Clock, type Tap } from '@walkboard/domain/clock';
-import { nowInstant, type Instant } from '@walkboard/domain/time';
+import { laterOf, type Instant } from '@walkboard/domain/time';
 import { sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import { isAnyOf } from '../db/expressions';
-import { newRecord } from '../db/records';
+import { claimedTime, newRecord } from '../db/records';
 import type { Row } from '../db/tables';
-import { notFound } from '../http/refusal';
+import { invalid, notFound } from '../http/refusal';
 import { announce } from '../live/events';
 import type { Acting, Scope } from '../scope';
 
@@ -121,10 +121,18 @@ export async function recordTap(acting: Acting, userId: string, tap: Tap, closed
   return row;
 }
 
+const BEFORE_START = {
+  en: 'The running entry began after this time',
+  es: 'El registro en marcha empezó después de esta hora',
+};
+
 /** Stops another person's clock, if it is running on this job. */
-export async function stopClock(acting: Acting, jobId: string, userId: string): Promise<void> {
+export async function stopClock(acting: Acting, jobId: string, userId: string, at?: Instant): Promise<void> {
   const { closedAt } = await lockClock(acting, jobId, userId);
-  if (closedAt || (await lastTapOf(acting, userId))?.clock?.jobId !== jobId) return;
-  const stop = { id: randomUUID(), jobId, action: 'stop', at: nowInstant(), late: false } as const;
+  const last = await lastTapOf(acting, userId);
+  if (closedAt || last?.clock?.jobId !== jobId) return;
+  if (at && at < last.clock.start) throw invalid('at', BEFORE_START);
+  const end = laterOf(claimedTime(at), last.at);
+  const stop = { id: randomUUID(), jobId, action: 'stop', at: end, late: false } as const;
   await recordTap(acting, userId, stop, closedAt);
 }

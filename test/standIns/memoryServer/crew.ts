@@ -26,8 +26,8 @@ const addTap = (data, tap) => data.add('taps', { at: nowInstant(), late: false, 
 
 export const handlers: MemoryHandlers = {
   tapClock: ({ data, actor, params, body }) => addTap(data, { ...body, jobId: params.id, userId: actor.id }),
-  stopClockOf({ data, params }) {
-    addTap(data, { action: 'stop', jobId: params.id, userId: params.userId });
+  stopClockOf({ data, params, body }) {
+    addTap(data, { ...body, action: 'stop', jobId: params.id, userId: params.userId });
     return { ok: true };
   },
   getMyClock({ data, actor }) {

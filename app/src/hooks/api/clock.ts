@@ -1,9 +1,10 @@
 import type { Job } from '@walkboard/domain/api/records/job';
 import { deriveEntries, type ClockAction } from '@walkboard/domain/clock';
-import { instantOf, laterOf } from '@walkboard/domain/time';
+import { instantOf, laterOf, type Instant } from '@walkboard/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useMe } from '../useAccount';
+import { useFormats } from '../useFormats';
 import { useReply, useWholeList, useWrite } from './core';
 import { useQueued } from './outbox';
 
@@ -13,6 +14,7 @@ export const useStopClockOf = () => useWrite('stopClockOf');
 /** The person's own clock: what the server last said, carried on by the taps that this device holds for any job. */
 export function useMyClock() {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { now, outbox } = useAccount();
   const { data: known } = useReply('getMyClock', {});
   const queued = useQueued('tapClock').filter(({ refusal }) => !refusal);
@@ -36,17 +38,18 @@ export function useMyClock() {
     entries,
     knownUntil,
 
-    async tap(job: Pick<Job, 'id' | 'number'>, action: ClockAction) {
+    /** `madeAt` is for a Stop that was forgotten. */
+    tap: async (job: Pick<Job, 'id' | 'number'>, action: ClockAction, madeAt?: Instant) => {
       const id = randomUUID();
       // Always after the tap before it, even if the device's clock has just been set back.
       const lastAt = taps.map(({ at }) => at).reduce(laterOf, knownUntil);
-      const at = laterOf(now(), instantOf(Date.parse(lastAt) + 1));
+      const at = laterOf(madeAt ?? now(), instantOf(Date.parse(lastAt) + 1));
       await outbox.add({
         id,
         kind: 'clock',
         jobId: job.id,
         jobNumber: job.number,
-        summary: t(`crew.action.${action}`),
+        summary: t(`crew.action.${action}`) + (madeAt ? ` · ${formats.dateTime(at)}` : ''),
         route: 'tapClock',
         input: { params: { id: job.id }, body: { id, action, at } },
       });

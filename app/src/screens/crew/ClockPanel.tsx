@@ -5,17 +5,18 @@ import { Button } from '@/components/Button';
 import { confirm } from '@/components/Dialog';
 import { Row, Stack } from '@/components/Layout';
 import { knock } from '@/device/haptics';
-import { useMyClock, useOwnEntries } from '@/hooks/api/clock';
+import { useOwnEntries } from '@/hooks/api/clock';
 import { useMe } from '@/hooks/useAccount';
 import { useFormats, useToday } from '@/hooks/useFormats';
 import { ClockFace } from './ClockFace';
 import { CLOCK_ICONS } from './clockIcons';
+import { useCheckedClock } from './useLeftRunning';
 
 /** The person's own clock on this job. Every button keeps its place, so a gloved thumb learns where it is. */
 export function ClockPanel({ job }: { job: Job }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const clock = useMyClock();
+  const clock = useCheckedClock();
   const hasBegun = useOwnEntries(job.id).length > 0;
   const comingDate = comingStartDate(job, useToday(), useMe().company.timezone);
   const running = clock.running?.jobId === job.id ? clock.running : undefined;
@@ -38,8 +39,7 @@ export function ClockPanel({ job }: { job: Job }) {
       });
       if (!isMeant) return;
     }
-    await clock.tap(job, action);
-    knock();
+    await clock.tap(job, action, knock);
   }
 
   return (
@@ -62,6 +62,7 @@ export function ClockPanel({ job }: { job: Job }) {
           ))}
         </Row>
       ))}
+      {clock.sheet}
     </Stack>
   );
 }

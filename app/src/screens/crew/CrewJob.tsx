@@ -8,13 +8,13 @@ import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useScreenAwake } from '@/device/useScreenAwake';
-import { useMyClock } from '@/hooks/api/clock';
 import { useJob } from '@/hooks/api/jobs';
 import { useGoHome } from '@/navigation/useGoHome';
 import { useLinkParams } from '@/navigation/useLinkParams';
 import { InventorySection } from '../inventory/InventorySection';
 import { NotesSection } from '../notes/NotesSection';
 import { OnSiteSection } from './OnSiteSection';
+import { useCheckedClock } from './useLeftRunning';
 
 const SECTIONS = [
   { name: 'overview', Section: OnSiteSection },
@@ -29,29 +29,38 @@ export function CrewJob({ jobId, untitled }: { jobId: string; untitled?: boolean
   const open = SECTIONS.find(({ name }) => name === params.section) ?? SECTIONS[0];
   const goHome = useGoHome();
   const query = useJob(jobId);
-  const clock = useMyClock();
+  const clock = useCheckedClock();
   const { running } = clock;
   useScreenAwake(running !== undefined);
 
   if (running?.jobId === jobId && isOutOfReach(query.error)) {
     const job = { id: jobId, number: running.jobNumber };
     return (
-      <EmptyState
-        icon="time-outline"
-        title={t('crew.takenOff', job)}
-        hint={t('crew.takenOffHint')}
-        action={{
-          label: t('crew.stopClock'),
-          danger: true,
-          onPress: () => clock.tap(job, 'stop').then(goHome),
-        }}
-      />
+      <>
+        <EmptyState
+          icon="time-outline"
+          title={t('crew.takenOff', job)}
+          hint={t('crew.takenOffHint')}
+          action={{
+            label: t('crew.stopClock'),
+            danger: true,
+            onPress: () => clock.tap(job, 'stop', goHome),
+          }}
+        />
+        {clock.sheet}
+      </>
     );
   }
   return (
     <Loaded query={query}>
       {(job) => (
-        <Stack role="region" aria-label={t('common.job', { number: job.number })} gap={0} grow>
+        <Stack
+          role="region"
+          aria-label={t('common.job', { number: job.number })}
+          gap={0}
+          grow
+          style={styles.job}
+        >
           {!untitled && (
             <Row style={styles.banner}>
               <Text role="heading" variant="heading" style={styles.number}>
@@ -89,6 +98,8 @@ export function CrewJobScreen({ jobId }: { jobId: string }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: 16, paddingTop: 12 },
+  // Room for the age of the data, which hangs from the header.
+  job: { paddingTop: 8 },
+  banner: { paddingHorizontal: 16, paddingTop: 4 },
   number: { flexShrink: 0 },
 });
