@@ -3,7 +3,7 @@ import { quarters } from '../support/mediaFiles';
 import { assign, bookMove, day } from '../support/moves';
 import { crewedMove, entriesOf, sign, tap } from '../support/work';
 import { button, expect, input, test, text } from './fixtures';
-import { choose, fileOf, loseSignal } from './notesPage';
+import { choose, fileOf, loseSignal, storedText } from './notesPage';
 
 const clock = (page) => page.getByRole('group', { name: 'Your clock' });
 const line = (page, name) => page.getByRole('group', { name, exact: true });
@@ -241,6 +241,24 @@ test("the customer signs in the contract's language, whatever the crew uses", as
   await expect(text(page, 'hand the device back')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Iniciar reloj')).toBeVisible();
+});
+
+test('with no signal, a signed contract says where its signature is, and is not printed without it', async ({
+  company,
+  open,
+}) => {
+  const { foreman, job } = await crewedMove(company);
+  await sign(foreman, job);
+  const page = await open(foreman, `my-jobs/${job.id}`);
+  await expect(button(page, 'Contract')).toBeVisible();
+  await expect.poll(() => storedText(page)).toContain('signatureUrl');
+  await page.context().setOffline(true);
+  await button(page, 'Contract').click();
+  await expect(text(page, 'The office has the signature.')).toBeVisible();
+  await button(page, 'Print').click();
+  await expect(text(page, 'This needs a connection.')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByAltText('Signature of Carla Customer')).toHaveJSProperty('naturalWidth', 480);
 });
 
 test('close-out stops running clocks, and asks before the last day whether the move is done', async ({

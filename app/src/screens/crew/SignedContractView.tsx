@@ -1,6 +1,6 @@
 import type { SignedContract } from '@walkboard/domain/api/contract';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -11,7 +11,7 @@ import { RADIUS } from '@/constants/theme';
 import { printPage } from '@/device/printPage';
 import { useFileAddress } from '@/hooks/api/media';
 import { useQueuedFileUri } from '@/hooks/api/outbox';
-import { useMe } from '@/hooks/useAccount';
+import { useMe, useOnline } from '@/hooks/useAccount';
 import { themedStyles } from '@/hooks/useColors';
 import { useFormats } from '@/hooks/useFormats';
 import type { OutboxItem } from '@/offline/outboxItem';
@@ -37,19 +37,32 @@ interface PaperProps extends Signing {
   children?: ReactNode;
 }
 
+function SignaturePicture({ uri, signerName }: { uri: string | undefined; signerName: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isMissing, setMissing] = useState(false);
+  const online = useOnline();
+  if (isMissing && !online)
+    return <Banner icon="cloud-offline-outline" text={t('crew.contract.pictureOffline')} />;
+  return (
+    <Image
+      source={uri}
+      contentFit="contain"
+      cachePolicy="memory"
+      accessibilityLabel={t('crew.contract.signatureOf', { name: signerName })}
+      onError={() => setMissing(true)}
+      style={styles.signature}
+    />
+  );
+}
+
 function Paper({ bodyText, pictureUri, mark, children, ...signing }: PaperProps) {
   const { t } = useTranslation();
   const signedBy = useSignedBy();
   return (
     <>
       <Card title={t('crew.contract.signed')} icon="checkmark-circle-outline" action={mark}>
-        <Image
-          source={pictureUri}
-          contentFit="contain"
-          cachePolicy="memory"
-          accessibilityLabel={t('crew.contract.signatureOf', { name: signing.signerName })}
-          style={useStyles().signature}
-        />
+        <SignaturePicture uri={pictureUri} signerName={signing.signerName} />
         <Text variant="small">{signedBy(signing)}</Text>
         {children}
       </Card>
@@ -80,6 +93,7 @@ export function StoredContract({
 }) {
   const { t } = useTranslation();
   const { company } = useMe();
+  const online = useOnline();
   const addressOf = useFileAddress();
   const signatureUrl = contract.signatureUrl ? addressOf(contract.signatureUrl) : '';
   const title = `${company.name} · ${t('common.job', { number: jobNumber })}`;
@@ -92,7 +106,10 @@ export function StoredContract({
           kind="outlined"
           icon="print-outline"
           label={t('crew.contract.print')}
-          onPress={() => printPage(contractPage(page))}
+          // The paper fetches the signature, and would come out without it.
+          onPress={() =>
+            online ? printPage(contractPage(page)) : Promise.reject(new Error(t('common.needsConnection')))
+          }
         />
       </Paper>
     </>
