@@ -102,6 +102,6 @@ test("an address opens in the system's own maps app", () => {
 test('each permission is explained in both languages', () => {
   const [, asked] = config.plugins.find(([name]) => name === 'expo-image-picker');
   const { en, es } = config.locales;
-  expect(Object.values(en.ios)).toEqual(Object.values(asked));
+  expect(Object.values(en.ios)).toEqual(Object.values({ ...asked, ...config.ios.infoPlist }));
   expect(Object.keys(es.ios)).toEqual(Object.keys(en.ios));
 });
