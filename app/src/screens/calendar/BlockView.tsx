@@ -1,5 +1,6 @@
 import type { Block } from '@walkboard/domain/calendar/rows';
 import type { JobStatus } from '@walkboard/domain/status';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_TONES } from '@/components/Chip';
@@ -40,15 +41,13 @@ function lookOf(block: Block): { tone: Tone; icon?: IconName } {
   };
 }
 
-export function BlockFace({
-  block,
-  metrics,
-  isOpen,
-}: {
+interface FaceProps extends Pick<GridMetrics, 'isRoomy' | 'cellWidth'> {
   block: Block;
-  metrics: GridMetrics;
   isOpen: boolean;
-}) {
+}
+
+/** A week shows hundreds, and opening a job or starting a drag changes one or two of them. */
+export const BlockFace = memo(function BlockFace({ block, isRoomy, cellWidth, isOpen }: FaceProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { blockName, cellHours } = useGridWords();
@@ -60,7 +59,7 @@ export function BlockFace({
   const tint = colors[`${tone}Tint`];
   const ground = { backgroundColor: tint, borderColor: isOpen ? colors[tone] : tint };
 
-  if (!metrics.isRoomy) {
+  if (!isRoomy) {
     return (
       <View style={[styles.face, styles.narrow, ground]}>
         {mark}
@@ -94,7 +93,7 @@ export function BlockFace({
         <Text {...CELL_TEXT} variant="caption" grow>
           {hours.whole}
         </Text>
-        {'day' in block && block.crew && metrics.cellWidth >= HEAD_COUNT_FROM && (
+        {'day' in block && block.crew && cellWidth >= HEAD_COUNT_FROM && (
           <>
             <Icon name="people-outline" size={12} color="quiet" />
             <Text {...CELL_TEXT} variant="caption">
@@ -105,7 +104,7 @@ export function BlockFace({
       </View>
     </View>
   );
-}
+});
 
 export function BlockView({ block, grid }: { block: Block; grid: Grid }) {
   const { t } = useTranslation();
@@ -133,7 +132,12 @@ export function BlockView({ block, grid }: { block: Block; grid: Grid }) {
         onPress={() => grid.followsGesture() || grid.onOpen(block)}
         onLongPress={grid.onLongPress && (() => grid.followsGesture() || grid.onLongPress?.(block))}
       >
-        <BlockFace block={block} metrics={grid} isOpen={jobId === grid.openJobId} />
+        <BlockFace
+          block={block}
+          isRoomy={grid.isRoomy}
+          cellWidth={grid.cellWidth}
+          isOpen={jobId === grid.openJobId}
+        />
       </Touchable>
     </View>
   );

@@ -77,7 +77,7 @@ export function WeekGrid({ query, rows, columns, movable, onTurn, onAskMove, ...
             aria-hidden
             style={[styles.ghost, { width: metrics.cellWidth }, gestures.ghostStyle]}
           >
-            <BlockFace block={drag.block} metrics={metrics} isOpen />
+            <BlockFace block={drag.block} {...metrics} isOpen />
           </Animated.View>
         )}
       </View>
