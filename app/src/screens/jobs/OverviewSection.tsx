@@ -15,7 +15,7 @@ import { OwnCrewBanner } from '../myJobs/OwnCrewBanner';
 import { UnansweredRemovals } from '../myJobs/UnansweredRemovals';
 import { PinnedNotes } from '../notes/PinnedNotes';
 import { AddressList } from './AddressList';
-import { CrewCards } from './CrewCards';
+import { ComingDays } from './ComingDays';
 import { FactsCard } from './FactsCard';
 import { NoAddresses } from './NoAddresses';
 import { StatusCard } from './StatusCard';
@@ -43,7 +43,7 @@ export function OverviewSection({ job }: { job: Job }) {
       <Row wrap gap={16} align="flex-start">
         <Stack gap={16} style={styles.column}>
           {!isWon && <StatusCard job={job} />}
-          <CrewCards job={job} />
+          <ComingDays job={job} />
           <PinnedNotes job={job} />
           {!hasManyDays && facts}
         </Stack>

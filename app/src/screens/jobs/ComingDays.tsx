@@ -20,7 +20,7 @@ const crewShowsHours = (job: Job, day: JobDay) =>
   crewsOf(job, day.id).some(({ start, end }) => start === day.start && end === day.end);
 
 /** Each day still to be worked, with its trucks and people, or the way to a first day. */
-export function CrewCards({ job }: { job: Job }) {
+export function ComingDays({ job }: { job: Job }) {
   const { t } = useTranslation();
   const hoursText = useHoursText();
   const dayName = useDayName();
