@@ -83,7 +83,7 @@ test('office and customer end with the same thread, through a restart of the ser
   await expect.poll(async () => (await owner.call('listUnreadReplies')).items).toEqual([]);
 });
 
-test('a half-written message outlasts another tab and a template, and one too long is held back', async ({
+test('a half-written message outlasts another tab, a restart and a template, and one too long is held back', async ({
   open,
   company: { owner },
 }) => {
@@ -94,6 +94,7 @@ test('a half-written message outlasts another tab and a template, and one too lo
   await input(page, 'Message').fill('Sorry for the wait.');
   await tab(page, 'Estimate').click();
   await expect(input(page, 'Message')).toHaveCount(0);
+  await page.reload();
   await tab(page, 'Messages').click();
   for (const name of ['First', 'Second']) {
     await button(page, 'Use a template').click();
@@ -104,6 +105,32 @@ test('a half-written message outlasts another tab and a template, and one too lo
   await input(page, 'Message').fill('x'.repeat(1501));
   await expect(page.getByRole('alert')).toContainText(/1,?500/);
   await expect(button(page, 'Send')).toBeDisabled();
+});
+
+test('a half-written message leaves the device with the right to message, and at sign-out', async ({
+  open,
+  company: { owner, hire },
+}) => {
+  const [job, manager] = [await bookMove(owner), await hire('manager')];
+  const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
+  async function startWriting(person) {
+    const page = await open(person, `jobs/${job.id}?section=messages`);
+    await input(page, 'Message').fill('It comes to $1,250');
+    await expect.poll(() => stored(page)).toContain('$1,250');
+    return page;
+  }
+
+  const demoted = await startWriting(manager);
+  await owner.call('updateUser', { params: { id: manager.id }, body: { role: 'dispatcher' } });
+  await expect.poll(() => stored(demoted)).not.toContain('$1,250');
+
+  const page = await startWriting(owner);
+  await page.goto('settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 item has not been sent');
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(input(page, 'Work email')).toBeVisible();
+  expect(await stored(page)).not.toContain('$1,250');
 });
 
 test('a long thread keeps its place as the screen shrinks and earlier messages load', async ({

@@ -2,10 +2,9 @@ import type { User } from '@walkboard/domain/api/records/company';
 import type { MediaTag, MediaType } from '@walkboard/domain/media';
 import { audiencesOf, type Audience } from '@walkboard/domain/notes';
 import type { Instant } from '@walkboard/domain/time';
-import { createStore } from 'zustand/vanilla';
-import type { Outside } from '@/outside';
-import { storeAheadOfCache } from './storedCache';
-import { keysUnder, readAllUnder, readJson } from './storedJson';
+import { openDraftShelf, type AnyDraft, type DraftDevice } from './draftShelf';
+import { wipeMessageDrafts } from './messageDrafts';
+import { keysUnder, readJson } from './storedJson';
 
 export interface DraftFile {
   /** The id of its record to be, so that sending the draft twice cannot double it. */
@@ -19,22 +18,16 @@ export interface DraftFile {
 }
 
 /** A note that is being written, with the files that will go with it. */
-export interface Draft {
-  job: { id: string; number: number };
+export interface Draft extends AnyDraft {
   audience: Audience;
-  text: string;
   files: DraftFile[];
-  changedAt: Instant;
 }
-
-type Device = Pick<Outside, 'storage' | 'queuedFiles' | 'windows'>;
 
 export const DRAFT_ROOT = 'draft/';
 
 const prefixOf = ({ id }: User) => `${DRAFT_ROOT}${id}/`;
 
-/** Only this person's. Every other draft waits for its author, unseen, as their outbox does. */
-export async function wipeOfficeDrafts({ storage, queuedFiles }: Device, user: User): Promise<void> {
+async function wipeOfficeNotes({ storage, queuedFiles }: DraftDevice, user: User): Promise<void> {
   for (const key of await keysUnder(storage, prefixOf(user))) {
     const draft = await readJson<Draft>(storage, key);
     if (draft?.audience !== 'office') continue;
@@ -43,35 +36,17 @@ export async function wipeOfficeDrafts({ storage, queuedFiles }: Device, user: U
   }
 }
 
-/** One person's drafts, by job. Every window shows the same ones, so none sends what another has sent. */
-export async function openDrafts(device: Device, user: User) {
-  const { storage, windows } = device;
-  const prefix = prefixOf(user);
-  const state = createStore<Record<string, Draft>>(() => ({}));
-
-  async function reload() {
-    const stored = await readAllUnder<Draft>(storage, prefix);
-    state.setState(Object.fromEntries(stored.map((draft) => [draft.job.id, draft])), true);
-  }
-
-  async function holdTo(rights: User) {
-    if (!audiencesOf(rights).includes('office')) await wipeOfficeDrafts(device, user);
-    await reload();
-  }
-
-  await holdTo(user);
-  return {
-    state,
-    holdTo,
-    close: windows.hear('drafts', () => void reload()),
-
-    async save(draft: Draft): Promise<void> {
-      const key = prefix + draft.job.id;
-      state.setState({ [draft.job.id]: draft });
-      await (isBlank(draft) ? storage.removeItem(key) : storeAheadOfCache(storage, key, draft));
-      windows.tell('drafts');
-    },
-  };
+/** This person's office notes and messages. Every other draft waits for its author, unseen, as their outbox does. */
+export async function wipeOfficeDrafts(device: DraftDevice, user: User): Promise<void> {
+  await Promise.all([wipeOfficeNotes(device, user), wipeMessageDrafts(device, user)]);
 }
+
+export const openDrafts = (device: DraftDevice, user: User) =>
+  openDraftShelf(device, user, {
+    prefixOf,
+    isBlank,
+    mayKeep: (rights) => audiencesOf(rights).includes('office'),
+    wipe: wipeOfficeNotes,
+  });
 
 export const isBlank = ({ text, files }: Draft) => text.trim() === '' && files.length === 0;

@@ -7,11 +7,11 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiError } from '@/api/ApiError';
 import { createClient } from '@/api/client';
 import { openDrafts } from '@/offline/drafts';
+import { openMessageDrafts } from '@/offline/messageDrafts';
 import { openOutbox } from '@/offline/outbox';
 import { createQueryCache } from '@/offline/queryCache';
 import { cachePrefixOf, keepCacheStored } from '@/offline/storedCache';
 import type { Outside } from '@/outside';
-import { createMessageDrafts } from './messageDrafts';
 
 interface AccountOptions {
   token: string;
@@ -65,12 +65,12 @@ export async function openAccount(
     storing = new AbortController();
     void cache.client.resetQueries();
     await keepCacheStored(cache.client, call, outside.storage, fresh.user, storing.signal);
-    await drafts.holdTo(fresh.user);
+    await Promise.all([drafts.holdTo(fresh.user), messageDrafts.holdTo(fresh.user)]);
   }
 
   await keepCacheStored(cache.client, call, outside.storage, me.user, storing.signal);
   const untieFiles = tieFilesTo?.(cache.client);
-  const drafts = await openDrafts(outside, me.user);
+  const [drafts, messageDrafts] = await Promise.all([openDrafts(outside, me.user), openMessageDrafts(outside, me.user)]);
   const outbox = await openOutbox({
     ...outside,
     userId: me.user.id,
@@ -112,7 +112,7 @@ export async function openAccount(
     outbox,
     socket,
     queryClient: cache.client,
-    messageDrafts: createMessageDrafts(),
+    messageDrafts,
     refreshMe,
 
     onFrame(listener: (frame: ServerFrame) => void) {
@@ -132,6 +132,7 @@ export async function openAccount(
       socket.close();
       outbox.close();
       drafts.close();
+      messageDrafts.close();
       untieFiles?.();
       cache.client.clear();
     },

@@ -24,7 +24,7 @@ export function SendBox({ job }: { job: Job }) {
   const { t } = useTranslation();
   const formats = useCompanyFormats();
   const estimate = useEstimate(job.id).data;
-  const { text, write, send } = useMessageDraft(job.id);
+  const { text, write, send } = useMessageDraft(job);
   const [picking, setPicking] = useState(false);
   const lastPicked = useRef('');
 

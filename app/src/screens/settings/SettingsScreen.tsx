@@ -11,6 +11,7 @@ import { Page, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/hooks/api/auth';
 import { useDrafts } from '@/hooks/api/drafts';
+import { useMessageDrafts } from '@/hooks/api/messages';
 import { useUnsentCount } from '@/hooks/api/outbox';
 import { useMe } from '@/hooks/useAccount';
 import { usePreferences, useRuntime } from '@/hooks/useRuntime';
@@ -31,7 +32,7 @@ export function SettingsScreen() {
   const { theme, language } = usePreferences();
   const auth = useAuth();
   const count = useUnsentCount();
-  const officeDrafts = useDrafts().filter(({ audience }) => audience === 'office');
+  const officeDrafts = [...useDrafts().filter(({ audience }) => audience === 'office'), ...useMessageDrafts()];
 
   async function signOut() {
     const question = {
