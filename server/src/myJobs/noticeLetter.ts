@@ -2,6 +2,7 @@ import type { Company } from '@walkboard/domain/api/records/company';
 import { formatsFor } from '@walkboard/domain/formats';
 import type { Language, Words } from '@walkboard/domain/language';
 import type { News } from '@walkboard/domain/notices';
+import { formatPhone } from '@walkboard/domain/phone';
 
 type JobNews = News & { jobNumber: number };
 
@@ -13,6 +14,11 @@ const HEADLINES: Record<News['kind'], (jobNumber: number) => Words> = {
 const SEVERAL: Words = { en: 'Your jobs have changed', es: 'Hay cambios en tus trabajos' };
 const WAS: Words = { en: 'was', es: 'antes' };
 const ANSWER: Words = { en: 'Tap "Got it" in My Jobs', es: 'Toca "Entendido" en Mis trabajos' };
+/** A reply joins no thread, so "I am sick" sent that way would reach nobody. */
+const CALL: Words = {
+  en: 'Do not reply. If you cannot go, call the office',
+  es: 'No respondas. Si no puedes ir, llama a la oficina',
+};
 
 const inEach = (write: (language: Language) => string): Words => ({ en: write('en'), es: write('es') });
 
@@ -34,10 +40,12 @@ export function noticeLetter(
 
   const only = allNews.length === 1 && allNews[0];
   const link = new URL('/app/my-jobs', publicUrl).href;
+  const hasWork = allNews.some(({ kind }) => kind !== 'removed');
+  const phone = company.phone ? `: ${formatPhone(company.phone, company.country)}` : '.';
   return {
     subject: only ? HEADLINES[only.kind](only.jobNumber) : SEVERAL,
     text: inEach((language) =>
-      [company.name, ...allNews.map((news) => lineOf(news, language)), `${ANSWER[language]}: ${link}`].join(
+      [company.name, ...allNews.map((news) => lineOf(news, language)), `${ANSWER[language]}: ${link}`, ...(hasWork ? [`${CALL[language]}${phone}`] : [])].join(
         '\n',
       ),
     ),
