@@ -1,4 +1,5 @@
 import type { Assignment, Job } from '@walkboard/domain/api/records/job';
+import { driverOf } from '@walkboard/domain/plan/crewRoles';
 import { crewsOf } from '@walkboard/domain/plan/plan';
 import { useTranslation } from 'react-i18next';
 import { Card, FilledCard, IconLine } from '@/components/Card';
@@ -24,7 +25,7 @@ function Crew({ assignment }: { assignment: Assignment }) {
             <IconLine icon="person-outline">{assignment.userNames[index]}</IconLine>
           </Stack>
           {userId === assignment.leadId && <Chip tone="info" label={t('myJobs.lead')} />}
-          {userId === assignment.driverId && <Chip label={t('common.role.driver')} />}
+          {userId === driverOf(assignment) && <Chip label={t('common.role.driver')} />}
         </Row>
       ))}
     </FilledCard>
