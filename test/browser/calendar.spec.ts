@@ -146,6 +146,9 @@ test('Today counts what needs attention, a row opens its fix, and it goes once f
   await page.getByRole('button', { name: 'No truck or crew yet' }).click();
   await expect(page).toHaveURL(new RegExp(`dispatch/${job.id}`));
   await button(page, 'Back').click();
-  await assign(owner, job, [foreman, driver], { truckId: two.id });
+  const { id } = await assign(owner, job, [], { truckId: two.id });
+  await expect(page.getByRole('button', { name: /No crew yet/ })).toBeVisible();
+  await expect(text(page, 'Advisories')).toHaveCount(0);
+  await owner.call('updateAssignment', { params: { id }, body: { userIds: [foreman.id, driver.id] } });
   await expect(text(page, 'Nothing needs attention')).toBeVisible();
 });

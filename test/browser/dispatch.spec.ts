@@ -132,6 +132,27 @@ test('from Today, a sick driver is marked absent and replaced in at most seven t
   ]);
 });
 
+test('Today marks a move whose driver is sick or double-booked, until that is settled', async ({
+  company,
+  open,
+}) => {
+  const { dispatcher, dan, zoe } = await yardOf(company);
+  const late = await bookMove(dispatcher, { time: '23:00', customer: { name: 'Lena Late' } });
+  const early = await bookMove(dispatcher, { date: day(1), time: '00:30', customer: { name: 'Earl Early' } });
+  await assign(dispatcher, late, [dan]);
+  const { id } = await assign(dispatcher, early, [dan, zoe], { force: true });
+  const page = await open(dispatcher, 'today');
+  const card = (name) => page.getByRole('button', { name });
+  await expect(card('Lena Late')).toContainText(/Dan Diaz · Busy: job #3, \w{3}, .*, 12:30/);
+  await expect(card('Earl Early')).toContainText(/Dan Diaz · Busy: job #2, \w{3}, .*, 11:00/);
+
+  const sick = { userId: zoe.id, reason: 'sick', start: at(day(1), '00:00'), end: at(day(2), '00:00') };
+  await dispatcher.call('createAbsence', { body: sick });
+  await expect(card('Earl Early')).toContainText('Zoe Zhang · Sick: all day');
+  await dispatcher.call('deleteAssignment', { params: { id } });
+  await expect(text(page, /Busy|Sick/)).toHaveCount(0);
+});
+
 test("on a move's second day, its Overview offers today's crew and not yesterday's", async ({
   company,
   open,

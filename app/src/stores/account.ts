@@ -70,7 +70,10 @@ export async function openAccount(
 
   await keepCacheStored(cache.client, call, outside.storage, me.user, storing.signal);
   const untieFiles = tieFilesTo?.(cache.client);
-  const [drafts, messageDrafts] = await Promise.all([openDrafts(outside, me.user), openMessageDrafts(outside, me.user)]);
+  const [drafts, messageDrafts] = await Promise.all([
+    openDrafts(outside, me.user),
+    openMessageDrafts(outside, me.user),
+  ]);
   const outbox = await openOutbox({
     ...outside,
     userId: me.user.id,

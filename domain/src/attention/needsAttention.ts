@@ -15,9 +15,10 @@ export const DAYS_AHEAD = 7;
 const SEVERITIES = ['urgent', 'unassigned', 'advisory'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
-export function severityOf({ kind }: AttentionItem): Severity {
-  if (kind === 'notStarted' || kind === 'clash') return 'urgent';
-  return kind === 'unassigned' ? kind : 'advisory';
+export function severityOf(item: AttentionItem): Severity {
+  if (item.kind === 'notStarted' || item.kind === 'clash') return 'urgent';
+  const hasNobody = item.kind === 'unassigned' || (item.kind === 'staffing' && item.movers === 0);
+  return hasNobody ? 'unassigned' : 'advisory';
 }
 
 interface Context extends Outlook {

@@ -45,9 +45,12 @@ export function noticeLetter(
   return {
     subject: only ? HEADLINES[only.kind](only.jobNumber) : SEVERAL,
     text: inEach((language) =>
-      [company.name, ...allNews.map((news) => lineOf(news, language)), `${ANSWER[language]}: ${link}`, ...(hasWork ? [`${CALL[language]}${phone}`] : [])].join(
-        '\n',
-      ),
+      [
+        company.name,
+        ...allNews.map((news) => lineOf(news, language)),
+        `${ANSWER[language]}: ${link}`,
+        ...(hasWork ? [`${CALL[language]}${phone}`] : []),
+      ].join('\n'),
     ),
   };
 }

@@ -36,10 +36,11 @@ function useTroubles(item: AttentionItem): string[] {
     case 'notStarted':
       return [t('attention.notStarted', { time: formats.time(item.dueAt) })];
     case 'clash':
-      return [item.names.join(', '), busyText(item.other)];
+      return [item.names.join(', '), busyText(item.other, item)];
     case 'unassigned':
       return [t('attention.unassigned')];
     case 'staffing':
+      if (severityOf(item) === 'unassigned') return [t('jobs.noCrew')];
       return item.shortfalls.map((shortfall) =>
         t(`attention.${shortfall}`, {
           movers: item.movers,

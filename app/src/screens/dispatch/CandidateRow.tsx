@@ -65,7 +65,7 @@ const Standing = memo(function Standing({ board, crew, candidate, place }: Props
           </Text>
         ))}
       </Text>
-      <TroubleChips clashes={obstacles} advisories={advisories} />
+      <TroubleChips crew={crew} clashes={obstacles} advisories={advisories} />
       <DayBar board={board} wanted={crew} busy={busyElsewhere(board, holder)} obstacles={obstacles} />
     </>
   );

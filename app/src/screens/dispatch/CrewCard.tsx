@@ -79,6 +79,7 @@ export function CrewCard({
   const opening = (member?: Member) => menuFor && member && (() => setMenuOf(member));
   const chipsOf = ({ id }: Member) => (
     <TroubleChips
+      crew={crew}
       clashes={clashes.filter((span) => holderOf(span) === id)}
       advisories={advisories.filter(({ span }) => holderOf(span) === id)}
     />

@@ -1,5 +1,6 @@
 import type { BusySpan } from '@walkboard/domain/api/plan';
 import type { HoursAdvisory } from '@walkboard/domain/attention/workingHours';
+import type { Span } from '@walkboard/domain/time';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Layout';
@@ -12,7 +13,7 @@ export interface Troubles {
   advisories: readonly HoursAdvisory[];
 }
 
-export function TroubleChips({ clashes, advisories }: Troubles) {
+export function TroubleChips({ crew, clashes, advisories }: Troubles & { crew: Span }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const busyText = useBusyText();
@@ -23,7 +24,7 @@ export function TroubleChips({ clashes, advisories }: Troubles) {
   return (
     <Row wrap gap={4}>
       {clashes.map((span) => (
-        <Chip key={span.key} tone="danger" label={busyText(span)} />
+        <Chip key={span.key} tone="danger" label={busyText(span, crew)} />
       ))}
       {[...new Set(warnings)].map((label) => (
         <Chip key={label} tone="warning" icon="timer-outline" label={label} />

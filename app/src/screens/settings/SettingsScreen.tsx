@@ -32,7 +32,10 @@ export function SettingsScreen() {
   const { theme, language } = usePreferences();
   const auth = useAuth();
   const count = useUnsentCount();
-  const officeDrafts = [...useDrafts().filter(({ audience }) => audience === 'office'), ...useMessageDrafts()];
+  const officeDrafts = [
+    ...useDrafts().filter(({ audience }) => audience === 'office'),
+    ...useMessageDrafts(),
+  ];
 
   async function signOut() {
     const question = {

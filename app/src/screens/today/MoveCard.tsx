@@ -13,6 +13,7 @@ import { ADDRESS_ICONS } from '../jobs/AddressList';
 import { CrewNames } from '../jobs/CrewNames';
 import { UnreadRepliesChip } from '../messages/UnreadRepliesChip';
 import { UnreadNotesChip } from '../notes/UnreadNotesChip';
+import { ClashLines } from './ClashLines';
 
 interface Props {
   job: Job;
@@ -77,6 +78,7 @@ export function MoveCard({ job, date, selected, onPress }: Props) {
           <CrewNames status={job.status} crews={[crew]} />
         </Stack>
       ))}
+      <ClashLines days={part.days} />
     </FilledCard>
   );
 }
