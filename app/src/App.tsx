@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -7,7 +6,6 @@ import { I18nextProvider } from 'react-i18next';
 import { Platform, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { DialogHost } from '@/components/Dialog';
 import { Broken, ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/Toast';
 import { FONT_FILES, PALETTES } from '@/constants/theme';
@@ -62,7 +60,6 @@ function Root() {
             <AccountContext key={account.token} value={account}>
               <QueryClientProvider client={account.queryClient}>
                 <Navigation />
-                <DialogHost />
               </QueryClientProvider>
             </AccountContext>
           ) : (
@@ -85,9 +82,7 @@ export function createApp(outside: Outside) {
       <RuntimeContext value={runtime}>
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ActionSheetProvider>
-              <Root />
-            </ActionSheetProvider>
+            <Root />
           </SafeAreaProvider>
         </I18nextProvider>
       </RuntimeContext>

@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   large: { minHeight: 56, paddingHorizontal: 12, borderRadius: RADIUS.medium },
   plain: { paddingHorizontal: 8, minWidth: TAP },
   pill: { borderRadius: RADIUS.round, paddingHorizontal: 20 },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: 8 },
   round: {
     width: TAP,
     height: TAP,

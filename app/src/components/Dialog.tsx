@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useColors';
 import { Button } from './Button';
-import { Row, Stack } from './Layout';
+import { Overflow } from './Overflow';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -46,28 +46,29 @@ export function DialogHost() {
   if (!open) return null;
   return (
     <Overlay label={open.title} place="center" onClose={() => open.answer(false)}>
-      <Stack gap={16} pad={20} style={styles.dialog}>
-        <ScrollView>
-          <Stack>
-            <Text role="heading" variant="heading">
-              {open.title}
-            </Text>
-            {!!open.message && <Text>{open.message}</Text>}
-            {open.details}
-          </Stack>
-        </ScrollView>
-        <Row gap={12} align="stretch">
+      <View style={styles.dialog}>
+        <Overflow ruled contentContainerStyle={styles.words}>
+          <Text role="heading" variant="heading">
+            {open.title}
+          </Text>
+          {!!open.message && <Text>{open.message}</Text>}
+          {open.details}
+        </Overflow>
+        <View style={styles.answers}>
           {open.cancelLabel !== null && (
-            <Button
-              grow
-              kind="outlined"
-              label={open.cancelLabel ?? t('common.cancel')}
-              onPress={() => open.answer(false)}
-            />
+            <View style={styles.answer}>
+              <Button
+                kind="outlined"
+                label={open.cancelLabel ?? t('common.cancel')}
+                onPress={() => open.answer(false)}
+              />
+            </View>
           )}
-          <Button grow danger={open.danger} label={open.confirmLabel} onPress={() => open.answer(true)} />
-        </Row>
-      </Stack>
+          <View style={styles.answer}>
+            <Button danger={open.danger} label={open.confirmLabel} onPress={() => open.answer(true)} />
+          </View>
+        </View>
+      </View>
     </Overlay>
   );
 }
@@ -79,5 +80,10 @@ const useStyles = themedStyles((colors) => ({
     maxHeight: '85%',
     borderRadius: RADIUS.large,
     backgroundColor: colors.raised,
+    overflow: 'hidden',
   },
+  words: { gap: 12, padding: 20, paddingBottom: 4 },
+  // Side by side if both labels fit on one line, else the confirming button goes on top.
+  answers: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 12, padding: 20, paddingTop: 12 },
+  answer: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 }));

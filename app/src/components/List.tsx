@@ -74,6 +74,8 @@ export function List<Item extends { id: string }>({
             )}
           </View>
         }
+        // As on phones. The browser default of 500 draws twice the rows that are in view.
+        drawDistance={250}
         onEndReached={() => void loadMore()}
         onRefresh={refresh.run}
         refreshing={refresh.busy}
@@ -89,14 +91,19 @@ export function List<Item extends { id: string }>({
 export function ListTitle({
   title,
   add,
+  onBack,
   children,
 }: {
   title: string;
   add?: Action | false;
+  /** For a list that has taken the place of a tab's own. */
+  onBack?: () => void;
   children?: ReactNode;
 }) {
+  const { t } = useTranslation();
   return (
-    <Row style={styles.title}>
+    <Row style={[styles.title, onBack && styles.withBack]}>
+      {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
       <Text role="heading" variant="title" lines={2} grow>
         {title}
       </Text>
@@ -111,4 +118,5 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 16, paddingBottom: 12 },
   foot: { height: 32, justifyContent: 'center' },
   title: { minHeight: 68, paddingHorizontal: 16, paddingVertical: 12 },
+  withBack: { paddingLeft: 6, gap: 2 },
 });

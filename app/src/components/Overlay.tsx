@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { TopLayer } from '@/device/TopLayer';
 import { useColors } from '@/hooks/useColors';
+import { useOnLeave } from '@/navigation/useOnLeave';
 
 interface Props {
   label: string;
@@ -9,12 +10,15 @@ interface Props {
   place: 'center' | 'bottom';
   /** No scrim. */
   clear?: boolean;
+  /** It outlasts a change of screen, which Back or a link can bring about under it. */
+  stays?: boolean;
   children: ReactNode;
 }
 
 /** The layer under dialogs, sheets and menus. A tap beside them, Escape and Android's Back all close it. */
-export function Overlay({ label, onClose, place, clear, children }: Props) {
+export function Overlay({ label, onClose, place, clear, stays, children }: Props) {
   const colors = useColors();
+  useOnLeave(() => stays || onClose());
   return (
     <TopLayer label={label} onEscape={onClose}>
       <View

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '@/constants/theme';
 import { returnFocus } from '@/device/keyboard';
@@ -10,6 +10,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { IconButton, type Action } from './Button';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
+import { Overflow } from './Overflow';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { showFailure } from './Toast';
@@ -35,15 +36,15 @@ export function Sheet({ title, onClose, flush, footer, children }: Props) {
   // A browser's Back can change the tab under an open sheet, which then waits with its own tab.
   if (!useIsFocused()) return null;
   return (
-    <Overlay label={title} place={isSplit ? 'center' : 'bottom'} onClose={onClose}>
+    <Overlay stays label={title} place={isSplit ? 'center' : 'bottom'} onClose={onClose}>
       <View style={[styles.sheet, isSplit ? styles.floating : { paddingBottom: insets.bottom }]}>
         <Row style={styles.head}>
-          <Text role="heading" variant="heading" grow>
+          <Text role="heading" variant="heading" lines={2} grow>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <Overflow>
           {flush ? (
             children
           ) : (
@@ -51,7 +52,7 @@ export function Sheet({ title, onClose, flush, footer, children }: Props) {
               {children}
             </Stack>
           )}
-        </ScrollView>
+        </Overflow>
         {!!footer && (
           <Stack pad={16} style={styles.foot}>
             {footer}

@@ -13,3 +13,8 @@ export function forgetOpenLink(): void {}
 export function askBeforeUnload(): (() => void) | undefined {
   return undefined;
 }
+
+/** A phone's Back goes to the open sheet, which asks by itself. */
+export function askBeforeBack(_ask: () => Promise<boolean>): (() => void) | undefined {
+  return undefined;
+}

@@ -16,3 +16,15 @@ export function askBeforeUnload(): () => void {
   addEventListener('beforeunload', ask);
   return () => removeEventListener('beforeunload', ask);
 }
+
+/** Holds the browser's Back and Forward until the person agrees. A second press goes through. */
+export function askBeforeBack(ask: () => Promise<boolean>): (() => void) | undefined {
+  if (!('navigation' in window)) return undefined;
+  function hold(event: NavigateEvent) {
+    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    void ask().then((yes) => yes && navigation.traverseTo(event.destination.key));
+  }
+  navigation.addEventListener('navigate', hold);
+  return () => navigation.removeEventListener('navigate', hold);
+}

@@ -1,3 +1,4 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
+import { DialogHost } from '@/components/Dialog';
 import { useGesturePartsAhead } from '@/gestures/loading';
 import { useColors, useScheme } from '@/hooks/useColors';
 import { useFetchAhead } from '@/offline/useFetchAhead';
@@ -62,7 +64,7 @@ export function Navigation() {
       }}
     >
       <StatusBar style="light" />
-      <Stack.Navigator
+      <ActionSheetProvider><Stack.Navigator
         screenOptions={{ headerShown: false, presentation: PRESENTATION }}
         screenLayout={({ children }) => (
           <HiddenWhenAway>
@@ -77,7 +79,8 @@ export function Navigation() {
           </Stack.Screen>
         ))}
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
-      </Stack.Navigator>
+      </Stack.Navigator></ActionSheetProvider>
+      <DialogHost />
     </NavigationContainer>
   );
 }

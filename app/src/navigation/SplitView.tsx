@@ -4,11 +4,9 @@ import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
 import { themedStyles } from '@/hooks/useColors';
 import { useLayout } from '@/hooks/useLayout';
 import { Place } from './Place';
-import { useEscape } from './useEscape';
-import { useOpenJob } from './useOpenJob';
 
 interface Props {
-  /** The list, calendar or map. */
+  /** The list, calendar or map. Without it, the right side takes the whole width. */
   children: ReactNode;
   /** What is picked, if anything is. With a key, it takes the keyboard's focus as it opens. */
   detail: ReactNode;
@@ -19,13 +17,11 @@ interface Props {
 /** Two panes on a tablet or desktop. On a phone, only the left one. */
 export function SplitView({ children, detail, placeholder }: Props) {
   const styles = useStyles();
-  const { openJobId, closeJob } = useOpenJob();
-  useEscape(() => openJobId && closeJob());
   const picked = isValidElement(detail) && detail.key ? <Place key={detail.key}>{detail}</Place> : detail;
   const right = useLayout().isSplit && (picked || (placeholder && <EmptyState {...placeholder} />));
   return (
     <View style={styles.panes}>
-      <View style={right ? [styles.left, placeholder && styles.list] : styles.fill}>{children}</View>
+      {!!children && <View style={right ? [styles.left, placeholder && styles.list] : styles.fill}>{children}</View>}
       {!!right && <View style={styles.fill}>{right}</View>}
     </View>
   );

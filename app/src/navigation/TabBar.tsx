@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 import { can } from '@walkboard/domain/permissions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { useHasOwnJobs } from '@/hooks/api/myJobs';
 import { useMe } from '@/hooks/useAccount';
 import { themedStyles } from '@/hooks/useColors';
 import { useLayout } from '@/hooks/useLayout';
+import { NO_PANES } from './panes';
 import { TABS, type TabName } from './tabs';
 
 const PLACES_ON_BAR = 5;
@@ -65,7 +67,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   function open(name: TabName) {
     setMoreOpen(false);
-    navigation.navigate(name, undefined, { merge: true });
+    // Another press on the open tab leads back to its own list.
+    if (name === current) navigation.dispatch(CommonActions.setParams(NO_PANES));
+    else navigation.navigate(name, undefined, { merge: true });
   }
 
   const buttons = names
@@ -82,7 +86,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   if (hasRail) {
     return (
-      <View style={[styles.rail, { paddingLeft: insets.left }]}>
+      <View style={[styles.rail, { paddingLeft: insets.left, paddingBottom: insets.bottom }]}>
         <ScrollView role="tablist" contentContainerStyle={styles.railTabs}>
           {buttons}
         </ScrollView>
@@ -90,7 +94,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     );
   }
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
       {buttons}
       {more.length > 0 && (
         <TabButton
@@ -102,7 +106,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       )}
       {moreOpen && (
         <Overlay clear label={t('shell.more')} place="bottom" onClose={() => setMoreOpen(false)}>
-          <View style={[styles.bubble, { marginBottom: BAR_HEIGHT + insets.bottom + 10 }]}>
+          <View style={[styles.bubble, { marginBottom: BAR_HEIGHT + insets.bottom + 10, marginRight: insets.right + 12 }]}>
             <View style={styles.pointer} />
             {more.map((name) => (
               <Touchable key={name} onPress={() => open(name)} style={styles.bubbleRow}>
@@ -137,7 +141,6 @@ const useStyles = themedStyles((colors) => ({
   bubble: {
     alignSelf: 'flex-end',
     minWidth: 200,
-    marginRight: 12,
     paddingVertical: 4,
     borderRadius: RADIUS.medium,
     backgroundColor: colors.raised,

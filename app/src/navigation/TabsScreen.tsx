@@ -1,23 +1,39 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { TabHeader } from '@/components/Header';
 import { useCan } from '@/hooks/useAccount';
 import { useLayout } from '@/hooks/useLayout';
 import { Guarded } from './Guarded';
 import { HiddenWhenAway } from './HiddenWhenAway';
 import { paneHistory } from './paneHistory';
+import { useClosePane } from './panes';
 import { TabBar } from './TabBar';
 import { TABS, type TabName } from './tabs';
+import { useEscape } from './useEscape';
 
 export type TabParams = Record<TabName, Record<string, string | undefined> | undefined>;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+const EDGES: Edge[] = ['left', 'right', 'bottom'];
+
+/** The tab bar keeps clear of its own edge of the screen, and the header of the top. */
+function TabPage({ name, barAt }: { name: TabName; barAt: Edge | undefined }) {
+  useEscape(useClosePane());
+  return (
+    <HiddenWhenAway>
+      <SafeAreaView edges={EDGES.filter((edge) => edge !== barAt)} style={styles.fill}>
+        <Guarded entry={TABS[name]} />
+      </SafeAreaView>
+    </HiddenWhenAway>
+  );
+}
+
 export function TabsScreen() {
   const { t } = useTranslation();
-  const { hasRail } = useLayout();
+  const barAt = useLayout().hasRail ? 'left' : 'bottom';
   const isOffice = useCan('jobs.viewAll');
   // A link to a missing tab opens the first. Crews have no Today at all, so its link leads them to My Jobs.
   const first: TabName = isOffice ? 'Today' : 'MyJobs';
@@ -25,13 +41,12 @@ export function TabsScreen() {
     first,
     ...(Object.keys(TABS) as TabName[]).filter((name) => name !== first && name !== 'Today'),
   ];
-  const isAboveBar = isOffice && !hasRail;
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
       UNSTABLE_router={paneHistory}
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: barAt }}
       layout={({ state, children }) => (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <TabHeader section={t(`shell.tab.${state.routes[state.index]?.name as TabName}`)} />
@@ -41,16 +56,7 @@ export function TabsScreen() {
     >
       {names.map((name) => (
         <Tabs.Screen key={name} name={name} options={{ title: t(`shell.tab.${name}`) }}>
-          {() => (
-            <HiddenWhenAway>
-              <SafeAreaView
-                edges={isAboveBar ? ['left', 'right'] : ['left', 'right', 'bottom']}
-                style={styles.fill}
-              >
-                <Guarded entry={TABS[name]} />
-              </SafeAreaView>
-            </HiddenWhenAway>
-          )}
+          {() => <TabPage name={name} barAt={isOffice ? barAt : undefined} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

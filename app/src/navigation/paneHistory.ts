@@ -1,12 +1,8 @@
 import type { NavigationAction, ParamListBase, Router, TabNavigationState } from '@react-navigation/native';
+import { panesOpenIn } from './panes';
 
-/** The params that open something in a tab's right pane. */
-const PANE_PARAMS = ['customerId', 'jobId'];
-
-function panesOpen({ routes, index }: TabNavigationState<ParamListBase>): number {
-  const params = Object.entries(routes[index]?.params ?? {});
-  return params.filter(([name, value]) => value && PANE_PARAMS.includes(name)).length;
-}
+const panesOpen = ({ routes, index }: TabNavigationState<ParamListBase>) =>
+  panesOpenIn(routes[index]?.params).length;
 
 /** Makes opening a pane a step in the history, so that Back closes it, as it closes the same thing on a phone. */
 export function paneHistory<State extends TabNavigationState<ParamListBase>, Action extends NavigationAction>(
@@ -19,10 +15,10 @@ export function paneHistory<State extends TabNavigationState<ParamListBase>, Act
       const opened = panesOpen(after) - panesOpen(before);
       const latest = after.history.slice(-1);
       if (opened > 0) return { ...after, history: [...before.history, ...latest] };
-      const wasOpenedHere = after.history.at(-2)?.key === latest[0]?.key;
-      if (opened < 0 && wasOpenedHere)
-        return { ...after, history: [...after.history.slice(0, -2), ...latest] };
-      return after;
+      const earlier = after.history.slice(0, -1);
+      // A pane that came with a link has no step to take back.
+      for (let closed = -opened; closed > 0 && earlier.at(-1)?.key === latest[0]?.key; closed--) earlier.pop();
+      return opened < 0 ? { ...after, history: [...earlier, ...latest] } : after;
     },
   };
 }

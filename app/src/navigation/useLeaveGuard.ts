@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { confirm } from '@/components/Dialog';
-import { askBeforeUnload } from '@/device/page';
+import { askBeforeBack, askBeforeUnload } from '@/device/page';
 import { i18n } from '@/languages/i18n';
+import { useHasPanes } from './panes';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
@@ -21,6 +22,9 @@ export function useLeaveGuard(hasChanges: boolean) {
   const goBack = () => navigation.goBack();
 
   useEffect(() => (hasChanges ? askBeforeUnload() : undefined), [hasChanges]);
+  // Closing a pane removes no screen, so the navigator would not ask.
+  const isInPane = useHasPanes();
+  useEffect(() => (hasChanges && isInPane ? askBeforeBack(confirmDiscard) : undefined), [hasChanges, isInPane]);
   usePreventRemove(hasChanges, ({ data }) => {
     if (saved.current) navigation.dispatch(data.action);
     else void confirmDiscard().then((yes) => yes && navigation.dispatch(data.action));

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/Button';
 import { StatusChip } from '@/components/Chip';
-import { Row } from '@/components/Layout';
-import { List } from '@/components/List';
+import { Row, Rule, Stack } from '@/components/Layout';
+import { List, ListTitle } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useOwed, useReceived, useSummary } from '@/hooks/api/billing';
 import { useFormats } from '@/hooks/useFormats';
+import { JobSplit } from '@/navigation/JobSplit';
+import { Place } from '@/navigation/Place';
 import { useOpenJob } from '@/navigation/useOpenJob';
 import { Figure } from './Figures';
 import { METHOD_ICONS } from './PaymentRow';
+import { useMoneyList } from './useMoneyList';
 import { usePaymentText } from './usePaymentText';
 
 function useOpenJobs(): Action {
@@ -23,19 +27,40 @@ function useOpenJobs(): Action {
   };
 }
 
-function useTotal(name: 'receivedCents' | 'owedCents') {
+/** A list over its total: on a screen of its own, or on a split tab with the picked job beside it. */
+function MoneyFrame({ list, children }: { list: 'received' | 'owed'; children: ReactNode }) {
   const { t } = useTranslation();
+  const { openList, closeList } = useMoneyList();
   const summary = useSummary().data;
-  return summary && <Figure strong label={t('billing.total')} cents={summary[name]} />;
+  const title = t(`billing.${list}`);
+  const total = summary && <Figure strong label={t('billing.total')} cents={summary[`${list}Cents`]} />;
+  if (!openList) {
+    return (
+      <Screen title={title} footer={total}>
+        {children}
+      </Screen>
+    );
+  }
+  return (
+    <JobSplit>
+      <Place>
+        <ListTitle title={title} onBack={closeList} />
+        <Rule />
+        {children}
+        <Rule />
+        <Stack pad={16}>{total}</Stack>
+      </Place>
+    </JobSplit>
+  );
 }
 
-export function ReceivedScreen() {
+export function ReceivedList() {
   const { t } = useTranslation();
   const { money } = useFormats();
   const { howAndWhen } = usePaymentText();
-  const { openJob } = useOpenJob();
+  const { openJob, openJobId } = useOpenJob();
   return (
-    <Screen title={t('billing.received')} footer={useTotal('receivedCents')}>
+    <MoneyFrame list="received">
       <List
         query={useReceived()}
         empty={{
@@ -57,20 +82,21 @@ export function ReceivedScreen() {
                 </Text>
               </>
             }
-            onPress={() => openJob(payment.jobId, 'payments')}
+            selected={payment.jobId === openJobId}
+onPress={() => openJob(payment.jobId, 'payments')}
           />
         )}
       />
-    </Screen>
+    </MoneyFrame>
   );
 }
 
-export function OwedScreen() {
+export function OwedList() {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const { openJob } = useOpenJob();
+  const { openJob, openJobId } = useOpenJob();
   return (
-    <Screen title={t('billing.owed')} footer={useTotal('owedCents')}>
+    <MoneyFrame list="owed">
       <List
         query={useOwed()}
         empty={{
@@ -90,7 +116,8 @@ export function OwedScreen() {
                 <Text variant="caption">{t('billing.ofTotal', { total: money(job.totalCents) })}</Text>
               </>
             }
-            onPress={() => openJob(job.id, 'payments')}
+            selected={job.id === openJobId}
+onPress={() => openJob(job.id, 'payments')}
           >
             <Row>
               <StatusChip status={job.status} />
@@ -98,6 +125,6 @@ export function OwedScreen() {
           </ListRow>
         )}
       />
-    </Screen>
+    </MoneyFrame>
   );
 }

@@ -9,6 +9,7 @@ import { useSummary } from '@/hooks/api/billing';
 import { useCan } from '@/hooks/useAccount';
 import { themedStyles } from '@/hooks/useColors';
 import { useFormats, useToday } from '@/hooks/useFormats';
+import { useMoneyList } from './useMoneyList';
 
 /** A dash holds the place of a figure that has not loaded, so that the moves below do not jump. */
 function Tile({ label, value = '—', onPress }: { label: string; value?: string; onPress: () => void }) {
@@ -25,6 +26,7 @@ function Tile({ label, value = '—', onPress }: { label: string; value?: string
 export function MoneyTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { showList } = useMoneyList();
   const { datePart, money, number } = useFormats();
   const month = datePart(useToday(), { month: 'short' });
   const enabled = useCan('finance');
@@ -35,12 +37,12 @@ export function MoneyTiles() {
       <Tile
         label={t('billing.receivedIn', { month })}
         value={summary && money(summary.receivedCents)}
-        onPress={() => navigation.navigate('Received')}
+        onPress={() => showList('received')}
       />
       <Tile
         label={t('billing.owed')}
         value={summary && money(summary.owedCents)}
-        onPress={() => navigation.navigate('Owed')}
+        onPress={() => showList('owed')}
       />
       <Tile
         label={t('billing.newLeads')}

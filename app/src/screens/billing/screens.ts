@@ -1,5 +1,5 @@
 import type { ScreenTable } from '@/navigation/screenTable';
-import { OwedScreen, ReceivedScreen } from './MoneyLists';
+import { OwedList, ReceivedList } from './MoneyLists';
 
 export interface BillingParams {
   Received: undefined;
@@ -7,6 +7,6 @@ export interface BillingParams {
 }
 
 export const billingScreens: ScreenTable<BillingParams> = {
-  Received: { path: 'received', needs: 'finance', component: ReceivedScreen },
-  Owed: { path: 'owed', needs: 'finance', component: OwedScreen },
+  Received: { path: 'received', needs: 'finance', component: ReceivedList },
+  Owed: { path: 'owed', needs: 'finance', component: OwedList },
 };

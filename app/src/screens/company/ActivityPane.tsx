@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   ACTIVITY_GROUPS,
   GROUP_OF_KIND,
@@ -17,7 +16,9 @@ import { useActivity } from '@/hooks/api/company';
 import { usePeople } from '@/hooks/api/people';
 import { useFormats } from '@/hooks/useFormats';
 import { useLinkParams } from '@/navigation/useLinkParams';
+import { useOpenJob } from '@/navigation/useOpenJob';
 import { useActivityText } from './useActivityText';
+import { useOpenRecord } from './useOpenRecord';
 
 const ICONS: Record<ActivityGroup, IconName> = {
   sign_ins: 'log-in-outline',
@@ -30,12 +31,13 @@ const ICONS: Record<ActivityGroup, IconName> = {
 };
 
 function ActivityRow({ entry }: { entry: ActivityEntry }) {
-  const navigation = useNavigation();
+  const { openJob } = useOpenJob();
+  const { openPerson } = useOpenRecord();
   const formats = useFormats();
   const activityText = useActivityText();
   function open() {
-    if ('jobId' in entry) navigation.navigate('Job', { jobId: entry.jobId });
-    else navigation.navigate('Person', { userId: 'personId' in entry ? entry.personId : entry.actorId });
+    if ('jobId' in entry) openJob(entry.jobId);
+    else openPerson('personId' in entry ? entry.personId : entry.actorId);
   }
   return (
     <Touchable onPress={open}>
@@ -60,7 +62,7 @@ export function ActivityPane() {
 
   return (
     <>
-      <ListTitle title={t('company.section.activity')} />
+      <ListTitle title={t('company.section.activity')} onBack={useOpenRecord().closeRecord} />
       <FilterGrid>
         <SelectFilter
           icon="person-outline"

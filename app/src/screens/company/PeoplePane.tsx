@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { usePeople } from '@/hooks/api/people';
 import { useLinkParams } from '@/navigation/useLinkParams';
 import { RoleChip } from './RoleChip';
+import { useOpenRecord } from './useOpenRecord';
 import { useRecentText } from './useWording';
 
 const VIEW_NAMES = ['active', 'money', 'officeNotes', 'drivers', 'unseen', 'inactive'] as const;
@@ -36,6 +37,7 @@ function isFoundBy({ name, email, phone }: User, typed: string): boolean {
 function PersonRow({ person, seen }: { person: User; seen: string | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { openPerson, openPersonId } = useOpenRecord();
   const userId = person.id;
   const edit = () => navigation.navigate('PersonForm', { userId });
   return (
@@ -50,7 +52,8 @@ function PersonRow({ person, seen }: { person: User; seen: string | null }) {
             {person.canDrive && <Text variant="caption">{t('company.people.canDrive')}</Text>}
           </>
         }
-        onPress={() => navigation.navigate('Person', { userId })}
+        selected={userId === openPersonId}
+        onPress={() => openPerson(userId)}
       >
         {!!person.email && (
           <Text variant="caption">
@@ -78,7 +81,7 @@ export function PeoplePane() {
 
   return (
     <>
-      <ListTitle title={t('company.section.people')} add={add} />
+      <ListTitle title={t('company.section.people')} add={add} onBack={useOpenRecord().closeRecord} />
       <FilterGrid>
         <SelectFilter
           icon="id-card-outline"

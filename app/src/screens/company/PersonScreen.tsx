@@ -10,7 +10,8 @@ import { confirm } from '@/components/Dialog';
 import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Loaded } from '@/components/Loaded';
-import { Page, Screen } from '@/components/Screen';
+import { Page } from '@/components/Screen';
+import { ScreenOrPane } from '@/components/ScreenOrPane';
 import { useEditTime } from '@/hooks/api/core';
 import { usePerson, usePersonUpcoming, useUnlockPerson, useUpdatePerson } from '@/hooks/api/people';
 import { useMe } from '@/hooks/useAccount';
@@ -119,12 +120,12 @@ export function PersonScreen({ userId }: { userId: string }) {
   const query = usePerson(userId);
   const edit = () => navigation.navigate('PersonForm', { userId });
   return (
-    <Screen
+    <ScreenOrPane
       title={query.data?.name ?? t('company.section.people')}
       subtitle={query.data && t(`common.role.${query.data.role}`)}
       action={!!query.data && { label: t('company.people.edit'), icon: 'create-outline', onPress: edit }}
     >
       <Loaded query={query}>{(person) => <PersonPage person={person} />}</Loaded>
-    </Screen>
+    </ScreenOrPane>
   );
 }

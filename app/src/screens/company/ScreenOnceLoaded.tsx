@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { NoAccess, NotLoaded, type Loadable } from '@/components/Loaded';
-import { Screen } from '@/components/Screen';
+import { ScreenOrPane } from '@/components/ScreenOrPane';
 
 /** For a screen that is built from its record. Null data means that the list it was sought in lacks it. */
 export function ScreenOnceLoaded<Data>({
@@ -14,5 +14,5 @@ export function ScreenOnceLoaded<Data>({
 }) {
   if (query.data) return children(query.data);
   const isMissing = query.data === null && query.fetchStatus === 'idle';
-  return <Screen title={title}>{isMissing ? <NoAccess /> : <NotLoaded query={query} />}</Screen>;
+  return <ScreenOrPane title={title}>{isMissing ? <NoAccess /> : <NotLoaded query={query} />}</ScreenOrPane>;
 }

@@ -5,7 +5,7 @@ import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { useFormats } from '@/hooks/useFormats';
 
-export function TruckRow({ truck, onPress }: { truck: Truck; onPress?: () => void }) {
+export function TruckRow({ truck, selected, onPress }: { truck: Truck; selected?: boolean; onPress?: () => void }) {
   const { t } = useTranslation();
   const formats = useFormats();
   return (
@@ -18,6 +18,7 @@ export function TruckRow({ truck, onPress }: { truck: Truck; onPress?: () => voi
           : t('company.trucks.noCapacity')
       }
       trailing={!truck.active && <Chip tone="danger" label={t('company.inactive')} />}
+      selected={selected}
       onPress={onPress}
     />
   );

@@ -3,7 +3,8 @@ import type { Truck } from '@walkboard/domain/api/records/company';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { Page, Screen } from '@/components/Screen';
+import { Page } from '@/components/Screen';
+import { ScreenOrPane } from '@/components/ScreenOrPane';
 import { useEditTime } from '@/hooks/api/core';
 import { useTruck, useTruckUpcoming, useUpdateTruck } from '@/hooks/api/trucks';
 import { Deactivation } from './Deactivation';
@@ -21,7 +22,7 @@ function TruckPage({ truck }: { truck: Truck }) {
     update.mutateAsync({ params: { id: truck.id }, body: { active, updatedAt: editTime(truck) } });
 
   return (
-    <Screen
+    <ScreenOrPane
       title={truck.name}
       action={{ label: t('company.trucks.edit'), icon: 'create-outline', onPress: edit }}
     >
@@ -44,7 +45,7 @@ function TruckPage({ truck }: { truck: Truck }) {
           />
         )}
       </Page>
-    </Screen>
+    </ScreenOrPane>
   );
 }
 

@@ -4,10 +4,12 @@ import { List, ListTitle } from '@/components/List';
 import { SwipeRow } from '@/components/SwipeRow';
 import { useTrucks } from '@/hooks/api/trucks';
 import { TruckRow } from './TruckRow';
+import { useOpenRecord } from './useOpenRecord';
 
 export function TrucksPane() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { openTruck, openTruckId, closeRecord } = useOpenRecord();
   const trucks = useTrucks();
   const activeFirst = trucks.data && [
     ...trucks.data.filter(({ active }) => active),
@@ -18,7 +20,7 @@ export function TrucksPane() {
 
   return (
     <>
-      <ListTitle title={t('company.section.trucks')} add={add} />
+      <ListTitle title={t('company.section.trucks')} add={add} onBack={closeRecord} />
       <List
         query={{ ...trucks, data: activeFirst }}
         empty={{
@@ -32,7 +34,7 @@ export function TrucksPane() {
             key={truck.id}
             actions={[{ label: t('common.edit'), icon: 'create-outline', onPress: () => openForm(truck.id) }]}
           >
-            <TruckRow truck={truck} onPress={() => navigation.navigate('Truck', { truckId: truck.id })} />
+            <TruckRow truck={truck} selected={truck.id === openTruckId} onPress={() => openTruck(truck.id)} />
           </SwipeRow>
         )}
       />

@@ -11,7 +11,9 @@ import { useDayName } from '@/hooks/useDayName';
 import { useFormats, useToday } from '@/hooks/useFormats';
 import { JobSplit, useStandbyId } from '@/navigation/JobSplit';
 import { useOpenJob } from '@/navigation/useOpenJob';
+import { OwedList, ReceivedList } from '../billing/MoneyLists';
 import { MoneyTiles } from '../billing/MoneyTiles';
+import { useMoneyList } from '../billing/useMoneyList';
 import { AttentionSummary } from '../calendar/AttentionSummary';
 import { SetupChecklist } from '../company/SetupChecklist';
 import { useJobActions } from '../jobs/useJobActions';
@@ -58,7 +60,7 @@ function DateHeading({ date, count }: { date: PlainDate; count: number }) {
   );
 }
 
-export function TodayTab() {
+function Moves() {
   const { t } = useTranslation();
   const today = useToday();
   const { openJob, openJobId } = useOpenJob();
@@ -103,6 +105,12 @@ export function TodayTab() {
       />
     </JobSplit>
   );
+}
+
+export function TodayTab() {
+  const { openList } = useMoneyList();
+  if (openList === 'received') return <ReceivedList />;
+  return openList === 'owed' ? <OwedList /> : <Moves />;
 }
 
 const styles = StyleSheet.create({
