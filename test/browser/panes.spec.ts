@@ -6,7 +6,8 @@ const row = (page, words) => page.getByRole('button', { name: words });
 const pane = (page, name) => page.getByRole('region', { name, exact: true });
 
 /** A booked job on which $500 is owed. */
-const owingJob = ({ owner }) => pricedMove(owner, [[1, 50_000]], { date: day(5), customer: { name: 'Ann First' } });
+const owingJob = ({ owner }) =>
+  pricedMove(owner, [[1, 50_000]], { date: day(5), customer: { name: 'Ann First' } });
 
 test('on a tablet, what is owed and received keeps its list beside the job', async ({ company, open }) => {
   await owingJob(company);

@@ -3,14 +3,10 @@ import { DeviceEventEmitter } from 'react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle, setGestureState } from 'react-native-reanimated';
+import { around } from './phone';
 
 /** Gesture Handler's `TouchEventType`, which it does not export. */
 const TOUCHES = { down: 1, move: 2 };
-
-function around(element, fits) {
-  const outer = element.parent ? around(element.parent, fits) : [];
-  return fits(element) ? [element, ...outer] : outer;
-}
 
 const viewsAround = (element, prop) =>
   around(element, ({ type, props }) => typeof type === 'string' && props[prop]);

@@ -13,7 +13,7 @@ import { showFailure } from '@/components/Toast';
 import { TopLayer } from '@/device/TopLayer';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
-import { press, testOn } from './phone';
+import { press, raiseKeyboard, testOn } from './phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -68,12 +68,28 @@ test('a sheet puts away the keyboard of the screen behind, and rises above its o
   await openPaymentSheet();
   expect(dismiss).toHaveBeenCalled();
 
-  const room = layers()[0].findByType(KeyboardAvoidingView).findByType('View');
-  const layout = { x: 0, y: 0, width: 390, height: 844 };
-  await act(async () => room.props.onLayout({ persist() {}, nativeEvent: { layout } }));
-  const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-  await act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 508, height: 336 } }));
+  const room = await raiseKeyboard(layers()[0].findByType(KeyboardAvoidingView), 336);
   expect(room).toHaveStyle({ paddingBottom: 336 });
+});
+
+test('a tap beside a sheet closes it', async () => {
+  await openPaymentSheet();
+  const [scrim] = layers()[0].findAll(({ props }) => props.onResponderRelease);
+  expect(scrim.props.onStartShouldSetResponder()).toBe(true);
+  fireEvent(scrim, 'responderRelease', { preventDefault() {} });
+  expect(layers()).toHaveLength(0);
+});
+
+testOn('ios')('a date picker that is closed without Done changes nothing', async () => {
+  await openPaymentSheet();
+  const shown = () => screen.getByRole('button', { name: 'Date' }).props.accessibilityValue.text;
+  const before = shown();
+  await press('Date');
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date('2020-02-03T12:00Z'));
+  escape();
+  expect(layers()).toHaveLength(1);
+  expect(before).toMatch(/\d/);
+  expect(shown()).toBe(before);
 });
 
 test("a job's record is fetched, and its sheet makes way for the share sheet", async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
 
@@ -58,6 +58,9 @@ test("the map's web view loads the server's page, and gets its points as data", 
   const postMessage = jest.fn();
   new Function('postMessage', mockInject.mock.lastCall[0])(postMessage);
   expect(postMessage.mock.calls[0][0].scene.points).toMatchObject([{ lat: 40.7, lng: -74, title: line }]);
+
+  fireEvent(view, 'openWindow', { nativeEvent: { targetUrl: 'https://walkboard.test/terms' } });
+  expect(Linking.openURL).toHaveBeenCalledWith('https://walkboard.test/terms');
 
   fireEvent(view, 'contentProcessDidTerminate');
   expect(mockReload).toHaveBeenCalled();

@@ -64,22 +64,24 @@ export function Navigation() {
       }}
     >
       <StatusBar style="light" />
-      <ActionSheetProvider><Stack.Navigator
-        screenOptions={{ headerShown: false, presentation: PRESENTATION }}
-        screenLayout={({ children }) => (
-          <HiddenWhenAway>
-            <Place role="main">{children}</Place>
-          </HiddenWhenAway>
-        )}
-      >
-        <Stack.Screen name="Tabs" component={TabsScreen} />
-        {Object.entries(SCREENS).map(([name, entry]) => (
-          <Stack.Screen key={name} name={name as keyof ScreenParams}>
-            {() => <Guarded entry={entry} />}
-          </Stack.Screen>
-        ))}
-        <Stack.Screen name="NotFound" component={NotFoundScreen} />
-      </Stack.Navigator></ActionSheetProvider>
+      <ActionSheetProvider>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+          screenLayout={({ children }) => (
+            <HiddenWhenAway>
+              <Place role="main">{children}</Place>
+            </HiddenWhenAway>
+          )}
+        >
+          <Stack.Screen name="Tabs" component={TabsScreen} />
+          {Object.entries(SCREENS).map(([name, entry]) => (
+            <Stack.Screen key={name} name={name as keyof ScreenParams}>
+              {() => <Guarded entry={entry} />}
+            </Stack.Screen>
+          ))}
+          <Stack.Screen name="NotFound" component={NotFoundScreen} />
+        </Stack.Navigator>
+      </ActionSheetProvider>
       <DialogHost />
     </NavigationContainer>
   );

@@ -21,7 +21,9 @@ export function SplitView({ children, detail, placeholder }: Props) {
   const right = useLayout().isSplit && (picked || (placeholder && <EmptyState {...placeholder} />));
   return (
     <View style={styles.panes}>
-      {!!children && <View style={right ? [styles.left, placeholder && styles.list] : styles.fill}>{children}</View>}
+      {!!children && (
+        <View style={right ? [styles.left, placeholder && styles.list] : styles.fill}>{children}</View>
+      )}
       {!!right && <View style={styles.fill}>{right}</View>}
     </View>
   );

@@ -94,7 +94,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     );
   }
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       {buttons}
       {more.length > 0 && (
         <TabButton
@@ -106,7 +112,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       )}
       {moreOpen && (
         <Overlay clear label={t('shell.more')} place="bottom" onClose={() => setMoreOpen(false)}>
-          <View style={[styles.bubble, { marginBottom: BAR_HEIGHT + insets.bottom + 10, marginRight: insets.right + 12 }]}>
+          <View
+            style={[
+              styles.bubble,
+              { marginBottom: BAR_HEIGHT + insets.bottom + 10, marginRight: insets.right + 12 },
+            ]}
+          >
             <View style={styles.pointer} />
             {more.map((name) => (
               <Touchable key={name} onPress={() => open(name)} style={styles.bubbleRow}>

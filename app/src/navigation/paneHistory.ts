@@ -17,7 +17,8 @@ export function paneHistory<State extends TabNavigationState<ParamListBase>, Act
       if (opened > 0) return { ...after, history: [...before.history, ...latest] };
       const earlier = after.history.slice(0, -1);
       // A pane that came with a link has no step to take back.
-      for (let closed = -opened; closed > 0 && earlier.at(-1)?.key === latest[0]?.key; closed--) earlier.pop();
+      for (let closed = -opened; closed > 0 && earlier.at(-1)?.key === latest[0]?.key; closed--)
+        earlier.pop();
       return opened < 0 ? { ...after, history: [...earlier, ...latest] } : after;
     },
   };

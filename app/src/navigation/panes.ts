@@ -6,7 +6,8 @@ import { useLinkParams } from './useLinkParams';
 const PANE_PARAMS = ['list', 'customerId', 'personId', 'truckId', 'jobId'];
 
 /** A job's section goes with its pane. */
-const closing = (names: string[]) => Object.fromEntries([...names, 'section'].map((name) => [name, undefined]));
+const closing = (names: string[]) =>
+  Object.fromEntries([...names, 'section'].map((name) => [name, undefined]));
 
 export const NO_PANES = closing(PANE_PARAMS);
 

@@ -24,7 +24,10 @@ export function useLeaveGuard(hasChanges: boolean) {
   useEffect(() => (hasChanges ? askBeforeUnload() : undefined), [hasChanges]);
   // Closing a pane removes no screen, so the navigator would not ask.
   const isInPane = useHasPanes();
-  useEffect(() => (hasChanges && isInPane ? askBeforeBack(confirmDiscard) : undefined), [hasChanges, isInPane]);
+  useEffect(
+    () => (hasChanges && isInPane ? askBeforeBack(confirmDiscard) : undefined),
+    [hasChanges, isInPane],
+  );
   usePreventRemove(hasChanges, ({ data }) => {
     if (saved.current) navigation.dispatch(data.action);
     else void confirmDiscard().then((yes) => yes && navigation.dispatch(data.action));

@@ -83,7 +83,7 @@ export function ReceivedList() {
               </>
             }
             selected={payment.jobId === openJobId}
-onPress={() => openJob(payment.jobId, 'payments')}
+            onPress={() => openJob(payment.jobId, 'payments')}
           />
         )}
       />
@@ -117,7 +117,7 @@ export function OwedList() {
               </>
             }
             selected={job.id === openJobId}
-onPress={() => openJob(job.id, 'payments')}
+            onPress={() => openJob(job.id, 'payments')}
           >
             <Row>
               <StatusChip status={job.status} />

@@ -5,7 +5,15 @@ import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
 import { useFormats } from '@/hooks/useFormats';
 
-export function TruckRow({ truck, selected, onPress }: { truck: Truck; selected?: boolean; onPress?: () => void }) {
+export function TruckRow({
+  truck,
+  selected,
+  onPress,
+}: {
+  truck: Truck;
+  selected?: boolean;
+  onPress?: () => void;
+}) {
   const { t } = useTranslation();
   const formats = useFormats();
   return (
