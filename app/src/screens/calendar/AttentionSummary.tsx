@@ -3,7 +3,7 @@ import { severityOf } from '@walkboard/domain/attention/needsAttention';
 import { groupBy } from '@walkboard/domain/groupBy';
 import { useTranslation } from 'react-i18next';
 import { useAttention } from '@/hooks/api/calendar';
-import { SummaryLine } from '../today/SummaryLine';
+import { ListDigest } from '../today/ListDigest';
 import { SEVERITY_TONES } from './AttentionRow';
 
 /** Today's count of what needs attention, for those who dispatch. */
@@ -19,7 +19,7 @@ export function AttentionSummary() {
     t(`attention.part.${severity}`, { count: length }),
   );
   return (
-    <SummaryLine
+    <ListDigest
       tone={tone}
       icon={worst ? 'alert-circle-outline' : 'checkmark-circle-outline'}
       title={worst ? t('attention.count', { count: items.length }) : t('attention.none')}

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { useUnreadReplies } from '@/hooks/api/messages';
 import { useOpenJob } from '@/navigation/useOpenJob';
-import { SummaryLine } from '../today/SummaryLine';
+import { ListDigest } from '../today/ListDigest';
 
 /** Opens the thread that waits for an answer, or a choice of them. */
 export function UnreadReplies() {
@@ -22,7 +22,7 @@ export function UnreadReplies() {
   return (
     <>
       {first && (
-        <SummaryLine
+        <ListDigest
           tone="warning"
           icon="chatbubbles-outline"
           title={t('messages.unread', { count: unread.reduce((sum, { count }) => sum + count, 0) })}

@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Sums up a list above the day's moves. It keeps to two lines, however long that list is. */
-export function SummaryLine({ tone, icon, title, details, onPress }: Props) {
+export function ListDigest({ tone, icon, title, details, onPress }: Props) {
   return (
     <Touchable onPress={onPress} style={[styles.line, { backgroundColor: useColors()[`${tone}Tint`] }]}>
       <Icon name={icon} size={24} color={tone} />
