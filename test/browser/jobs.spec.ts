@@ -65,6 +65,24 @@ test('acceptance check 12: on a tablet the list stays on the left, and the job o
   expect(left.x + left.width).toBeLessThanOrEqual(right.x);
 });
 
+test('an address is added without scrolling to it, and its map opens beside the app', async ({
+  company,
+  open,
+}) => {
+  const job = await bookMove(company.owner);
+  const page = await open(company.owner, `jobs/${job.id}`);
+  await page.context().route('https://yandex.com/**', (route) => route.fulfill({ body: 'A map' }));
+  await button(page, 'Add addresses').click();
+  await expect(input(page, 'Address').first()).toBeFocused();
+  await expect(input(page, 'Address').first()).toBeInViewport();
+  await page.keyboard.type('1 Elm St\n');
+
+  const map = page.context().waitForEvent('page');
+  await button(page, 'Open in maps: 1 Elm St').click();
+  await expect(await map).toHaveURL('https://yandex.com/maps/?text=1%20Elm%20St');
+  await expect(page.getByRole('region', { name: 'Job #1' })).toBeVisible();
+});
+
 test('a stale edit is refused, keeps what was typed, and then saves only that', async ({ company, open }) => {
   const { owner } = company;
   const job = await bookMove(owner, {

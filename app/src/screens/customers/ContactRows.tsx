@@ -1,6 +1,6 @@
 import type { Job } from '@walkboard/domain/api/records/job';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Stack } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { showFailure } from '@/components/Toast';
 import { useFormats } from '@/hooks/useFormats';
 
-const open = (link: string) => void openURL(link).catch(showFailure);
+const open = (link: string) => void Linking.openURL(link).catch(showFailure);
 
 /** Rows that call and write to the customer, for a flush card. */
 export function ContactRows({ customer: { phone, email } }: { customer: Job['customer'] }) {

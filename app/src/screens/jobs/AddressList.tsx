@@ -1,7 +1,6 @@
 import type { Address } from '@walkboard/domain/api/records/job';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Icon, type IconName } from '@/components/Icon';
@@ -43,7 +42,8 @@ function AddressRow({ address }: { address: Address }) {
       <IconButton
         icon="navigate-outline"
         label={t('jobs.address.open', { line })}
-        onPress={() => openURL(mapsLink(address))}
+        // In a browser this opens a new tab, where expo-linking would replace the app.
+        onPress={() => Linking.openURL(mapsLink(address))}
       />
     </Row>
   );

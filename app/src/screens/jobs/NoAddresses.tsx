@@ -5,7 +5,7 @@ import { useJobActions } from './useJobActions';
 
 export function NoAddresses({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const edit = useJobActions().edit(job);
+  const edit = useJobActions().edit(job, 'addresses');
   return (
     <EmptyState
       icon="location-outline"

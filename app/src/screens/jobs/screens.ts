@@ -5,8 +5,8 @@ import { JobScreen } from './JobScreen';
 
 export interface JobsParams {
   Job: { jobId: string; section?: JobSection };
-  /** Without `jobId`, it adds a job: for this customer, or on this date. */
-  JobForm: { jobId?: string; customerId?: string; date?: string };
+  /** Without `jobId`, it adds a job: for this customer, or on this date. `focus` is where it opens. */
+  JobForm: { jobId?: string; customerId?: string; date?: string; focus?: 'addresses' };
 }
 
 export const jobsScreens: ScreenTable<JobsParams> = {

@@ -50,11 +50,11 @@ export function useJobActions() {
   return {
     add: (known: { customerId?: string; date?: string } = {}): Action | false =>
       canEdit && { label: t('jobs.add'), onPress: () => navigation.navigate('JobForm', known) },
-    edit: ({ id }: Job): Action | false =>
+    edit: ({ id }: Job, focus?: 'addresses'): Action | false =>
       canEdit && {
         label: t('common.edit'),
         icon: 'create-outline',
-        onPress: () => navigation.navigate('JobForm', { jobId: id }),
+        onPress: () => navigation.navigate('JobForm', { jobId: id, ...(focus && { focus }) }),
       },
     cancel: (job: Job): Action | false =>
       canEdit &&

@@ -13,7 +13,7 @@ import { Row } from '@/components/Layout';
 import { ADDRESS_ICONS } from '../AddressList';
 import { blankAddress, type JobValues } from './jobValues';
 
-function AddressFields({ index }: { index: number }) {
+function AddressFields({ index, autoFocus }: { index: number; autoFocus: boolean }) {
   const { t } = useTranslation();
   const { control } = useFormContext<JobValues>();
   const row = `addresses.${index}` as const;
@@ -21,7 +21,13 @@ function AddressFields({ index }: { index: number }) {
   const accessKinds = ACCESS_KINDS.map((value) => ({ value, label: t(`jobs.address.accessKind.${value}`) }));
   return (
     <>
-      <TextField control={control} name={`${row}.line`} kind="name" label={t('jobs.address.line')} />
+      <TextField
+        control={control}
+        name={`${row}.line`}
+        kind="name"
+        label={t('jobs.address.line')}
+        input={{ autoFocus }}
+      />
       <Row gap={12} align="flex-start">
         <NumberField
           grow
@@ -61,7 +67,7 @@ function AddressFields({ index }: { index: number }) {
 }
 
 /** The route in order. A new stop goes in before the last address. */
-export function AddressCards() {
+export function AddressCards({ autoFocus }: { autoFocus: boolean }) {
   const { t } = useTranslation();
   const { control } = useFormContext<JobValues>();
   const { fields: rows, insert, remove } = useFieldArray({ control, name: 'addresses', keyName: 'key' });
@@ -89,7 +95,7 @@ export function AddressCards() {
         )}
         <View role="group" aria-label={name}>
           <Card icon={ADDRESS_ICONS[row.kind]} title={name} action={removal}>
-            <AddressFields index={index} />
+            <AddressFields index={index} autoFocus={autoFocus && index === 0} />
           </Card>
         </View>
       </Fragment>

@@ -22,7 +22,12 @@ import { changesOf, customerValuesOf, jobSchema, jobValuesOf, type JobValues } f
 import { MoveFields } from './MoveFields';
 import { useAddJob } from './useAddJob';
 
-function JobForm({ job, known }: { job?: Job; known?: Partial<JobValues> }) {
+interface Props extends Pick<JobsParams['JobForm'], 'focus'> {
+  job?: Job;
+  known?: Partial<JobValues>;
+}
+
+function JobForm({ job, known, focus }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { timezone } = useMe().company;
@@ -60,18 +65,18 @@ function JobForm({ job, known }: { job?: Job; known?: Partial<JobValues> }) {
         <CustomerCard isNewJob={!job} />
         <ArrivalCard job={job} />
         <MoveFields />
-        <AddressCards />
+        <AddressCards autoFocus={focus === 'addresses'} />
       </FormProvider>
     </FormScreen>
   );
 }
 
-export function JobFormScreen({ jobId, customerId, date }: JobsParams['JobForm']) {
+export function JobFormScreen({ jobId, customerId, date, focus }: JobsParams['JobForm']) {
   const { t } = useTranslation();
   if (jobId) {
     return (
       <WithJob key={jobId} jobId={jobId} title={t('jobs.edit')}>
-        {(job) => <JobForm job={job} />}
+        {(job) => <JobForm job={job} focus={focus} />}
       </WithJob>
     );
   }
