@@ -20,6 +20,7 @@ test('one form books a move with its customer, window and addresses, from any ti
   await input(page, 'Date').fill(day(1));
   await input(page, 'Arrives from').fill('09:00');
   await input(page, 'Arrives by').fill('10:00');
+  await expect(text(page, 'New York time')).toHaveCount(2);
   await input(page, 'Estimated hours').fill('5,5');
   const origin = page.getByRole('group', { name: 'Origin' });
   await input(origin, 'Address').fill('214 W 85th St');

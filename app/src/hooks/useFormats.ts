@@ -9,13 +9,15 @@ import { AppState } from 'react-native';
 import { useAccount, useMe } from './useAccount';
 import { useRuntime } from './useRuntime';
 
+const deviceZone = () => getCalendars()[0].timeZone ?? undefined;
+
 /** Shared by every row on screen, since formats are costly to build. */
 const built = new WeakMap<Company, Partial<Record<Language, Formats>>>();
 
 function sharedFormats(company: Company, language: Language): Formats {
   const byLanguage = built.get(company) ?? {};
   built.set(company, byLanguage);
-  return (byLanguage[language] ??= formatsFor(company, language, getCalendars()[0].timeZone ?? undefined));
+  return (byLanguage[language] ??= formatsFor(company, language, deviceZone()));
 }
 
 /** Times, dates, money, numbers and phones, in the company's zone and currency and the person's language. */
@@ -28,6 +30,15 @@ export function useCompanyFormats(): Formats {
   const { company } = useMe();
   const language = languageOf(useTranslation().i18n.language);
   return useMemo(() => formatsFor(company, language), [company, language]);
+}
+
+/** Names the company's clock, on a device that is in another zone. */
+export function useZoneName(): string | undefined {
+  const { t } = useTranslation();
+  const { timezone } = useMe().company;
+  if (deviceZone() === timezone) return undefined;
+  // A city suits any date, while EST or EDT holds for half of the year.
+  return t('common.zoneTime', { city: timezone.replace(/.*\//, '').replaceAll('_', ' ') });
 }
 
 /** The server's time, renewed at this interval, on return to the app, and when the device's clock proves wrong. */

@@ -1,6 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { DateTimeInput } from '@/device/DateTimeInput';
+import { useZoneName } from '@/hooks/useFormats';
 import { Segmented, type Option } from '../Choices';
 import { Toggle } from '../Toggle';
 import { Field, Input, Outline, type FieldProps } from './Field';
@@ -47,7 +48,7 @@ export function TextField<Values extends FieldValues, Parsed>({
   );
 }
 
-/** Holds `YYYY-MM-DD` or `HH:mm`, and an empty text for none. */
+/** Holds `YYYY-MM-DD` or `HH:mm` on the company's clock, and an empty text for none. */
 export function DateTimeField<Values extends FieldValues, Parsed>({
   control,
   name,
@@ -55,8 +56,10 @@ export function DateTimeField<Values extends FieldValues, Parsed>({
   ...frame
 }: Bound<Values, Parsed> & { mode: 'date' | 'time' }) {
   const { field, fieldState } = useController({ control, name });
+  const zoneName = useZoneName();
+  const hint = [mode === 'time' && zoneName, frame.hint].filter(Boolean).join('\n');
   return (
-    <Field {...frame} error={fieldState.error?.message}>
+    <Field {...frame} hint={hint} error={fieldState.error?.message}>
       <Outline color={fieldState.error && 'danger'}>
         <DateTimeInput mode={mode} label={frame.label} value={field.value ?? ''} onChange={field.onChange} />
       </Outline>
