@@ -67,7 +67,7 @@ test('letting someone go shows their work and signs them out, and they can come 
   await button(page, 'Deactivate').click();
   await expect(text(page.getByRole('dialog'), 'Job #1 · Carla Customer')).toBeVisible();
   await inDialog(page, 'Deactivate').click();
-  await expect(text(theirs, 'You were signed out')).toBeVisible();
+  await expect(text(theirs, 'Your account was deactivated')).toBeVisible();
   expect((await owner.call('getJob', { params: { id: job.id } })).assignments).toEqual([]);
 
   await owner.call('createUser', { body: { name: 'Successor', role: 'helper', email: helper.user.email } });

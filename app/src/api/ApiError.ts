@@ -27,3 +27,6 @@ export function isRefusal(error: unknown, code?: string): error is ApiError {
 export function isOutOfReach(error: unknown): boolean {
   return isRefusal(error, 'forbidden') || isRefusal(error, 'not_found');
 }
+
+/** Whether the person has lost their account, and not only this sign-in. */
+export const isDeactivation = ({ body }: ApiError): boolean => body.deactivated === true;

@@ -1,7 +1,7 @@
 import type { Me } from '@walkboard/domain/api/auth';
 import { jwtDecode } from 'jwt-decode';
 import { createStore } from 'zustand/vanilla';
-import type { ApiError } from '@/api/ApiError';
+import { isDeactivation, type ApiError } from '@/api/ApiError';
 import { createClient } from '@/api/client';
 import { createServerClock } from '@/api/serverClock';
 import { forgetDownloads } from '@/device/download';
@@ -60,9 +60,12 @@ export function createSignIn(parts: Outside) {
     if (!account) await wipeWhatWasRead();
   }
 
-  /** The outbox and drafts stay, for when their author signs in again. */
+  /** The outbox and drafts stay for their author's return. Office drafts go with a deactivated person's rights. */
   async function end(endedBy: ApiError | null) {
-    state.getState().account?.close();
+    const { account } = state.getState();
+    account?.close();
+    if (account && endedBy && isDeactivation(endedBy))
+      await wipeOfficeDrafts(parts, account.state.getState().me.user);
     await Promise.all([tokenStore.clear(), storage.removeItem(ME_KEY), wipeWhatWasRead()]);
     state.setState({ account: null, endedBy });
     windows.tell('signIn');

@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
-import { signedOut } from '../http/refusal';
-import type { Actor } from '../scope';
+import type { Db } from '../db/connection';
+import { deactivated, Refusal, signedOut } from '../http/refusal';
+import type { Acting, Actor } from '../scope';
+import { actingAs } from './acting';
 
 /** A token names a row of `sign_ins`, and works only while that row lasts. So the API's may be long-lived. */
 const LIFETIMES = { api: '1825d', socket: '1m' };
@@ -13,13 +15,32 @@ export function issueToken(app: FastifyInstance, actor: Actor, use: Use): string
   );
 }
 
-export function signInIdOf(app: FastifyInstance, token: string | undefined, uses: Use[]): string {
-  let claims;
+function claimsOf(app: FastifyInstance, token: string | undefined) {
   try {
-    claims = app.jwt.verify<{ sid: string; use: Use }>(token ?? '');
+    return app.jwt.verify<{ sub: string; sid: string; use: Use }>(token ?? '');
   } catch {
     throw signedOut();
   }
-  if (!uses.includes(claims.use)) throw signedOut();
-  return claims.sid;
+}
+
+/** Who holds this token. Someone who was deactivated is told so, since their device has more to forget. */
+export async function holderOf(
+  app: FastifyInstance,
+  unscopedDb: Db,
+  token: string | undefined,
+  uses: Use[],
+): Promise<Acting> {
+  const { sub, sid, use } = claimsOf(app, token);
+  if (!uses.includes(use)) throw signedOut();
+  try {
+    return await actingAs(unscopedDb, sid);
+  } catch (error) {
+    if (!(error instanceof Refusal) || error.status !== 401) throw error;
+    const user = await unscopedDb
+      .selectFrom('users')
+      .select('active')
+      .where('id', '=', sub)
+      .executeTakeFirst();
+    throw user && !user.active ? deactivated() : error;
+  }
 }

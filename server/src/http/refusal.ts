@@ -28,6 +28,17 @@ export const invalid = (field: string, words: Words) => new Invalid({ [field]: w
 export const signedOut = () =>
   new Refusal(401, 'signed_out', { en: 'Sign in to go on.', es: 'Inicia sesión para continuar.' });
 
+export const deactivated = () =>
+  new Refusal(
+    401,
+    'signed_out',
+    {
+      en: 'Your account was deactivated. If that is a mistake, ask your office.',
+      es: 'Tu cuenta se desactivó. Si es un error, habla con tu oficina.',
+    },
+    { deactivated: true },
+  );
+
 export const forbidden = (words?: Words) =>
   new Refusal(
     403,

@@ -2,7 +2,7 @@ import { routes, type Reply } from '@walkboard/domain/api/routes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { isRefusal } from '@/api/ApiError';
+import { isDeactivation, isRefusal } from '@/api/ApiError';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/fields';
@@ -30,7 +30,10 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (sent: Sen
     <Stack gap={16}>
       {form.failure && <SignInProblem error={form.failure} onRetry={send.run} />}
       {endedBy && !form.failure && (
-        <Banner tone="warning" text={endedBy.status === 401 ? t('signIn.ended') : endedBy.message} />
+        <Banner
+          tone="warning"
+          text={endedBy.status === 401 && !isDeactivation(endedBy) ? t('signIn.ended') : endedBy.message}
+        />
       )}
       <TextField
         control={form.control}
