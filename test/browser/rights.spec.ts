@@ -53,6 +53,7 @@ test('switching off money takes the tiles from an open screen, and switching it 
 
   const owners = await open(owner, `people/${manager.id}`);
   await input(owners, 'See and record money').click();
+  await expect(text(theirs, 'Your permissions were changed')).toBeVisible();
   await expect(text(owners, 'Does not see money or customer messages.')).toBeVisible();
   await expect(input(owners, 'Message customers')).toBeDisabled();
   await expect(theirs.getByText('$76,543.21')).toHaveCount(0);

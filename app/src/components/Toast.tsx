@@ -1,11 +1,15 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
-import { RADIUS } from '@/constants/theme';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
+import { RADIUS, type Tone } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useColors';
 import { i18n } from '@/languages/i18n';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -31,22 +35,27 @@ export function showSuccess(title: string, detail?: string): void {
   tell({ type: 'success', text1: title, text2: detail }, 2500);
 }
 
+export function showNotice(title: string, detail?: string): void {
+  tell({ type: 'info', text1: title, text2: detail }, 7000);
+}
+
 export function showFailure(error: unknown): void {
   const detail = error instanceof Error ? error.message : String(error);
   tell({ type: 'error', text1: i18n.t('common.failed'), text2: detail }, 7000);
 }
 
-function ToastCard({ type, text1, text2, isVisible }: ToastConfigParams<unknown>) {
+function ToastCard({
+  icon,
+  tone,
+  text1,
+  text2,
+  isVisible,
+}: ToastConfigParams<unknown> & { icon: IconName; tone: Tone }) {
   const styles = useStyles();
   if (!isVisible) return null;
   return (
     <Row role="alert" gap={12} pad={12} style={styles.toast}>
-      <Icon
-        size={24}
-        {...(type === 'error'
-          ? { name: 'alert-circle', color: 'danger' }
-          : { name: 'checkmark-circle', color: 'good' })}
-      />
+      <Icon size={24} name={icon} color={tone} />
       <Stack gap={0} style={styles.lines}>
         <Text variant="label" color="text">
           {text1}
@@ -57,12 +66,16 @@ function ToastCard({ type, text1, text2, isVisible }: ToastConfigParams<unknown>
   );
 }
 
-const card = (params: ToastConfigParams<unknown>) => <ToastCard {...params} />;
+const CARDS: ToastConfig = {
+  success: (params) => <ToastCard {...params} icon="checkmark-circle" tone="good" />,
+  info: (params) => <ToastCard {...params} icon="information-circle-outline" tone="info" />,
+  error: (params) => <ToastCard {...params} icon="alert-circle" tone="danger" />,
+};
 
 /** Over the header, where it covers nothing that the person is working on. */
 export function ToastHost() {
   useEffect(() => handOn, []);
-  return <Toast config={{ success: card, error: card }} topOffset={useSafeAreaInsets().top + 6} />;
+  return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + 6} />;
 }
 
 const useStyles = themedStyles((colors) => ({

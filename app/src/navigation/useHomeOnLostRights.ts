@@ -1,5 +1,7 @@
 import { useEffect, useRef } from 'react';
+import { showNotice } from '@/components/Toast';
 import { useMe } from '@/hooks/useAccount';
+import { i18n } from '@/languages/i18n';
 import { HOME } from './useGoHome';
 
 /**
@@ -10,7 +12,10 @@ export function useHomeOnLostRights(root: { resetRoot: (state: typeof HOME) => v
   const { permissions } = useMe().user;
   const held = useRef(permissions);
   useEffect(() => {
-    if (held.current.some((permission) => !permissions.includes(permission))) root.resetRoot(HOME);
+    if (held.current.some((permission) => !permissions.includes(permission))) {
+      root.resetRoot(HOME);
+      showNotice(i18n.t('shell.rightsChanged'));
+    }
     held.current = permissions;
   }, [permissions, root]);
 }
