@@ -8,8 +8,11 @@ export function decimalText(scaled: number, places: number): string {
 const COMMA_THOUSANDS = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 const DOT_THOUSANDS = /^([1-9]\d{0,2}(?:\.\d{3})+),(\d*)$/;
 const UNGROUPED = /^(\d*)(?:[.,](\d*))?$/;
-/** Where three decimals are allowed, this could be a thousand times too much. */
-const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
+
+/** Where three decimals are allowed, "1,500" could be a thousand times too much. */
+export function isAmbiguous(text: string, places: number): boolean {
+  return places >= 3 && /^[1-9]\d{0,2},\d{3}$/.test(text);
+}
 
 /**
  * A number as people type it ("$1,250", "1 250.5", "19,99"), as a whole number of its smallest unit: cents,
@@ -20,8 +23,7 @@ export function parseDecimal(typed: string, places: number): number | null {
   const text = signed.replace(/^[-−]/, '');
   const [, whole = '', fraction = ''] =
     COMMA_THOUSANDS.exec(text) ?? DOT_THOUSANDS.exec(text) ?? UNGROUPED.exec(text) ?? [];
-  if (whole + fraction === '' || fraction.length > places || (places >= 3 && AMBIGUOUS.test(text)))
-    return null;
+  if (whole + fraction === '' || fraction.length > places || isAmbiguous(text, places)) return null;
   const scaled = Number(whole.replace(/\D/g, '') + fraction.padEnd(places, '0'));
   if (!Number.isSafeInteger(scaled)) return null;
   return text === signed ? scaled : 0 - scaled;

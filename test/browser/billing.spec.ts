@@ -56,6 +56,9 @@ test('a discount is typed as a plain amount, and a line can change its kind or g
   await expect(figure(page, 'Total: $105.01')).toBeVisible();
 
   await page.getByRole('button', { name: /^Coupon/ }).click();
+  await input(page, 'Quantity').fill('1,500');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Write it with no comma: 1500 or 1.5')).toBeVisible();
   await button(page, 'Remove line').click();
   await button(page, 'Remove').click();
   await expect(figure(page, 'Total: $100.00')).toBeVisible();

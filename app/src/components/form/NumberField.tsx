@@ -1,4 +1,4 @@
-import { decimalText, parseDecimal } from '@walkboard/domain/decimals';
+import { decimalText, isAmbiguous, parseDecimal } from '@walkboard/domain/decimals';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,15 @@ export function NumberField<Values extends FieldValues, Parsed>({
   const [typed, setTyped] = useState('');
   const value = (held ?? null) as number | null;
   const places = PLACES[kind];
-  const unreadable = places ? t('common.decimalNumber', { places }) : t('common.wholeNumber');
+
+  function whyUnreadable(text: string) {
+    if (isAmbiguous(text, places))
+      return t('common.eitherNumber', {
+        large: text.replace(',', ''),
+        small: Number(text.replace(',', '.')),
+      });
+    return places ? t('common.decimalNumber', { places }) : t('common.wholeNumber');
+  }
 
   function change(text: string) {
     setTyped(text);
@@ -45,7 +53,7 @@ export function NumberField<Values extends FieldValues, Parsed>({
   }
 
   return (
-    <Field {...frame} error={error && Number.isNaN(value) ? unreadable : error?.message}>
+    <Field {...frame} error={error && Number.isNaN(value) ? whyUnreadable(typed.trim()) : error?.message}>
       <Outline color={error && 'danger'}>
         <Input
           ref={ref}
