@@ -74,7 +74,9 @@ test('letting someone go shows their work and signs them out, and they can come 
   await button(page, 'Reactivate').click();
   await inDialog(page, 'Reactivate').click();
   await inDialog(page, 'Reactivate without email').click();
-  await expect(text(page, 'No email, so cannot sign in')).toBeVisible();
+  await expect(
+    text(page.getByRole('region', { name: 'José Medina' }), 'No email, so cannot sign in'),
+  ).toBeVisible();
 
   await button(page, 'Back').click();
   await row(page, 'Who did what').click();

@@ -136,6 +136,8 @@ async function signOut(page) {
 const ENDINGS = {
   'the right to office notes': ({ owner, dispatcher: { id } }) =>
     owner.call('updateUser', { params: { id }, body: { permissions: ['jobs.viewAll', 'dispatch'] } }),
+  'their deactivated author': ({ owner, dispatcher: { id } }) =>
+    owner.call('updateUser', { params: { id }, body: { active: false } }),
   'a sign-out that warned of it': async ({ page }) => {
     await page.goto('today');
     await signOut(page);
