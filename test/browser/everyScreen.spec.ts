@@ -61,3 +61,38 @@ for (const { turn, ...device } of DEVICES) {
     }
   });
 }
+
+/** A link, and the buttons that lead from it. Each opens a sheet or a dialog, or another over the first. */
+const LAYERS = [
+  ['jobs/:jobId', /^Cancel job/],
+  ['jobs/:jobId?section=payments', /^Add payment/],
+  ['jobs/:jobId?section=inventory', /^\d+ × /, /^Remove/],
+  ['my-jobs/:jobId', /^Photos/],
+  ['dispatch/:jobId', /^Change hours/],
+  ['people/:userId', /^Deactivate/],
+  ['absence', /^Person or truck/],
+];
+
+test('sheets and dialogs are accessible, fit, hold the focus and give it back', async ({ open }) => {
+  const records = await recordsToShow(demo.owner);
+  const page = await open(demo.owner, 'settings', { size: 'small', colorScheme: 'dark', url: demo.url });
+  const layers = page.locator('[aria-modal]');
+  for (const [link, ...names] of LAYERS) {
+    await page.goto(link.replace(/:(\w+)/, (_, name) => records[name]));
+    const openers = [];
+    for (const name of names) {
+      const opener = await page.getByRole('button', { name }).first().elementHandle();
+      await opener.press('Enter');
+      await expect(layers).toHaveCount(openers.unshift(opener));
+    }
+    expect.soft(await faultsOn(page), link).toEqual([]);
+    for (const key of ['Shift+Tab', 'Shift+Tab', 'Tab']) {
+      await page.keyboard.press(key);
+      await expect(layers.last().locator(':focus-within').first()).toBeAttached();
+    }
+    for (const opener of openers) {
+      await page.keyboard.press('Escape');
+      await expect.poll(() => opener.evaluate((element) => element === document.activeElement), link).toBe(true);
+    }
+  }
+});

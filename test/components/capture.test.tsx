@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import * as Picker from 'expo-image-picker';
+import { confirm } from '@/components/Dialog';
 import { memoryServer } from '../standIns/memoryServer';
 import { launch } from './launch';
 import { press } from './phone';
@@ -63,6 +64,15 @@ test('of two files from the library, the long video is refused with its size and
     expect(server.data.media).toMatchObject([{ type: 'photo', capturedAt: '2025-03-01T14:30:00.000Z' }]),
   );
   expect(mockResize).toHaveBeenCalledWith({ height: 2048 });
+});
+
+test('the question about a recording that is too long waits for one of its buttons', async () => {
+  await openCrewJob();
+  await addFiles('Photos', 'Record video', [{ type: 'video', uri: 'file:///cache/long.mp4' }]);
+  fireEvent(await screen.findByText(/This video is 250 MB/), 'accessibilityEscape');
+  expect(await confirm({ title: 'Another question', confirmLabel: 'Yes' })).toBe(false);
+  await press('Discard');
+  expect(screen.queryByText(/This video is 250 MB/)).toBeNull();
 });
 
 test('a draft and its photo outlast a restart, and then go as one note', async () => {

@@ -18,6 +18,8 @@ interface Question {
   /** Null leaves only the confirming button. */
   cancelLabel?: string | null;
   danger?: boolean;
+  /** Declining loses something, so neither Back, Escape, a tap beside it nor another question answers it. */
+  needsButton?: boolean;
 }
 
 const useDialogs = create<{ open: (Question & { answer: (yes: boolean) => void }) | null }>(() => ({
@@ -26,7 +28,9 @@ const useDialogs = create<{ open: (Question & { answer: (yes: boolean) => void }
 
 /** Asks, and resolves with whether the person agreed. */
 export function confirm(question: Question): Promise<boolean> {
-  useDialogs.getState().open?.answer(false);
+  const { open } = useDialogs.getState();
+  if (open?.needsButton) return Promise.resolve(false);
+  open?.answer(false);
   return new Promise((resolve) => {
     function answer(yes: boolean) {
       useDialogs.setState({ open: null });
@@ -45,7 +49,7 @@ export function DialogHost() {
 
   if (!open) return null;
   return (
-    <Overlay label={open.title} place="center" onClose={() => open.answer(false)}>
+    <Overlay label={open.title} place="center" onClose={() => open.needsButton || open.answer(false)}>
       <View style={styles.dialog}>
         <Overflow ruled contentContainerStyle={styles.words}>
           <Text role="heading" variant="heading">

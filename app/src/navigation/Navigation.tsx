@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -9,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { DialogHost } from '@/components/Dialog';
+import { ActionMenuHost } from '@/device/ActionMenu';
 import { useGesturePartsAhead } from '@/gestures/loading';
 import { useColors, useScheme } from '@/hooks/useColors';
 import { useFetchAhead } from '@/offline/useFetchAhead';
@@ -64,7 +64,7 @@ export function Navigation() {
       }}
     >
       <StatusBar style="light" />
-      <ActionSheetProvider>
+      <ActionMenuHost>
         <Stack.Navigator
           screenOptions={{ headerShown: false, presentation: PRESENTATION }}
           screenLayout={({ children }) => (
@@ -81,7 +81,7 @@ export function Navigation() {
           ))}
           <Stack.Screen name="NotFound" component={NotFoundScreen} />
         </Stack.Navigator>
-      </ActionSheetProvider>
+      </ActionMenuHost>
       <DialogHost />
     </NavigationContainer>
   );

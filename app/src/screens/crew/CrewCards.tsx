@@ -2,6 +2,7 @@ import type { Assignment, Job } from '@walkboard/domain/api/records/job';
 import { driverOf } from '@walkboard/domain/plan/crewRoles';
 import { crewsOf } from '@walkboard/domain/plan/plan';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, FilledCard, IconLine } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Row, Stack } from '@/components/Layout';
@@ -20,8 +21,8 @@ function Crew({ assignment }: { assignment: Assignment }) {
       </Text>
       <IconLine icon="time-outline">{formats.hours(assignment.start, assignment.end)}</IconLine>
       {assignment.userIds.map((userId, index) => (
-        <Row key={userId}>
-          <Stack grow>
+        <Row key={userId} wrap>
+          <Stack grow style={styles.name}>
             <IconLine icon="person-outline">{assignment.userNames[index]}</IconLine>
           </Stack>
           {userId === assignment.leadId && <Chip tone="info" label={t('myJobs.lead')} />}
@@ -55,3 +56,5 @@ export function CrewCards({ job }: { job: Job }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { minWidth: '40%' } });

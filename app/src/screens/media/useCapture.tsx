@@ -1,18 +1,15 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
 import { LARGEST_BYTES, megabytesOf } from '@walkboard/domain/media';
 import { earlierOf, type Instant } from '@walkboard/domain/time';
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirm } from '@/components/Dialog';
-import { Icon, type IconName } from '@/components/Icon';
+import type { IconName } from '@/components/Icon';
 import { showFailure } from '@/components/Toast';
-import { FONTS, RADIUS } from '@/constants/theme';
+import { useActionMenu } from '@/device/ActionMenu';
 import { saveCopy } from '@/device/download';
 import type { MediaSource, PickedFile, ReadyFile } from '@/device/pickedFile';
 import { hasCamera, pickMedia } from '@/device/pickMedia';
 import { useServerClock } from '@/hooks/api/media';
-import { themedStyles, useScheme } from '@/hooks/useColors';
 import { useFormats } from '@/hooks/useFormats';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -22,33 +19,12 @@ const SOURCES: { source: MediaSource; icon: IconName }[] = [
   { source: 'library', icon: 'images-outline' },
 ];
 
-/** The system's sheet and not one of ours, since iOS cannot open a picker while a modal is closing. */
 function useChooseSource(): () => Promise<MediaSource | undefined> {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const scheme = useScheme();
-  const { bottom } = useSafeAreaInsets();
-  const { showActionSheetWithOptions } = useActionSheet();
+  const showMenu = useActionMenu();
   const isDesktop = useLayout().isSplit && !hasCamera();
-  if (isDesktop) return () => Promise.resolve('library');
-
-  const sheet = {
-    title: t('media.add'),
-    options: [...SOURCES.map(({ source }) => t(`media.source.${source}`)), t('common.cancel')],
-    icons: [...SOURCES, { icon: 'close' as const }].map(({ icon }) => (
-      <Icon key={icon} name={icon} size={24} />
-    )),
-    cancelButtonIndex: SOURCES.length,
-    useModal: true,
-    userInterfaceStyle: scheme,
-    containerStyle: { ...styles.sheet, paddingBottom: bottom + 8 },
-    titleTextStyle: styles.title,
-    textStyle: styles.option,
-  };
-  return () =>
-    new Promise((resolve) =>
-      showActionSheetWithOptions(sheet, (index = -1) => resolve(SOURCES[index]?.source)),
-    );
+  const choices = SOURCES.map((each) => ({ ...each, label: t(`media.source.${each.source}`) }));
+  return async () => (isDesktop ? 'library' : (await showMenu(t('media.add'), choices))?.source);
 }
 
 /** Gets photos and videos from the person, and hands each one that is within the limits to `keep`. */
@@ -78,7 +54,7 @@ export function useCapture() {
   async function explain(refusals: string[], onlyCopy: PickedFile | undefined) {
     const file = await onlyCopy?.prepare().catch(() => null);
     const buttons = file
-      ? { confirmLabel: t('media.saveCopy'), cancelLabel: t('common.discard') }
+      ? { confirmLabel: t('media.saveCopy'), cancelLabel: t('common.discard'), needsButton: true }
       : { confirmLabel: t('common.ok'), cancelLabel: null };
     const title = t('media.refused', { count: refusals.length });
     const agrees = await confirm({ title, message: refusals.join('\n\n'), ...buttons });
@@ -115,13 +91,3 @@ export function useCapture() {
 
   return { pick, take };
 }
-
-const useStyles = themedStyles((colors) => ({
-  sheet: {
-    borderTopLeftRadius: RADIUS.large,
-    borderTopRightRadius: RADIUS.large,
-    backgroundColor: colors.raised,
-  },
-  title: { fontFamily: FONTS.bold, fontSize: 18, color: colors.title },
-  option: { fontFamily: FONTS.regular, fontSize: 16, color: colors.text },
-}));
