@@ -38,7 +38,9 @@ test('the office books and dispatches a job with no mouse', async ({ company, op
   await tabTo(page.getByRole('radio', { name: 'Booked' }));
   await keyboard.press('Space');
   const [year, month, date] = day(1).split('-');
-  await tabTo(input(page, 'Date'));
+  await tabTo(button(page, 'Save'));
+  await keyboard.press('Enter');
+  await expect(input(page, 'Date')).toBeFocused();
   await keyboard.type(month + date + year);
   await tabTo(input(page, 'Arrives from'));
   await keyboard.type('0900A');

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useState, type RefCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -16,6 +16,8 @@ export interface DateTimeInputProps {
   value: string;
   onChange: (value: string) => void;
   placeholder?: string;
+  /** In a browser, lets a form move the focus to its error. */
+  ref?: RefCallback<{ focus: () => void }>;
 }
 
 /** The pickers run in UTC, where every wall-clock time exists once, so the device's zone cannot shift a value. */

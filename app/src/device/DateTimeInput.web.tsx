@@ -5,7 +5,7 @@ import { FONTS, RADIUS } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import type { DateTimeInputProps } from './DateTimeInput';
 
-export function DateTimeInput({ mode, label, value, onChange, placeholder }: DateTimeInputProps) {
+export function DateTimeInput({ mode, label, value, onChange, placeholder, ref }: DateTimeInputProps) {
   const colors = useColors();
   // While it has the focus, the input keeps what is being typed, such as half a year, whatever its owner accepts.
   const [typed, setTyped] = useState<string | null>(null);
@@ -13,6 +13,7 @@ export function DateTimeInput({ mode, label, value, onChange, placeholder }: Dat
   return (
     <>
       <input
+        ref={ref}
         type={mode}
         aria-label={label}
         value={typed ?? value}

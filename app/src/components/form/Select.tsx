@@ -1,7 +1,7 @@
 import { matchesSearch } from '@walkboard/domain/text';
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import type { ChoiceProps } from '../Choices';
 import { EmptyState } from '../EmptyState';
 import { Icon, type IconName } from '../Icon';
@@ -53,7 +53,7 @@ export function ChoiceSheet<Value>({
 }
 
 /** Shows the chosen option, and opens the sheet of all. It goes inside an `Outline`; with an icon it is a filter. */
-export function Select<Value>({ icon, ...choice }: ChoiceProps<Value> & { icon?: IconName }) {
+export function Select<Value>({ icon, ref, ...choice }: ChoiceProps<Value> & { icon?: IconName; ref?: Ref<View> }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = choice.options.find((option) => option.value === choice.value);
@@ -61,7 +61,7 @@ export function Select<Value>({ icon, ...choice }: ChoiceProps<Value> & { icon?:
   const plainColor = chosen ? 'text' : 'quiet';
   return (
     <>
-      <Touchable aria-label={`${choice.label}: ${shown}`} onPress={() => setOpen(true)} style={styles.select}>
+      <Touchable ref={ref} aria-label={`${choice.label}: ${shown}`} onPress={() => setOpen(true)} style={styles.select}>
         {icon && <Icon name={icon} size={18} />}
         <Text variant={icon ? 'small' : 'body'} color={icon ? 'accent' : plainColor} lines={1} grow>
           {shown}
