@@ -21,13 +21,15 @@ interface Props {
   onClose: () => void;
   /** For rows that bring their own padding. */
   flush?: boolean;
+  /** Keeps its full height, so that its search box holds still as the matches change. */
+  tall?: boolean;
   /** Stays in view under the part that scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered: from the bottom on a phone, in the middle of a wider screen. */
-export function Sheet({ title, onClose, flush, footer, children }: Props) {
+export function Sheet({ title, onClose, flush, tall, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isSplit } = useLayout();
@@ -37,7 +39,7 @@ export function Sheet({ title, onClose, flush, footer, children }: Props) {
   if (!useIsFocused()) return null;
   return (
     <Overlay stays label={title} place={isSplit ? 'center' : 'bottom'} onClose={onClose}>
-      <View style={[styles.sheet, isSplit ? styles.floating : { paddingBottom: insets.bottom }]}>
+      <View style={[styles.sheet, tall && styles.tall, isSplit ? styles.floating : { paddingBottom: insets.bottom }]}>
         <Row style={styles.head}>
           <Text role="heading" variant="heading" lines={2} grow>
             {title}
@@ -101,6 +103,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.raised,
     overflow: 'hidden',
   },
+  tall: { height: 720 },
   floating: { borderRadius: RADIUS.large },
   head: { paddingLeft: 16, padding: 8, borderBottomWidth: 1, borderColor: colors.rule },
   foot: { borderTopWidth: 1, borderColor: colors.rule },

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Modal } from 'react-native';
 import { create } from 'zustand';
 import type { TopLayerProps } from './TopLayer';
@@ -19,13 +19,16 @@ export function TopLayer({ label, onEscape, children }: TopLayerProps) {
     useLayers.setState((ids) => [...ids, id], true);
     return () => useLayers.setState((ids) => ids.filter((other) => other !== id), true);
   }, [id]);
+  // Until the render after `onShow`, a layer below would take the focus back.
+  const [isShown, setShown] = useState(false);
+  useEffect(() => void (isShown && focusStart(document.getElementById(id))), [isShown, id]);
   return (
     <Modal
       transparent
       id={id}
       aria-label={label}
       aria-hidden={isCovered}
-      onShow={() => focusStart(document.getElementById(id))}
+      onShow={() => setShown(true)}
       onRequestClose={onEscape}
     >
       {children}

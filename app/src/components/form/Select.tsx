@@ -24,14 +24,15 @@ export function ChoiceSheet<Value>({
 }: ChoiceProps<Value> & { onClose: () => void }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const hasSearch = options.length >= SEARCH_FROM;
   const found = options.filter((option) => matchesSearch(`${option.label} ${option.hint ?? ''}`, typed));
   function choose(chosen: Value) {
     onClose();
     onChange(chosen);
   }
   return (
-    <Sheet flush title={label} onClose={onClose}>
-      {options.length >= SEARCH_FROM && (
+    <Sheet flush tall={hasSearch} title={label} onClose={onClose}>
+      {hasSearch && (
         <Stack pad={16}>
           <SearchBox value={typed} onChange={setTyped} />
         </Stack>

@@ -26,6 +26,7 @@ export function CustomerPicker({ onPick, onNew, onClose }: Props) {
   return (
     <Sheet
       flush
+      tall
       title={t('customers.choose')}
       onClose={onClose}
       footer={onNew && <Button kind="outlined" icon="add" label={t('customers.add')} onPress={onNew} />}

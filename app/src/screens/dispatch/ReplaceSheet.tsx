@@ -80,11 +80,12 @@ function Replacements({
       />
     </>
   );
+  const hasSearch = all.length >= SEARCH_FROM;
   return (
-    <Sheet flush title={t('dispatch.replace.title', { name })} footer={footer} onClose={onClose}>
+    <Sheet flush tall={hasSearch} title={t('dispatch.replace.title', { name })} footer={footer} onClose={onClose}>
       <Stack style={styles.top}>
         <Text variant="small">{`${t('common.job', { number: job.number })} · ${spanText(crew)}`}</Text>
-        {all.length >= SEARCH_FROM && <SearchBox value={typed} onChange={setTyped} />}
+        {hasSearch && <SearchBox value={typed} onChange={setTyped} />}
       </Stack>
       <Loaded query={query}>
         {(board) => (
