@@ -92,7 +92,9 @@ test('sheets and dialogs are accessible, fit, hold the focus and give it back', 
     }
     for (const opener of openers) {
       await page.keyboard.press('Escape');
-      await expect.poll(() => opener.evaluate((element) => element === document.activeElement), link).toBe(true);
+      await expect
+        .poll(() => opener.evaluate((element) => element === document.activeElement), link)
+        .toBe(true);
     }
   }
 });

@@ -1,7 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { routes } from '@walkboard/domain/api/routes';
-import axios from 'axios';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppRegistry, Linking } from 'react-native';
 import { memoryServer } from '../standIns/memoryServer';
@@ -24,16 +23,27 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key) => mockKeychain.delete(key),
 }));
 
-/** Answers axios from the in-memory server, and gives the addresses of the sockets that the app opens. */
+/** Answers requests from the in-memory server, and gives the addresses of the sockets that the app opens. */
 function serveAt(origin, server) {
-  axios.defaults.adapter = async ({ url, method, data, headers }) => {
-    const [address, search] = url.split('?');
-    const [name] = Object.entries(routes).find(
-      ([, route]) => route.method === method.toUpperCase() && origin + route.path === address,
-    );
-    const input = { query: Object.fromEntries(new URLSearchParams(search)), body: data && JSON.parse(data) };
-    const { status, text } = await server.transport({ name, input, headers });
-    return { status, data: text, headers: {} };
+  globalThis.XMLHttpRequest = class {
+    headers = {};
+    onloadend = null;
+    open = (method, url) => Object.assign(this, { method, url });
+    setRequestHeader = (name, value) => (this.headers[name.toLowerCase()] = value);
+    getAllResponseHeaders = () => '';
+    abort() {}
+    async send(body) {
+      const [address, search] = this.url.split('?');
+      const matchOf = ({ path }) =>
+        new RegExp(`^${origin}${path.replace(/:(\w+)/g, '(?<$1>[\\w-]{36})')}$`).exec(address);
+      const [name, route] = Object.entries(routes).find(
+        ([, each]) => each.method === this.method && matchOf(each),
+      );
+      const query = Object.fromEntries(new URLSearchParams(search));
+      const input = { params: matchOf(route).groups, query, body: JSON.parse(body) };
+      const { status, text } = await server.transport({ name, input, headers: this.headers });
+      Object.assign(this, { status, responseText: text }).onloadend();
+    }
   };
   const sockets = [];
   globalThis.WebSocket = class extends EventTarget {

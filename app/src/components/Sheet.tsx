@@ -39,7 +39,13 @@ export function Sheet({ title, onClose, flush, tall, footer, children }: Props) 
   if (!useIsFocused()) return null;
   return (
     <Overlay stays label={title} place={isSplit ? 'center' : 'bottom'} onClose={onClose}>
-      <View style={[styles.sheet, tall && styles.tall, isSplit ? styles.floating : { paddingBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.sheet,
+          tall && styles.tall,
+          isSplit ? styles.floating : { paddingBottom: insets.bottom },
+        ]}
+      >
         <Row style={styles.head}>
           <Text role="heading" variant="heading" lines={2} grow>
             {title}

@@ -34,7 +34,9 @@ export function useActionMenu(): ShowMenu {
       titleTextStyle: styles.title,
       textStyle: styles.option,
     };
-    return new Promise((resolve) => showActionSheetWithOptions(sheet, (index = -1) => resolve(choices[index])));
+    return new Promise((resolve) =>
+      showActionSheetWithOptions(sheet, (index = -1) => resolve(choices[index])),
+    );
   };
 }
 

@@ -32,6 +32,10 @@ export function useActionMenu(): ShowMenu {
         // The sheet closes just before it reports a choice.
         queueMicrotask(() => resolve(undefined));
       }
-      setMenu({ title, onClose, actions: choices.map((choice) => ({ ...choice, onPress: () => resolve(choice) })) });
+      setMenu({
+        title,
+        onClose,
+        actions: choices.map((choice) => ({ ...choice, onPress: () => resolve(choice) })),
+      });
     });
 }

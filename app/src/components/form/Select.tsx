@@ -54,7 +54,11 @@ export function ChoiceSheet<Value>({
 }
 
 /** Shows the chosen option, and opens the sheet of all. It goes inside an `Outline`; with an icon it is a filter. */
-export function Select<Value>({ icon, ref, ...choice }: ChoiceProps<Value> & { icon?: IconName; ref?: Ref<View> }) {
+export function Select<Value>({
+  icon,
+  ref,
+  ...choice
+}: ChoiceProps<Value> & { icon?: IconName; ref?: Ref<View> }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const chosen = choice.options.find((option) => option.value === choice.value);
@@ -62,7 +66,12 @@ export function Select<Value>({ icon, ref, ...choice }: ChoiceProps<Value> & { i
   const plainColor = chosen ? 'text' : 'quiet';
   return (
     <>
-      <Touchable ref={ref} aria-label={`${choice.label}: ${shown}`} onPress={() => setOpen(true)} style={styles.select}>
+      <Touchable
+        ref={ref}
+        aria-label={`${choice.label}: ${shown}`}
+        onPress={() => setOpen(true)}
+        style={styles.select}
+      >
         {icon && <Icon name={icon} size={18} />}
         <Text variant={icon ? 'small' : 'body'} color={icon ? 'accent' : plainColor} lines={1} grow>
           {shown}

@@ -55,13 +55,22 @@ export function DateTimeField<Values extends FieldValues, Parsed>({
   mode,
   ...frame
 }: Bound<Values, Parsed> & { mode: 'date' | 'time' }) {
-  const { field: { ref, ...field }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const zoneName = useZoneName();
   const hint = [mode === 'time' && zoneName, frame.hint].filter(Boolean).join('\n');
   return (
     <Field {...frame} hint={hint} error={fieldState.error?.message}>
       <Outline color={fieldState.error && 'danger'}>
-        <DateTimeInput ref={ref} mode={mode} label={frame.label} value={field.value ?? ''} onChange={field.onChange} />
+        <DateTimeInput
+          ref={ref}
+          mode={mode}
+          label={frame.label}
+          value={field.value ?? ''}
+          onChange={field.onChange}
+        />
       </Outline>
     </Field>
   );
@@ -75,7 +84,10 @@ export function ChoiceField<Values extends FieldValues, Parsed>({
   inline,
   ...frame
 }: Bound<Values, Parsed> & { options: readonly Option<unknown>[]; inline?: boolean }) {
-  const { field: { ref, ...field }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const choice = { label: frame.label, options, value: field.value as unknown, onChange: field.onChange };
   return (
     <Field {...frame} error={fieldState.error?.message}>

@@ -82,7 +82,13 @@ function Replacements({
   );
   const hasSearch = all.length >= SEARCH_FROM;
   return (
-    <Sheet flush tall={hasSearch} title={t('dispatch.replace.title', { name })} footer={footer} onClose={onClose}>
+    <Sheet
+      flush
+      tall={hasSearch}
+      title={t('dispatch.replace.title', { name })}
+      footer={footer}
+      onClose={onClose}
+    >
       <Stack style={styles.top}>
         <Text variant="small">{`${t('common.job', { number: job.number })} · ${spanText(crew)}`}</Text>
         {hasSearch && <SearchBox value={typed} onChange={setTyped} />}
