@@ -131,6 +131,22 @@ test('Reschedule shows clashes as they arise, and moves the job without its crew
   expect((await yard.reread(job)).assignments).toEqual([]);
 });
 
+test('a move is put off by an hour, and its forgotten night on the truck takes one tap', async ({
+  server,
+  open,
+}) => {
+  const { yard, job } = await crewedMove(server);
+  await yard.change('createDay', job, { date: WEDNESDAY, stage: 'unloading' });
+  const page = await open(yard.owner, daysOf(job));
+  await button(page, 'Reschedule').click();
+  await page.getByRole('radio', { name: '+1 h' }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Keep loaded overnight').click();
+  await expect(text(page, 'Truck 1: loaded until Wed, Jun 7, 2090, 8:00 AM')).toBeVisible();
+  await expect(text(page, '12 Elm St')).toBeVisible();
+  expect((await yard.reread(job)).days).toMatchObject([{ startTime: '10:00' }, { startTime: '08:00' }]);
+});
+
 test("a device in Los Angeles plans July in the company's zone, and saving again shifts nothing", async ({
   server,
   open,

@@ -66,7 +66,11 @@ export const dayFields = z.object({
 });
 export type DayFields = z.output<typeof dayFields>;
 
-export const rescheduleFields = z.object({ date: field.date, keepCrew: z.boolean().default(true) });
+/** `date` is the first day's, and `time` the hour at which the crew arrives. */
+const newStart = z.object({ date: field.date, time: field.time.optional() });
+export type NewStart = z.output<typeof newStart>;
+
+export const rescheduleFields = newStart.extend({ keepCrew: z.boolean().default(true) });
 
 export const planRoutes = defineRoutes({
   createAssignment: {
@@ -136,16 +140,16 @@ export const planRoutes = defineRoutes({
   previewReschedule: {
     method: 'GET',
     path: '/reschedule-conflicts',
-    summary: 'The conflicts that moving a job to this date with its crew would meet',
+    summary: 'The conflicts that moving a job to this date and time with its crew would meet',
     access: 'dispatch',
-    query: z.object({ jobId: field.id, date: field.date }),
+    query: newStart.extend({ jobId: field.id }),
     reply: conflictList,
     reads: ['jobs', 'absences', 'clock'],
   },
   rescheduleJob: {
     method: 'POST',
     path: '/jobs/:id/reschedule',
-    summary: 'Move every day of a job, so that its first is on this date',
+    summary: 'Move every day of a job, so that its first is on this date. `time` is a new arrival hour.',
     access: 'dispatch',
     body: rescheduleFields.extend(forceable),
     reply: job,

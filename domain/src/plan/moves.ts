@@ -1,3 +1,4 @@
+import type { NewStart } from '../api/plan';
 import type { Job } from '../api/records/job';
 import {
   addDays,
@@ -84,6 +85,10 @@ function spanDatesLater(span: Span, dates: number, zone: string): Span {
   return { start, end: end > start ? end : addMinutes(start, minutesBetween(span.start, span.end)) };
 }
 
+function minutesLater({ start, end }: Span, minutes: number): Span {
+  return { start: addMinutes(start, minutes), end: addMinutes(end, minutes) };
+}
+
 /** Shifts every day and assignment by whole dates, keeping wall-clock times. */
 export function shiftPlan<P extends Plan>(plan: P, dates: number, zone: string): P {
   return {
@@ -104,8 +109,29 @@ export function shiftArrival({ arrivalStart, arrivalEnd }: Arrival, dates: numbe
 }
 
 /** By how many dates a plan shifts if its first day is to be on `date`. */
-export function datesToShift({ days }: Pick<Plan, 'days'>, date: PlainDate): number {
+function datesToShift({ days }: Pick<Plan, 'days'>, date: PlainDate): number {
   return daysBetween(inOrder(days)[0]?.date ?? date, date);
+}
+
+/** The plan and the arrival window of a job that starts at another date or hour. A new hour moves only the first day. */
+export function reschedule<P extends Plan>(plan: P, window: Arrival, { date, time }: NewStart, zone: string) {
+  const dates = datesToShift(plan, date);
+  const shifted = { plan: shiftPlan(plan, dates, zone), arrival: shiftArrival(window, dates, zone) };
+  const [first] = inOrder(shifted.plan.days);
+  if (!first) return shifted;
+  const { arrivalStart, arrivalEnd } = shifted.arrival;
+  const from = arrivalStart ?? first.start;
+  const shown = toWallClock(from, zone);
+  if (!time || time === shown.time) return shifted;
+
+  const minutes = minutesBetween(from, fromWallClock(shown.date, time, zone));
+  return {
+    plan: moveDay(shifted.plan, first.id, hoursOf(minutesLater(first, minutes), zone)),
+    arrival: {
+      arrivalStart: arrivalStart && addMinutes(arrivalStart, minutes),
+      arrivalEnd: arrivalEnd && addMinutes(arrivalEnd, minutes),
+    },
+  };
 }
 
 /**
@@ -130,8 +156,7 @@ function followArrival<P extends Plan>(plan: P, was: Instant | null, arrival: In
   const from = was ?? first.start;
   const dates = daysBetween(toWallClock(from, zone).date, date);
   const minutes = minutesBetween(datesLater(from, dates, zone), arrival);
-  const { start, end } = spanDatesLater(first, dates, zone);
-  const hours = hoursOf({ start: addMinutes(start, minutes), end: addMinutes(end, minutes) }, zone);
+  const hours = hoursOf(minutesLater(spanDatesLater(first, dates, zone), minutes), zone);
   return moveDay(shiftPlan(plan, dates, zone), first.id, hours);
 }
 

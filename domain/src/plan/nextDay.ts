@@ -1,8 +1,8 @@
 import type { DayFields } from '../api/plan';
-import type { Job } from '../api/records/job';
+import type { Job, JobDay } from '../api/records/job';
 import { addDays, type PlainDate } from '../time';
 import { newDayHours } from './moves';
-import { inOrder } from './plan';
+import { dayAfter, inOrder } from './plan';
 
 type Proposal = Pick<
   DayFields,
@@ -15,6 +15,18 @@ export function usualAddressId({ addresses }: Pick<Job, 'addresses'>, stage: Day
   return (
     addresses.find(({ kind }) => kind === (stage === 'unloading' ? 'destination' : 'origin'))?.id ?? null
   );
+}
+
+/** Where a day's crew reports: its own address, or else the job's last for unloading and its first for the rest. */
+export function placeOf({ addresses }: Pick<Job, 'addresses'>, { addressId, stage }: JobDay) {
+  return addresses.find(({ id }) => id === addressId) ?? addresses.at(stage === 'unloading' ? -1 : 0);
+}
+
+/** The goods are on board as this day ends and go on at a later date, yet nothing holds the trucks meanwhile. */
+export function lacksNightOnTruck({ days }: Pick<Job, 'days'>, day: JobDay): boolean {
+  const next = dayAfter(days, day);
+  if (day.overnightOnTruck || !next || next.date === day.date) return false;
+  return ['loading', 'driving'].includes(day.stage) && ['driving', 'unloading'].includes(next.stage);
 }
 
 /**

@@ -3,7 +3,7 @@ import { DONE } from '@walkboard/domain/api/fields';
 import type { planRoutes } from '@walkboard/domain/api/plan';
 import { can } from '@walkboard/domain/permissions';
 import { crewsVersion } from '@walkboard/domain/plan/crews';
-import { arrivalDrift, datesToShift, newDayHours, shiftPlan } from '@walkboard/domain/plan/moves';
+import { arrivalDrift, newDayHours, reschedule } from '@walkboard/domain/plan/moves';
 import { canLoseDay, crewsOf } from '@walkboard/domain/plan/plan';
 import { isClosed } from '@walkboard/domain/status';
 import { editTime, findRepeat } from '../db/records';
@@ -110,19 +110,20 @@ export const planHandlers: Handlers<typeof planRoutes> = {
 
   async previewReschedule(call) {
     const job = await readJob(call, call.query.jobId);
-    const moved = shiftPlan(job, datesToShift(job, call.query.date), call.company.timezone);
-    return { conflicts: await findConflicts(call, job, job, moved) };
+    const { plan } = reschedule(job, job, call.query, call.company.timezone);
+    return { conflicts: await findConflicts(call, job, job, plan) };
   },
 
   async rescheduleJob(call) {
     const { params, body, company } = call;
-    const { job, before } = await changePlan(call, ['jobs', params.id], body, (plan, { status }) => {
-      if (isClosed(status)) throw jobClosed();
+    const { job, before } = await changePlan(call, ['jobs', params.id], body, (plan, stored) => {
+      if (isClosed(stored.status)) throw jobClosed();
       if (plan.days.length === 0) throw notScheduled();
       const kept = body.keepCrew ? plan : { ...plan, assignments: [] };
-      return shiftPlan(kept, datesToShift(plan, body.date), company.timezone);
+      return reschedule(kept, stored, body, company.timezone).plan;
     });
-    await moveArrival(call, job, datesToShift(before, body.date));
+    const { arrival } = reschedule(before, job, body, company.timezone);
+    await call.db.updateTable('jobs').set(arrival).where('id', '=', job.id).execute();
     return readJob(call, job.id);
   },
 };

@@ -3,14 +3,7 @@ import { spansOfPlan } from '@walkboard/domain/plan/busy';
 import { conflictsOf, holderOf } from '@walkboard/domain/plan/clashes';
 import { fillRoles } from '@walkboard/domain/plan/crewRoles';
 import { crewsOfDayBefore, editedCrew, emptyCrew } from '@walkboard/domain/plan/crews';
-import {
-  datesToShift,
-  editedHours,
-  moveDay,
-  newDayHours,
-  shiftArrival,
-  shiftPlan,
-} from '@walkboard/domain/plan/moves';
+import { editedHours, moveDay, newDayHours, reschedule } from '@walkboard/domain/plan/moves';
 import { crewsOf, inOrder } from '@walkboard/domain/plan/plan';
 import { nowInstant } from '@walkboard/domain/time';
 import { found, page, refusal, type MemoryHandlers } from './records';
@@ -109,17 +102,14 @@ export const handlers: MemoryHandlers = {
   previewReschedule({ data, query }) {
     const job = found(data.jobs, query.jobId);
     return {
-      conflicts: conflictsOfChange(
-        data,
-        shiftPlan(job, datesToShift(job, query.date), data.company.timezone),
-      ),
+      conflicts: conflictsOfChange(data, reschedule(job, job, query, data.company.timezone).plan),
     };
   },
 
   rescheduleJob({ data, params, body }) {
     const job = found(data.jobs, params.id);
-    const [dates, zone] = [datesToShift(job, body.date), data.company.timezone];
     const kept = body.keepCrew ? job : { ...job, assignments: [] };
-    return store(data, { ...shiftPlan(kept, dates, zone), ...shiftArrival(job, dates, zone) }, body);
+    const { plan, arrival } = reschedule(kept, job, body, data.company.timezone);
+    return store(data, { ...plan, ...arrival }, body);
   },
 };

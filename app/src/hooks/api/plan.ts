@@ -1,4 +1,4 @@
-import type { PlainDate } from '@walkboard/domain/time';
+import type { NewStart } from '@walkboard/domain/api/plan';
 import { useReply, useWrite } from './core';
 
 export const useSaveDayAssignments = () => useWrite('saveDayAssignments');
@@ -7,5 +7,5 @@ export const useUpdateDay = () => useWrite('updateDay');
 export const useDeleteDay = () => useWrite('deleteDay');
 export const useRescheduleJob = () => useWrite('rescheduleJob');
 
-export const useReschedulePreview = (jobId: string, date: PlainDate) =>
-  useReply('previewReschedule', { query: { jobId, date } });
+export const useReschedulePreview = (jobId: string, start: NewStart) =>
+  useReply('previewReschedule', { query: { jobId, ...start } });

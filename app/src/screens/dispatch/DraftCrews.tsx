@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { settledCrews, troublesOf, type Board, type Crew } from '@walkboard/domain/dispatch/board';
 import { isBlank, takeOff } from '@walkboard/domain/dispatch/draft';
 import type { Suggestion } from '@walkboard/domain/dispatch/suggestCrew';
@@ -35,13 +36,14 @@ function SuggestionNotice({ takenOff, unfilled }: Suggestion) {
 /** The day as it would be saved, with each crew's hours, lead and driver to change. */
 export function DraftCrews({ board, draft, onOpenPicker }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [hoursOfId, setHoursOfId] = useState<string>();
   const crews = useCrewTitles()(settledCrews(board, draft.crews));
   const hoursOf = crews.find(({ id }) => id === hoursOfId);
   const hasPicks = !crews.every(isBlank);
-  const hasClash = crews.some((crew) => troublesOf(board, crew).clashes.length > 0);
+  const clashes = crews.flatMap((crew) => troublesOf(board, crew).clashes);
   // A clash that comes about after a suggestion outdates its notice.
-  const offersSwap = hasClash && !draft.suggestion?.unfilled.includes('loadedTruck');
+  const offersSwap = clashes.length > 0 && !draft.suggestion?.unfilled.includes('loadedTruck');
 
   function actionsFor(crew: Crew, { id, isTruck }: Member): Action[] {
     const giveRole = (role: 'leadId' | 'driverId') => () =>
@@ -82,6 +84,15 @@ export function DraftCrews({ board, draft, onOpenPicker }: Props) {
   return (
     <Page>
       {offersSwap && <Banner icon="flash-outline" text={t('dispatch.swapHint')} />}
+      {clashes.some(({ kind }) => kind === 'overrun') && (
+        <Button
+          kind="outlined"
+          size="small"
+          icon="time-outline"
+          label={t('dispatch.startLater')}
+          onPress={() => navigation.navigate('Reschedule', { jobId: board.job.id })}
+        />
+      )}
       {!offersSwap && draft.suggestion && <SuggestionNotice {...draft.suggestion} />}
       {crews.map((crew) => (
         <CrewCard

@@ -1,5 +1,6 @@
 import type { Assignment, Job } from '@walkboard/domain/api/records/job';
 import { driverOf } from '@walkboard/domain/plan/crewRoles';
+import { placeOf } from '@walkboard/domain/plan/nextDay';
 import { useTranslation } from 'react-i18next';
 import { FilledCard, IconLine } from '@/components/Card';
 import { Chip, StatusChip } from '@/components/Chip';
@@ -26,8 +27,7 @@ export function ShiftCard({ job, assignment, withDate, selected, onPress }: Prop
   const driverId = driverOf(assignment);
 
   const day = job.days.find(({ id }) => id === assignment.jobDayId);
-  const usualAddress = day?.stage === 'unloading' ? job.addresses.at(-1) : job.addresses[0];
-  const address = job.addresses.find(({ id }) => id === day?.addressId) ?? usualAddress;
+  const address = day && placeOf(job, day);
   const crewmates = userIds.flatMap((id, index) => {
     if (id === user.id) return [];
     const parts = [id === leadId && t('myJobs.lead'), id === driverId && t('myJobs.driver')].filter(Boolean);

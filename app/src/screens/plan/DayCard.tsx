@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job, JobDay } from '@walkboard/domain/api/records/job';
+import { placeOf } from '@walkboard/domain/plan/nextDay';
 import { canLoseDay, crewsOf } from '@walkboard/domain/plan/plan';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/Button';
@@ -57,7 +58,7 @@ export function DayCard({ job, day, editable }: Props & { editable: boolean }) {
   const formats = useFormats();
   const dayLabel = useDayLabel();
   const hoursText = useHoursText();
-  const address = job.addresses.find(({ id }) => id === day.addressId);
+  const address = (day.stage !== 'driving' || day.addressId !== null) && placeOf(job, day);
   const dates = [...new Set(job.days.map(({ date }) => date))];
   const nth = t('plan.days.nthOf', { nth: dates.indexOf(day.date) + 1, count: dates.length });
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@walkboard/domain/api/records/job';
 import { holdUntil } from '@walkboard/domain/plan/holds';
+import { lacksNightOnTruck } from '@walkboard/domain/plan/nextDay';
 import { isClosed } from '@walkboard/domain/status';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { Page } from '@/components/Screen';
 import { useCan, useMe } from '@/hooks/useAccount';
 import { DayCard } from './DayCard';
 import { DayPricesNotice } from './DayPricesNotice';
-import { NightOnTruck } from './NightOnTruck';
+import { NightOffTruck, NightOnTruck } from './NightOnTruck';
 import { STAGE_ICONS } from './stageIcons';
 import { TimelineStep } from './TimelineStep';
 
@@ -30,6 +31,11 @@ function Timeline({ job, editable }: { job: Job; editable: boolean }) {
             {until !== null && (
               <TimelineStep pause icon="moon-outline" last={last}>
                 <NightOnTruck job={job} day={day} until={until} />
+              </TimelineStep>
+            )}
+            {editable && !isClosed(job.status) && lacksNightOnTruck(job, day) && (
+              <TimelineStep pause icon="moon-outline" last={false}>
+                <NightOffTruck job={job} day={day} />
               </TimelineStep>
             )}
           </Fragment>

@@ -1,9 +1,9 @@
-import type { Job } from '@walkboard/domain/api/records/job';
-import { datesToShift, shiftPlan } from '@walkboard/domain/plan/moves';
-import { addDays, type PlainDate } from '@walkboard/domain/time';
+import type { NewStart } from '@walkboard/domain/api/plan';
+import type { Job, JobDay } from '@walkboard/domain/api/records/job';
+import { reschedule } from '@walkboard/domain/plan/moves';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
+import { Card, IconLine } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -16,12 +16,12 @@ import { useDayLabel } from './useDayLabel';
 
 interface Props {
   job: Job;
-  date: PlainDate;
+  start: NewStart;
 }
 
-function Clashes({ job, date }: Props) {
+function Clashes({ job, start }: Props) {
   const { t } = useTranslation();
-  const { data, error, isPaused, refetch } = useReschedulePreview(job.id, date);
+  const { data, error, isPaused, refetch } = useReschedulePreview(job.id, start);
   if (error || isPaused) {
     const retry = error ? { label: t('common.retry'), onPress: refetch } : undefined;
     return <Banner tone="warning" text={t('plan.reschedule.unchecked')} action={retry} />;
@@ -35,20 +35,28 @@ function Clashes({ job, date }: Props) {
   );
 }
 
-/** What moving the job to `date` would come to: who would be busy, and where each day would land. */
-export function ReschedulePreview({ job, date, withCrew }: Props & { withCrew: boolean }) {
+/** What moving the job to `start` would come to: who would be busy, and where each day would land. */
+export function ReschedulePreview({ job, start, withCrew }: Props & { withCrew: boolean }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
   const dayLabel = useDayLabel();
-  const dates = datesToShift(job, date);
-  const { days } = shiftPlan(job, dates, useMe().company.timezone);
+  const { plan, arrival } = reschedule(job, job, start, useMe().company.timezone);
+
+  function formerly({ id, date, start: startsAt }: JobDay) {
+    const was = job.days.find((day) => day.id === id);
+    if (!was || was.start === startsAt) return null;
+    return t('plan.reschedule.was', {
+      when: was.date === date ? formats.time(was.start) : formats.date(was.date),
+    });
+  }
+
   return (
     <>
-      {date < today && <Banner tone="warning" text={t('plan.reschedule.past')} />}
-      {withCrew && <Clashes job={job} date={date} />}
+      {start.date < today && <Banner tone="warning" text={t('plan.reschedule.past')} />}
+      {withCrew && <Clashes job={job} start={start} />}
       <Card title={t('plan.reschedule.newPlan')} icon="calendar-outline">
-        {days.map((day) => (
+        {plan.days.map((day) => (
           <Row key={day.id} gap={12} align="flex-start">
             <Icon name={STAGE_ICONS[day.stage]} />
             <Stack gap={0} grow>
@@ -56,9 +64,7 @@ export function ReschedulePreview({ job, date, withCrew }: Props & { withCrew: b
                 <Text variant="strong" grow>
                   {formats.date(day.date)}
                 </Text>
-                <Text variant="caption">
-                  {t('plan.reschedule.was', { date: formats.date(addDays(day.date, -dates)) })}
-                </Text>
+                <Text variant="caption">{formerly(day)}</Text>
               </Row>
               <Text variant="small">
                 {dayLabel(job, day)} · {formats.hours(day.start, day.end)}
@@ -66,6 +72,13 @@ export function ReschedulePreview({ job, date, withCrew }: Props & { withCrew: b
             </Stack>
           </Row>
         ))}
+        {!!arrival.arrivalStart && (
+          <IconLine icon="call-outline">
+            {t('plan.reschedule.tellCustomer', {
+              hours: formats.hours(arrival.arrivalStart, arrival.arrivalEnd),
+            })}
+          </IconLine>
+        )}
       </Card>
     </>
   );

@@ -1,6 +1,6 @@
 import { rescheduleFields } from '@walkboard/domain/api/plan';
-import type { Job } from '@walkboard/domain/api/records/job';
-import { addDays, type PlainDate } from '@walkboard/domain/time';
+import type { Job, JobDay } from '@walkboard/domain/api/records/job';
+import { addDays, addMinutes, toWallClock } from '@walkboard/domain/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -12,6 +12,7 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { Stack } from '@/components/Layout';
 import { showSuccess } from '@/components/Toast';
 import { useRescheduleJob } from '@/hooks/api/plan';
+import { useMe } from '@/hooks/useAccount';
 import { useFormats, useToday } from '@/hooks/useFormats';
 import { crewNames } from './crewNames';
 import { ReschedulePreview } from './ReschedulePreview';
@@ -24,26 +25,45 @@ const USUAL_MOVES = [
   ['weekLater', 7],
 ] as const;
 
-function RescheduleForm({ job, firstDate }: { job: Job; firstDate: PlainDate }) {
+const USUAL_DELAY_MINUTES = [30, 60, 120];
+
+const formFields = rescheduleFields.required({ time: true });
+
+function RescheduleForm({ job, firstDay }: { job: Job; firstDay: JobDay }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
   const reschedule = useRescheduleJob();
   const { saveChecked } = useConflicts();
-  const form = useAppForm(rescheduleFields, { date: firstDate, keepCrew: true });
+  const { timezone } = useMe().company;
+  const startsAt = job.arrivalStart ?? firstDay.start;
+  const planned = { date: firstDay.date, time: toWallClock(startsAt, timezone).time };
+  const form = useAppForm(formFields, { ...planned, keepCrew: true });
   const { control } = form;
   const values = useWatch({ control });
-  const date = rescheduleFields.safeParse(values).data?.date;
+  const start = formFields.safeParse(values).data;
+  const isMoved = values.date !== planned.date || values.time !== planned.time;
   const crew = crewNames(job.assignments);
 
-  async function save(fields: z.output<typeof rescheduleFields>) {
-    if (fields.date === firstDate) return true;
+  const choose = (name: 'date' | 'time') => (chosen: string) =>
+    form.setValue(name, chosen, { shouldDirty: true, shouldValidate: true });
+  const delays = USUAL_DELAY_MINUTES.map((minutes) => ({
+    value: toWallClock(addMinutes(startsAt, minutes), timezone).time,
+    label: `+${formats.duration(minutes)}`,
+  })).filter(({ value }) => value > planned.time);
+
+  async function save(fields: z.output<typeof formFields>) {
+    if (!isMoved) return true;
     const moved = await saveChecked(
       (forcing) => reschedule.mutateAsync({ params: { id: job.id }, body: { ...fields, ...forcing } }),
       { confirmLabel: t('plan.reschedule.anyway') },
     );
-    if (moved)
-      showSuccess(t('plan.reschedule.done', { number: job.number, date: formats.date(fields.date) }));
+    if (!moved) return false;
+    const when =
+      moved.arrivalStart && fields.time !== planned.time
+        ? formats.dateTime(moved.arrivalStart)
+        : formats.date(fields.date);
+    showSuccess(t('plan.reschedule.done', { number: job.number, when }));
     return moved;
   }
 
@@ -55,7 +75,7 @@ function RescheduleForm({ job, firstDate }: { job: Job; firstDate: PlainDate }) 
       onSave={save}
     >
       <IconLine icon="calendar-outline">
-        {t('plan.reschedule.now', { date: formats.date(firstDate) })}
+        {t('plan.reschedule.now', { when: `${formats.date(planned.date)}, ${formats.time(startsAt)}` })}
       </IconLine>
       <Stack gap={8}>
         <DateTimeField
@@ -67,12 +87,23 @@ function RescheduleForm({ job, firstDate }: { job: Job; firstDate: PlainDate }) 
         <Segmented
           label={t('plan.reschedule.quick')}
           options={USUAL_MOVES.map(([name, dates]) => ({
-            value: addDays(firstDate, dates),
+            value: addDays(planned.date, dates),
             label: t(`plan.reschedule.${name}`),
           })).filter(({ value }) => value >= today)}
-          value={date}
-          onChange={(chosen) => form.setValue('date', chosen, { shouldDirty: true, shouldValidate: true })}
+          value={values.date}
+          onChange={choose('date')}
         />
+      </Stack>
+      <Stack gap={8}>
+        <DateTimeField control={control} name="time" mode="time" label={t('jobs.arrival.from')} />
+        {delays.length > 0 && (
+          <Segmented
+            label={t('plan.reschedule.delays')}
+            options={delays}
+            value={values.time}
+            onChange={choose('time')}
+          />
+        )}
       </Stack>
       {!!crew && (
         <SwitchField
@@ -82,8 +113,12 @@ function RescheduleForm({ job, firstDate }: { job: Job; firstDate: PlainDate }) 
           hint={values.keepCrew ? crew : t('plan.reschedule.crewDropped')}
         />
       )}
-      {!!date && date !== firstDate && (
-        <ReschedulePreview job={job} date={date} withCrew={Boolean(crew && values.keepCrew)} />
+      {start && isMoved && (
+        <ReschedulePreview
+          job={job}
+          start={{ date: start.date, time: start.time }}
+          withCrew={Boolean(crew && values.keepCrew)}
+        />
       )}
     </FormScreen>
   );
@@ -93,7 +128,7 @@ export function RescheduleScreen({ jobId }: { jobId: string }) {
   const { t } = useTranslation();
   return (
     <WithJob jobId={jobId} title={t('plan.reschedule.title')}>
-      {(job) => job.days[0] && <RescheduleForm job={job} firstDate={job.days[0].date} />}
+      {(job) => job.days[0] && <RescheduleForm job={job} firstDay={job.days[0]} />}
     </WithJob>
   );
 }
