@@ -256,7 +256,7 @@ test('two trucks each get their own people, lead and hours in one save', async (
   await expect(row(page, 'Hal Hill')).toContainText('On Truck 1');
   await row(page, 'Hal Hill').click();
   await member(page, 'Hal Hill').click();
-  await button(page, 'Make lead').click();
+  await button(page, 'Make crew lead').click();
   await member(page, 'Change hours').last().click();
   await input(page, 'End').fill('15:00');
   await button(page, 'Done').click();

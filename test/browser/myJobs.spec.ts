@@ -18,7 +18,7 @@ test('acceptance check 11: a helper who opens Today gets only My Jobs, with no m
   const page = await open(helper, 'today');
   await expect(heading(page, 'My Jobs')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Carla Customer' })).toContainText(
-    /9:00 AM–1:00 PM.*12 Elm Street.*Fay Foreman \(lead\).*Truck 2/,
+    /9:00\sAM–1:00\sPM.*12 Elm Street.*Fay Foreman \(crew lead\).*Truck 2/,
   );
   await expect(page.getByRole('tab')).toHaveCount(0);
   await expect(page.locator('body')).not.toContainText(/\$|Owed|Someone Else/);
@@ -101,7 +101,7 @@ test('an owner on the crew goes from the job to their clock, and once it is done
   open,
 }) => {
   const { owner, job, params } = await crewedMove(company);
-  await assign(owner, job, [owner]);
+  await assign(await company.hire('dispatcher'), job, [owner]);
   const page = await open(owner, `jobs/${job.id}`);
   await expect(text(page, 'No answer yet')).toHaveCount(3);
   await button(page, 'Open clock').click();

@@ -21,7 +21,7 @@ export const attention = texts({
     unassigned: 'No truck or crew yet',
     noTruck: 'No truck',
     noDriver: 'No driver',
-    noLead: 'No lead',
+    noLead: 'No crew lead',
     fewMovers: '{{movers}} of {{needed}} movers',
     overCapacity: '{{volume}} cu ft to move, room for {{capacity}}',
     shortRest: '{{names}} drives after only {{duration}} of rest',

@@ -2,14 +2,14 @@ import { texts } from './texts';
 
 export const myJobs = texts({
   en: {
-    empty: 'No jobs for you this week',
+    empty: 'No jobs for you in the next 7 days',
     emptyHint: 'When the office puts you on a move, it shows here.',
     noneToday: 'You have no moves today.',
     stillRunning: 'Still running',
     arrive: 'Arrival {{hours}}',
     noTruck: 'No truck',
     alone: 'Only you so far',
-    lead: 'Lead',
+    lead: 'Crew lead',
     driver: 'Driver',
     youLead: 'You lead',
     youDrive: 'You drive',
@@ -22,6 +22,7 @@ export const myJobs = texts({
     },
     was: 'Was {{date}}',
     gotIt: 'Got it',
+    gotAll: 'Got all {{number}} changes',
     answerOffline: '“Got it” needs a connection.',
     moreNotices_one: '{{count}} more change',
     moreNotices_other: '{{count}} more changes',
@@ -29,7 +30,7 @@ export const myJobs = texts({
     unansweredRemovals: 'Taken off, with no answer yet: {{names}}',
   },
   es: {
-    empty: 'No tienes trabajos esta semana',
+    empty: 'No tienes trabajos en los próximos 7 días',
     emptyHint: 'Cuando la oficina te asigne una mudanza, aparecerá aquí.',
     noneToday: 'Hoy no tienes mudanzas.',
     stillRunning: 'Todavía en curso',
@@ -49,6 +50,7 @@ export const myJobs = texts({
     },
     was: 'Antes: {{date}}',
     gotIt: 'Entendido',
+    gotAll: 'Entendidos los {{number}} cambios',
     answerOffline: 'Para responder «Entendido» hace falta conexión.',
     moreNotices_one: '{{count}} cambio más',
     moreNotices_other: '{{count}} cambios más',
