@@ -173,6 +173,22 @@ describe('a reschedule', () => {
     expect(body.days.map(({ date }) => date)).toEqual([WEDNESDAY, THURSDAY]);
   });
 
+  test('to another hour moves the window, the first day and its crew, and is checked at that hour', async () => {
+    await yard.assign(job, [ana]);
+    await yard.change('createDay', job, { date: WEDNESDAY, startTime: '08:00' });
+    await yard.assign(await yard.book({ time: '15:00' }), [ana]);
+    const query = { jobId: job.id, date: TUESDAY, time: '11:30' };
+    expect(await yard.owner.call('previewReschedule', { query })).toMatchObject({
+      conflicts: [{ name: 'Ana' }],
+    });
+    const { body } = await yard.change('rescheduleJob', job, { date: TUESDAY, time: '10:30' });
+    expect(body).toMatchObject({
+      ...arriving(TUESDAY, '10:30'),
+      days: [{ startTime: '10:30', endTime: '14:30' }, { startTime: '08:00' }],
+      assignments: [hours('10:30', '14:30')],
+    });
+  });
+
   test('meets the conflicts that its preview showed, and none without its crew', async () => {
     await yard.assign(job, [ana]);
     await yard.assign(await yard.book({ date: THURSDAY }), [ana]);
@@ -195,4 +211,13 @@ test("a completed job's days cannot be removed", async () => {
   });
   await server.db.updateTable('jobs').set({ status: 'completed' }).where('id', '=', id).execute();
   expect((await owner.send('DELETE', `/days/${second.id}`)).body.code).toBe('job_closed');
+});
+
+test('the activity log says who cancelled a job, once', async () => {
+  await yard.change('updateJob', job, { status: 'cancelled' });
+  await yard.change('updateJob', job, { status: 'cancelled' });
+  const { items } = await yard.owner.call('listActivity');
+  expect(items.filter(({ kind }) => kind === 'job_cancelled')).toMatchObject([
+    { actorName: 'Olive Owner', jobNumber: job.number },
+  ]);
 });

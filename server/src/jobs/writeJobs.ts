@@ -2,6 +2,7 @@ import type { jobRoutes } from '@walkboard/domain/api/jobs';
 import { NO_WINDOW, windowAfter, windowProblem, type ArrivalWindow } from '@walkboard/domain/arrival';
 import { nextStatuses, type JobStatus } from '@walkboard/domain/status';
 import { nowInstant } from '@walkboard/domain/time';
+import { logActivity } from '../company/logActivity';
 import { endOpenEntries } from '../crew/endOpenEntries';
 import { addCustomer } from '../customers/customers';
 import { editRecord, editTime, findRepeat, lockRecord, newRecord } from '../db/records';
@@ -83,5 +84,7 @@ export async function updateJob(call: Call<typeof jobRoutes.updateJob>): Promise
   });
   if (addresses) await saveAddresses(call, after.id, addresses);
   await followJob(call, before, after, { force, accepted });
-  if (isCancelling) await endOpenEntries(call, after.id);
+  if (!isCancelling) return;
+  await endOpenEntries(call, after.id);
+  await logActivity(call, { kind: 'job_cancelled', jobId: after.id, jobNumber: after.number });
 }

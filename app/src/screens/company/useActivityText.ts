@@ -51,6 +51,8 @@ export function useActivityText() {
           actor,
           fields: listText(entry.fields.map((field) => midSentence(shared(`company.field.${field}`)))),
         });
+      case 'job_cancelled':
+        return t(entry.kind, { actor, number: entry.jobNumber });
       case 'assignment_forced':
         return t(entry.kind, { actor, number: entry.jobNumber, names: listText(entry.names) });
       case 'note_removed':

@@ -34,6 +34,7 @@ const happening = z.discriminatedUnion('kind', [
     ]),
   }),
   z.object({ kind: z.literal('profile_changed'), fields: z.array(z.enum(PROFILE_FIELDS)) }),
+  onJob.extend({ kind: z.literal('job_cancelled') }),
   /** `names` are the people and trucks that were busy. */
   onJob.extend({ kind: z.literal('assignment_forced'), names: z.array(z.string()) }),
   onJob.extend({
@@ -78,6 +79,7 @@ export const GROUP_OF_KIND: Record<Happening['kind'], ActivityGroup> = {
   phone_changed: 'people',
   person_deactivated: 'people',
   person_reactivated: 'people',
+  job_cancelled: 'dispatch',
   assignment_forced: 'dispatch',
   note_removed: 'notes',
   note_restored: 'notes',
