@@ -13,7 +13,16 @@ import { driverOf, fillRoles } from '../plan/crewRoles';
 import { crewsOfDayBefore } from '../plan/crews';
 import { holdUntil } from '../plan/holds';
 import { crewsOf, dayBefore, type PlanAssignment } from '../plan/plan';
-import { addDays, datesSpan, daysBetween, earlierOf, laterOf, toWallClock, type Span } from '../time';
+import {
+  addDays,
+  datesSpan,
+  daysBetween,
+  earlierOf,
+  laterOf,
+  overlaps,
+  toWallClock,
+  type Span,
+} from '../time';
 import { needsTruck, staffingOf } from './staffing';
 
 /** One day of a job, with all the people and trucks that could work it. */
@@ -100,6 +109,18 @@ export function veteransOf({ job, day }: Board): Set<string> {
   return new Set(
     crewsOfDayBefore(job, day).flatMap(({ truckId, userIds = [] }) => userIds.concat(truckId ?? [])),
   );
+}
+
+/** The ids of the people and trucks that go out with any of these people on another job that date. */
+export function companionsOf(board: Board, userIds: readonly string[]): Set<string> {
+  const date = datesSpan(board.day.date, 1, board.zone);
+  const crewIdsOf = ({ busy }: OnHand) =>
+    busy
+      .filter((span) => span.kind === 'assignment' && span.jobId !== board.job.id && overlaps(span, date))
+      .map(({ assignmentId }) => assignmentId);
+  const shared = new Set(board.people.filter(({ id }) => userIds.includes(id)).flatMap(crewIdsOf));
+  const holders = [...board.people, ...board.trucks];
+  return new Set(holders.filter((each) => crewIdsOf(each).some((id) => shared.has(id))).map(({ id }) => id));
 }
 
 /** The crew with the lead and driver that the server would fill in. */

@@ -323,3 +323,20 @@ test('it never picks anyone busy or twice, and reports a gap only if nobody free
   });
   fc.assert(property, { seed: 630, numRuns: 300 });
 });
+
+test('a crew that has another job that date stays together, and on its truck if the load fits', () => {
+  const afternoon = hours('14:00', '17:00');
+  const tired = { busy: [afternoon], weekMinutes: 180 };
+  const people = [
+    person('Fay', 'foreman', tired),
+    person('Dan', 'driver'),
+    person('Don', 'driver', tired),
+    person('Hal', 'helper'),
+    person('Ian', 'helper', tired),
+  ];
+  const trucks = [truck('small', 450), truck('medium', 1100, afternoon), truck('large', 1700)];
+  const crewsFor = (volumeCuFt) => suggest({ people, trucks, volumeCuFt }).crews;
+  expect(crewsFor(400)).toMatchObject([{ truckId: 'medium', userIds: ['Fay', 'Don', 'Ian'] }]);
+  expect(crewsFor(1200)).toMatchObject([{ truckId: 'large' }]);
+  expect(crewsFor(null)).toMatchObject([{ truckId: 'large' }]);
+});

@@ -4,10 +4,12 @@ import { isOfficeRole } from '../permissions';
 import { holderOf } from '../plan/clashes';
 import { crewsOfDayBefore, emptyCrew } from '../plan/crews';
 import {
+  companionsOf,
   isOn,
   loadedTruckIds,
   staffingOn,
   troublesOf,
+  veteransOf,
   volumeLeft,
   withRoles,
   type Board,
@@ -109,17 +111,19 @@ function addPeople(board: Board, picked: Crew[], leastMovers: number): Crew[] {
     fits: (each: Candidate<PersonOnHand>) => boolean,
     spares: (person: PersonOnHand) => boolean,
   ) {
-    const options = places.flatMap((crew) =>
-      (ranked.get(crew.id) ?? [])
+    const options = places.flatMap((crew) => {
+      const companions = companionsOf(board, crew.userIds);
+      return (ranked.get(crew.id) ?? [])
         .filter((each) => each.obstacles.length === 0 && !isPicked(crews, each.id) && fits(each))
-        .map((each) => ({ crew, ...each })),
-    );
-    const [best] = rankBy(options, ({ crew, id, holder, isVeteran }) => [
+        .map((each) => ({ crew, isCompanion: companions.has(each.id), ...each }));
+    });
+    const [best] = rankBy(options, ({ crew, id, holder, isVeteran, isCompanion }) => [
       !rodeWith(crew, id),
       !isVeteran,
       isOfficeRole(holder.role),
       spares(holder),
       crew.userIds.length,
+      !isCompanion,
     ]);
     if (best) crews = seat(crews, best.crew, best.id);
     return best !== undefined;
@@ -154,6 +158,20 @@ function addPeople(board: Board, picked: Crew[], leastMovers: number): Crew[] {
   return crews;
 }
 
+/** A lone crew stays on the truck that it has for another job that date, if that one is free and surely large enough. */
+function onOwnTruck(board: Board, crews: Crew[]): Crew[] {
+  const [crew, ...others] = crews;
+  const suggested = board.trucks.find(({ id }) => id === crew?.truckId);
+  if (!crew || !suggested || others.length > 0 || veteransOf(board).has(suggested.id)) return crews;
+  const companions = companionsOf(board, crew.userIds.slice(0, 1));
+  const volume = board.job.volumeCuFt || (suggested.capacityCuFt ?? 0);
+  const own = rankFor(board, crew, board.trucks).find(
+    ({ id, holder, obstacles }) =>
+      companions.has(id) && obstacles.length === 0 && (holder.capacityCuFt ?? 0) >= volume,
+  );
+  return own ? [{ ...crew, truckId: own.id }] : crews;
+}
+
 /**
  * Completes a day's crews: the smallest free trucks that hold the volume, a lead, a driver for each truck, and
  * helpers up to the job's number of movers. What is `picked` already stays if it is free, and nobody busy is
@@ -162,7 +180,8 @@ function addPeople(board: Board, picked: Crew[], leastMovers: number): Crew[] {
 export function suggestCrew(board: Board, picked: readonly Crew[], newId: () => string): Suggestion {
   const newCrew = () => ({ id: newId(), ...emptyCrew(board.day) });
   const withTrucks = addTrucks(board, picked.length > 0 ? withoutBusy(board, picked) : [newCrew()], newCrew);
-  const crews = addPeople(board, withTrucks, staffingOn(board, picked).movers)
+  const manned = addPeople(board, withTrucks, staffingOn(board, picked).movers);
+  const crews = (picked.some(({ truckId }) => truckId) ? manned : onOwnTruck(board, manned))
     .filter((crew) => !isBlank(crew))
     .map((crew) => withRoles(board, crew));
 
