@@ -16,6 +16,11 @@ function dateText(locale: string, options: Intl.DateTimeFormatOptions, at: strin
   return format.format(new Date(at)).replace(/\s/g, ' ');
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
+/** For a text message. One dash or no-break space is outside the GSM alphabet, and would double its cost. */
+export const inPlainCharacters = (text: string) => text.replaceAll('–', '-').replaceAll(NO_BREAK_SPACE, ' ');
+
 /**
  * How times, money and numbers are written for a company, on screens and in texts alike. Where a clock in
  * `readerZone` would show another time, the company zone's label is added.
@@ -33,7 +38,10 @@ export function formatsFor(
     dateText(locale, { ...options, timeZone: 'UTC' }, day);
   const dateOf = (at: Instant) => toWallClock(at, timezone).date;
   const clock = (at: Instant, timeZoneName?: 'short') =>
-    dateText(locale, { timeZone: timezone, hour: 'numeric', minute: '2-digit', timeZoneName }, at);
+    dateText(locale, { timeZone: timezone, hour: 'numeric', minute: '2-digit', timeZoneName }, at).replaceAll(
+      ' ',
+      NO_BREAK_SPACE,
+    );
 
   function time(at: Instant) {
     const isElsewhere =
@@ -52,7 +60,7 @@ export function formatsFor(
     /** "Fri, Jan 8", with the year if it is not this one. */
     date,
     datePart,
-    /** "9:00 AM" */
+    /** "9:00 AM", which never wraps. */
     time,
     /** As `time`, never with the zone: for a grid that names the zone once. */
     bareTime: (at: Instant) => clock(at),

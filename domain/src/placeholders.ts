@@ -1,7 +1,7 @@
 import { field } from './api/fields';
 import { problem } from './api/problems';
 import type { Job } from './api/records/job';
-import type { Formats } from './formats';
+import { inPlainCharacters, type Formats } from './formats';
 
 const PLACEHOLDER = /\{([^{}]*)\}/g;
 
@@ -44,8 +44,7 @@ export function jobValues(
   return {
     customer: customer.name,
     date: arrivalStart && formats.date(formats.dateOf(arrivalStart)),
-    // A dash is outside the GSM alphabet, and would double the cost of a text.
-    window: arrivalStart && formats.hours(arrivalStart, arrivalEnd).replace('–', '-'),
+    window: arrivalStart && inPlainCharacters(formats.hours(arrivalStart, arrivalEnd)),
     total: totalCents === null ? null : formats.money(totalCents),
   };
 }

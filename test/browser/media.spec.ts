@@ -104,7 +104,7 @@ test('the viewer steps by key, arrow and swipe, zooms, seeks, and offers what it
   const page = await open(owner, `jobs/${job.id}?section=notes&gallery=true`);
   await tiles(page, /Left leg/).click();
   await expect(text(page, 'Hugo Helper · Helper')).toBeVisible();
-  await expect(text(page, /Taken Thu, Jul 10, 2025, 9:05 AM\s+Arrived/)).toBeVisible();
+  await expect(text(page, /Taken Thu, Jul 10, 2025, 9:05\sAM\s+Arrived/)).toBeVisible();
   const picture = page.getByRole('img', { name: 'Left leg' });
   await expect(picture).toBeVisible();
 

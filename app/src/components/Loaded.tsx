@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { instantOf } from '@walkboard/domain/time';
+import { instantOf, nowInstant } from '@walkboard/domain/time';
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -91,6 +91,8 @@ export function CacheAge({ query, hanging }: { query: Loadable<unknown>; hanging
   const isPart = useContext(IsInsideLoaded);
   const isWorthTelling = useOnline() ? query.error || (isSlow && !isPart) : !isPart;
   if (!isWorthTelling || query.data === undefined || !query.dataUpdatedAt) return null;
+  const syncedAt = instantOf(query.dataUpdatedAt);
+  const isToday = formats.dateOf(syncedAt) === formats.dateOf(nowInstant());
   return (
     <Row gap={4} justify="center" style={[styles.age, hanging && styles.hanging]}>
       {isSlow ? (
@@ -99,7 +101,7 @@ export function CacheAge({ query, hanging }: { query: Loadable<unknown>; hanging
         <Icon name="time-outline" size={14} color="quiet" />
       )}
       <Text variant="caption" lines={1} maxFontSizeMultiplier={1.2}>
-        {t('common.lastSynced', { time: formats.dateTime(instantOf(query.dataUpdatedAt)) })}
+        {t('common.lastSynced', { time: isToday ? formats.time(syncedAt) : formats.dateTime(syncedAt) })}
       </Text>
     </Row>
   );

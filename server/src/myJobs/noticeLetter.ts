@@ -1,5 +1,5 @@
 import type { Company } from '@walkboard/domain/api/records/company';
-import { formatsFor } from '@walkboard/domain/formats';
+import { formatsFor, inPlainCharacters } from '@walkboard/domain/formats';
 import type { Language, Words } from '@walkboard/domain/language';
 import type { News } from '@walkboard/domain/notices';
 import { formatPhone } from '@walkboard/domain/phone';
@@ -35,7 +35,7 @@ export function noticeLetter(
     const details = kind === 'removed' ? [] : [formats.hours(shift.start, shift.end), truck?.name];
     const when = [formats.date(shift.date), ...details].filter(Boolean).join(', ');
     const former = formerDate ? ` (${WAS[language]} ${formats.date(formerDate)})` : '';
-    return `${HEADLINES[kind](jobNumber)[language]}: ${when}${former}`;
+    return `${HEADLINES[kind](jobNumber)[language]}: ${inPlainCharacters(when)}${former}`;
   }
 
   const only = allNews.length === 1 && allNews[0];
