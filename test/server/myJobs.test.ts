@@ -103,7 +103,7 @@ test('a burst of edits makes one mail, and none for someone who was added and ta
   await endBurst(owner);
 
   expect(lettersTo(helper)).toHaveLength(1);
-  expect(lettersTo(helper)[0].text).toMatch(/on job #1: .*7:30 AM.*\n.*on job #2: .*3:00 PM.*\nTap/);
+  expect(lettersTo(helper)[0].text).toMatch(/on job #1: .*7:30 AM-1:00 PM\n.*on job #2: .*3:00 PM.*\nTap/);
   expect(lettersTo(mistaken)).toEqual([]);
   expect(await noticesOf(mistaken)).toEqual([]);
 });
@@ -166,4 +166,29 @@ test("a move that is closed out a day early gives up tomorrow, and tells tomorro
   expect(lettersTo(unloader)).toMatchObject([{ text: expect.stringContaining('You are off job #1') }]);
   const week = JSON.stringify(await owner.call('getCalendar', { query: { from: day() } }));
   expect([week.includes(job.days[0].id), week.includes(second.id)]).toEqual([true, false]);
+});
+
+test('nobody owes an answer to their own change, which also settles what others changed before it', async () => {
+  const { owner, hire, helper, job } = await setUp();
+  await assign(await hire('dispatcher'), job, [owner, helper]);
+  expect(await noticesOf(owner)).toHaveLength(1);
+  await owner.call('rescheduleJob', { params: { id: job.id }, body: { date: day(2) } });
+  expect(await noticesOf(owner)).toEqual([]);
+  expect(await unansweredOn(owner, job)).toMatchObject([{ userId: helper.id }]);
+});
+
+test('the office does not wait for someone it told by phone, nor for an absentee who was taken off', async () => {
+  const { owner, hire, helper, job } = await setUp();
+  const driver = await hire('driver');
+  const crew = await assign(owner, job, [helper, driver]);
+  const markTold = ({ id }) => owner.call('markTold', { params: { id: job.id }, body: { userId: id } });
+  await markTold(driver);
+  expect(await unansweredOn(owner, job)).toMatchObject([{ userId: helper.id }]);
+  await markTold(helper);
+
+  const allDay = { start: at(day(1), '00:00'), end: at(day(2), '00:00') };
+  await owner.call('createAbsence', { body: { userId: driver.id, reason: 'sick', ...allDay } });
+  await takeOff(owner, crew);
+  expect(await unansweredOn(owner, job)).toMatchObject([{ userId: helper.id, kind: 'removed' }]);
+  expect(await noticesOf(driver)).toMatchObject([{ kind: 'removed' }]);
 });

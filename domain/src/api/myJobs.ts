@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { NOTICE_KINDS } from '../notices';
-import { out } from './fields';
+import { field, out } from './fields';
 import { job } from './records/job';
 import { defineRoutes } from './route';
 
@@ -49,6 +49,14 @@ export const myJobRoutes = defineRoutes({
         z.object({ userId: out.id, name: z.string(), kind: z.enum(NOTICE_KINDS), date: out.date }),
       ),
     }),
-    reads: ['jobs', 'notices'],
+    reads: ['jobs', 'notices', 'absences'],
+  },
+  markTold: {
+    method: 'POST',
+    path: '/jobs/:id/told',
+    summary: 'Say "Got it" for someone who was told of their changes on this job in person or by phone',
+    access: 'dispatch',
+    body: z.object({ userId: field.id }),
+    reply: out.done,
   },
 });

@@ -12,6 +12,7 @@ import { visibleJob } from '../jobs/access';
 import { selectJobs } from '../jobs/readJobs';
 import { announce } from '../live/events';
 import { todayOf } from '../scope';
+import { settleNotices } from './noteCrewChanges';
 import { readOwnNotices, readUnanswered } from './readNotices';
 
 const DAYS_AHEAD = 7;
@@ -72,5 +73,17 @@ export const myJobHandlers: Handlers<typeof myJobRoutes> = {
   async getUnanswered(call) {
     const job = await visibleJob(call, call.params.id);
     return { people: await readUnanswered(call, job.id) };
+  },
+
+  async markTold(call) {
+    const job = await visibleJob(call, call.params.id);
+    const person = await call.db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', call.body.userId)
+      .executeTakeFirstOrThrow(notFound);
+    await settleNotices(call, job.id, [person.id]);
+    await announce(call, 'notices', { jobId: job.id, alsoUserIds: [person.id] });
+    return DONE;
   },
 };

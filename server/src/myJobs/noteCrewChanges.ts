@@ -18,6 +18,17 @@ function shiftsByPerson(assignments: Row<'assignments'>[], zone: string): Map<st
   return shifts;
 }
 
+/** These people know how the job stands, so they are sent nothing more of it and owe no answer. */
+export async function settleNotices({ db }: Acting, jobId: string, userIds: string[]): Promise<void> {
+  await db
+    .updateTable('crew_changes')
+    .set({ answeredAt: nowInstant(), awaitsSending: false })
+    .where('jobId', '=', jobId)
+    .where('answeredAt', 'is', null)
+    .where(isAnyOf('userId', userIds))
+    .execute();
+}
+
 /**
  * Tells crews how a change to a job's plan touched them. A cancelled job has no assignments `after`.
  * Open apps learn of it from the plan's own change event.
@@ -50,6 +61,7 @@ export async function noteCrewChanges(
   });
   if (changes.length === 0) return;
   await db.insertInto('crew_changes').values(changes).execute();
+  if (changes.some(({ userId }) => userId === actor.id)) await settleNotices(acting, job.id, [actor.id]);
 
   const userIds = changes.filter(({ awaitsSending }) => awaitsSending).map(({ userId }) => userId);
   if (userIds.length > 0)
@@ -68,13 +80,7 @@ export async function noteCloseOut(
   crews: Row<'assignments'>[],
 ): Promise<void> {
   const userIds = crews.flatMap((crew) => crew.userIds);
-  await acting.db
-    .updateTable('crew_changes')
-    .set({ answeredAt: nowInstant(), awaitsSending: false })
-    .where('jobId', '=', job.id)
-    .where('answeredAt', 'is', null)
-    .where(isAnyOf('userId', userIds))
-    .execute();
+  await settleNotices(acting, job.id, userIds);
   const today = todayOf(acting);
   const worked = crews.filter(({ start }) => toWallClock(start, acting.company.timezone).date <= today);
   await noteCrewChanges(acting, job, { before: crews, after: worked });

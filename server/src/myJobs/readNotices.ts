@@ -1,9 +1,10 @@
 import type { Notice } from '@walkboard/domain/api/myJobs';
 import { groupBy } from '@walkboard/domain/groupBy';
-import { newsOfChanges, type CrewChange } from '@walkboard/domain/notices';
-import type { PlainDate } from '@walkboard/domain/time';
+import { newsOfChanges, type CrewChange, type News } from '@walkboard/domain/notices';
+import { laterOf, overlaps, type PlainDate } from '@walkboard/domain/time';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Db } from '../db/connection';
+import { isAnyOf, overlapsSpan } from '../db/expressions';
 import { todayOf, type Acting, type Scope } from '../scope';
 
 /** The changes that still matter, oldest first. */
@@ -56,10 +57,30 @@ const unansweredOn = compiledOnce((db, { jobId, today }: { jobId: string; today:
     .where('users.active', '=', true),
 );
 
+/** Someone who was taken off because they are absent will not turn up, so nobody waits for their answer. */
+async function withoutAbsentees<Item extends News & { userId: string }>({ db }: Scope, news: Item[]) {
+  const removals = news.filter(({ kind }) => kind === 'removed');
+  const [earliest] = removals;
+  if (!earliest) return news;
+  const userIds = removals.map(({ userId }) => userId);
+  const end = removals.map(({ shift }) => shift.end).reduce(laterOf);
+  const absences = await db
+    .selectFrom('absences')
+    .select(['userId', 'start', 'end'])
+    .where(isAnyOf('userId', userIds))
+    .where(overlapsSpan('absences', { start: earliest.shift.start, end }))
+    .execute();
+  return news.filter(
+    ({ kind, userId, shift }) =>
+      kind !== 'removed' || !absences.some((away) => away.userId === userId && overlaps(away, shift)),
+  );
+}
+
 export async function readUnanswered(scope: Scope, jobId: string) {
   const today = todayOf(scope);
   const changes = await unansweredOn(scope, { jobId, today });
-  return sumUp(changes, today).map(({ userId, name, kind, shift }) => ({
+  const news = await withoutAbsentees(scope, sumUp(changes, today));
+  return news.map(({ userId, name, kind, shift }) => ({
     userId,
     name,
     kind,

@@ -117,6 +117,7 @@ const INPUTS = {
   createAbsence: (w) => ({ body: { userId: w.colleague.id, ...hours(day(21)) } }),
   updateAbsence: (w) => on(w.absence, { reason: 'sick' }),
   deleteAbsence: async (w) => on(await w.owner.call('createAbsence', INPUTS.createAbsence(w))),
+  markTold: (w) => on(w.job, { userId: w.assignment.userIds[0] }),
   async answerNotice({ server, job, assignment }) {
     const notices = server.db.selectFrom('crew_changes').select('id').where('jobId', '=', job.id);
     return on(await notices.where('userId', '=', assignment.userIds[0]).executeTakeFirstOrThrow());

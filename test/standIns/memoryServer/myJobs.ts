@@ -15,6 +15,11 @@ export const handlers: MemoryHandlers = {
     found(data.notices, params.id).answered = true;
     return DONE;
   },
+  markTold({ data, params, body }) {
+    for (const notice of data.notices)
+      if (notice.jobId === params.id && notice.userId === body.userId) notice.answered = true;
+    return DONE;
+  },
   getUnanswered: ({ data, params }) => ({
     people: unanswered(data)
       .filter(({ jobId }) => jobId === params.id)

@@ -4,6 +4,7 @@ import { useReply, useWrite } from './core';
 /** Its key holds no date, so what was synced last night opens this morning with no signal. */
 export const useMyJobs = () => useReply('getMyJobs', {});
 export const useAnswerNotice = () => useWrite('answerNotice');
+export const useMarkTold = () => useWrite('markTold');
 
 export const useUnanswered = (jobId: string) =>
   useReply('getUnanswered', { params: { id: jobId } }, { enabled: useCan('jobs.viewAll') });

@@ -1,17 +1,14 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { Job, JobDay } from '@walkboard/domain/api/records/job';
-import { dayAfter } from '@walkboard/domain/plan/plan';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/Button';
 import { MenuSheet } from '@/components/Sheet';
-import { showSuccess } from '@/components/Toast';
-import { useEditTime } from '@/hooks/api/core';
+import { useMarkTold, useUnanswered } from '@/hooks/api/myJobs';
 import { usePeople } from '@/hooks/api/people';
-import { useUpdateDay } from '@/hooks/api/plan';
 import { useCan } from '@/hooks/useAccount';
 import { useFormats, useToday } from '@/hooks/useFormats';
-import { useConflicts } from '../plan/useConflicts';
+import { useKeepLoaded } from '../plan/useKeepLoaded';
 import type { Member } from './CrewCard';
 
 interface Props {
@@ -20,26 +17,6 @@ interface Props {
   member: Member;
   onReplace: () => void;
   onClose: () => void;
-}
-
-/** Holds the day's trucks overnight, and goes on to plan the unloading if the job has no later day. */
-function useKeepLoaded(job: Job, day: JobDay) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const updateDay = useUpdateDay();
-  const editTime = useEditTime();
-  const { saveChecked } = useConflicts();
-  return async () => {
-    const body = { overnightOnTruck: true, updatedAt: editTime(day) };
-    const saved = await saveChecked(
-      (forcing) => updateDay.mutateAsync({ params: { id: day.id }, body: { ...body, ...forcing } }),
-      { confirmLabel: t('plan.conflict.saveAnyway') },
-    );
-    if (!saved) return;
-    const isPlanned = dayAfter(job.days, day) !== undefined;
-    showSuccess(t('dispatch.keptLoaded'), isPlanned ? undefined : t('dispatch.planUnloading'));
-    if (!isPlanned) navigation.dispatch(StackActions.push('DayEditor', { jobId: job.id }));
-  };
 }
 
 /** What a dispatcher does about one person, or the truck, on a stored crew. */
@@ -53,6 +30,8 @@ export function MemberMenu({ job, day, member: { id, name, isTruck }, onReplace,
   const today = useToday();
   const date = day.date > today ? day.date : today;
   const phone = usePeople().data?.find((person) => person.id === id)?.phone;
+  const isUnanswered = useUnanswered(job.id).data?.people.some(({ userId }) => userId === id) ?? false;
+  const markTold = useMarkTold();
 
   const actions: (Action | false)[] = [
     !isTruck && {
@@ -63,6 +42,11 @@ export function MemberMenu({ job, day, member: { id, name, isTruck }, onReplace,
       icon: 'call-outline',
       disabled: !phone,
       onPress: () => openURL(`tel:${phone}`),
+    },
+    isUnanswered && {
+      label: t('dispatch.markTold'),
+      icon: 'checkmark-done-outline',
+      onPress: () => markTold.mutateAsync({ params: { id: job.id }, body: { userId: id } }),
     },
     {
       label: t(isTruck ? 'dispatch.markInShop' : 'dispatch.markAbsent'),

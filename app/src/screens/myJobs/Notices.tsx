@@ -84,6 +84,7 @@ function NoticeCard({ notice, jobs, onOpen }: Props & { notice: Notice }) {
 export function Notices({ notices, ...props }: Props & { notices: Notice[] }) {
   const { t } = useTranslation();
   const online = useOnline();
+  const answer = useAnswerNotice();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? notices : notices.slice(0, SHOWN_AT_FIRST);
   return (
@@ -98,6 +99,16 @@ export function Notices({ notices, ...props }: Props & { notices: Notice[] }) {
           icon="chevron-down"
           label={t('myJobs.moreNotices', { count: notices.length - shown.length })}
           onPress={() => setShowsAll(true)}
+        />
+      )}
+      {shown.length > SHOWN_AT_FIRST && (
+        <Button
+          kind="outlined"
+          size="large"
+          icon="checkmark-done-outline"
+          label={t('myJobs.gotAll', { number: shown.length })}
+          disabled={!online}
+          onPress={() => Promise.all(shown.map(({ id }) => answer.mutateAsync({ params: { id } })))}
         />
       )}
       {notices.length > 0 && !online && <Text variant="small">{t('myJobs.answerOffline')}</Text>}
