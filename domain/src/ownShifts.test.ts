@@ -23,3 +23,18 @@ test('a finished day of a longer move is not still running', () => {
   expect(datesShown('in_progress', [YESTERDAY, TODAY])).toEqual([TODAY]);
   expect(datesShown('in_progress', [YESTERDAY], { days: [YESTERDAY, TODAY] })).toEqual([]);
 });
+
+test("a completed job goes below the rest of its date's work", () => {
+  const jobOf = (id: string, status: Job['status'], date: string, from: string) =>
+    ({ id, status, assignments: [{ userIds: ['me'], ...hoursSpan(date, from, '18:00', zone) }] }) as Job;
+  const jobs = [
+    jobOf('tomorrow', 'booked', '2027-01-09', '08:00'),
+    jobOf('done', 'completed', TODAY, '08:00'),
+    jobOf('next', 'booked', TODAY, '14:00'),
+  ];
+  expect(ownShifts({ jobs }, 'me', TODAY, zone).map(({ job }) => job.id)).toEqual([
+    'next',
+    'done',
+    'tomorrow',
+  ]);
+});

@@ -39,5 +39,8 @@ export function ownShifts(
     return stillRuns ? [{ job, assignment: earlier, date: null }, ...coming] : coming;
   }
 
-  return jobs.flatMap(shiftsOn).sort((a, b) => a.assignment.start.localeCompare(b.assignment.start));
+  // Within a date, finished work makes way for the next move.
+  const rankOf = ({ date, job, assignment }: OwnShift) =>
+    [date ?? '0', Number(job.status === 'completed'), assignment.start].join();
+  return jobs.flatMap(shiftsOn).sort((a, b) => rankOf(a).localeCompare(rankOf(b)));
 }
