@@ -1,4 +1,5 @@
 import { mock } from 'node:test';
+import { jobWithNotes } from '../support/jobWithNotes';
 import { assign, bookMove, day } from '../support/moves';
 import { smallFirm } from '../support/smallFirm';
 import { button, expect, input, tab, test, text } from './fixtures';
@@ -85,4 +86,20 @@ test('a wide screen shows the first move until another is picked', async ({ comp
   await expect(page.getByRole('region', { name: 'Job #1' })).toContainText('No estimate yet');
   await card(page, /Job #2/).click();
   await expect(page.getByRole('region', { name: 'Job #2' })).toContainText('Move details');
+});
+
+test("yesterday's damage photo and note wait on Today until they are opened", async ({ company, open }) => {
+  const { owner, helper, write, upload } = await jobWithNotes(company, { date: day(-1) });
+  await upload(helper, { tag: 'damage' });
+  const page = await open(owner, 'today', { size: 'tablet' });
+  await card(page, '1 new damage photo').click();
+  await expect(button(page, 'Photo by Hugo Helper, Damage')).toBeVisible();
+  await expect(card(page, '1 new damage photo')).toBeHidden();
+
+  await tab(page, 'Overview').click();
+  await write(helper, 'The brakes squeal');
+  await expect(card(page, '1 new note')).toBeVisible();
+  await button(page, 'Read notes').click();
+  await expect(text(page, 'The brakes squeal')).toBeVisible();
+  await expect(card(page, '1 new note')).toBeHidden();
 });

@@ -129,6 +129,25 @@ test("unread counts hold other people's notes that the person may read, late arr
   expect(await unread(helper)).toMatchObject([{ count: 1 }]);
 });
 
+test('a damage photo with no note waits for each person in the office, also when it is tagged later', async () => {
+  const { owner, helper, hire, job, params, upload } = await setUp();
+  const dispatcher = await hire('dispatcher', { permissions: ['jobs.viewAll', 'dispatch'] });
+  const unseen = async (person) => (await person.call('getUnseenDamage')).jobs;
+  const { id } = await upload(helper);
+  await upload(owner, { audience: 'office', tag: 'damage' });
+  await owner.call('markNotesRead', { params, body: {} });
+  expect(await unseen(dispatcher)).toEqual([]);
+
+  await helper.call('updateMedia', { params: { id }, body: { tag: 'damage' } });
+  const [reported] = await unseen(owner);
+  expect(reported).toMatchObject({ jobId: job.id, jobNumber: job.number, count: 1 });
+  await owner.call('markNotesRead', { params, body: { upTo: reported.latestAt } });
+  expect(await unseen(owner)).toEqual([]);
+  expect(await unseen(dispatcher)).toHaveLength(1);
+  await helper.call('removeMedia', { params: { id } });
+  expect(await unseen(dispatcher)).toEqual([]);
+});
+
 test('search takes words in any order, without accents, and within what the person may read', async () => {
   const { owner, helper, hire, write } = await setUp();
   const dispatcher = await hire('dispatcher', { permissions: ['jobs.viewAll', 'dispatch'] });

@@ -59,6 +59,25 @@ export const mediaRoutes = defineRoutes({
     reply: pageOf(media),
     reads: ['media'],
   },
+  getUnseenDamage: {
+    method: 'GET',
+    path: '/damage/unseen',
+    summary:
+      "Other people's files of the last 14 days that are tagged as damage, by job, until its notes are marked read",
+    access: 'jobs.viewAll',
+    reply: z.object({
+      jobs: z.array(
+        z.object({
+          jobId: out.id,
+          jobNumber: z.number(),
+          customerName: z.string(),
+          count: z.number(),
+          latestAt: out.instant,
+        }),
+      ),
+    }),
+    reads: ['media', 'notes'],
+  },
   uploadMedia: {
     method: 'POST',
     path: '/jobs/:id/media',

@@ -12,6 +12,7 @@ import billing from './migrations/007_billing';
 import crew from './migrations/008_crew';
 import messages from './migrations/009_messages';
 import searchKeys from './migrations/010_search_keys';
+import damage from './migrations/011_damage';
 
 /** Add to the end. A migration that has been released is never edited. */
 const SCRIPTS = {
@@ -25,6 +26,7 @@ const SCRIPTS = {
   '008_crew': crew,
   '009_messages': messages,
   '010_search_keys': searchKeys,
+  '011_damage': damage,
 };
 
 const migrations = Object.fromEntries(

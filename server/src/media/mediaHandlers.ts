@@ -13,6 +13,7 @@ import type { Handlers } from '../http/handlers';
 import { forbidden, Refusal } from '../http/refusal';
 import { deliverableJob, visibleJob } from '../jobs/access';
 import { announceTo, audiencesAsked, mayReadNow, requireAudience } from '../notes/access';
+import { getUnseenDamage } from '../notes/unreadNotes';
 import type { Acting, Actor } from '../scope';
 import type { LinkMaker } from './fileLinks';
 import { createRecordLink, getJobRecord } from './jobRecord';
@@ -86,6 +87,7 @@ export const mediaHandlers: Handlers<typeof mediaRoutes> = {
   restoreMedia: (call) => setRemoved(call, call.params.id, false),
   getMediaFile: serveFile,
   getMediaThumbnail: serveThumbnail,
+  getUnseenDamage,
   createRecordLink,
   getJobRecord,
 };

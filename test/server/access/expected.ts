@@ -42,10 +42,11 @@ const ROWS = [
                          getMediaFile getMediaThumbnail`],
   [onlyFor('foreman'),  `answerNotice`],
   [inCompany(OFFICE),   `listCustomers listUsers listTrucks listCatalog getCalendar getAttention getAvailability
-                         listAbsences listRunningClocks searchNotes`],
+                         listAbsences listRunningClocks searchNotes getUnseenDamage`],
   [onRecord(OFFICE),    `getCustomer getUser getAbsence createAbsence updateAbsence deleteAbsence listClashes
                          createAssignment updateAssignment deleteAssignment saveDayAssignments moveBlock
-                         previewReschedule rescheduleJob getUnanswered pinNote createRecordLink getJobRecord`],
+                         previewReschedule rescheduleJob getUnanswered markTold pinNote createRecordLink
+                         getJobRecord`],
   [inCompany(EDITORS),  `createCustomer`],
   [onRecord(EDITORS),   `updateCustomer createJob updateJob createDay updateDay deleteDay createInventoryItem
                          updateInventoryItem removeInventoryItem countInventory`],

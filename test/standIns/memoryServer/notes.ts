@@ -60,6 +60,7 @@ export const handlers: MemoryHandlers = {
     ),
 
   getUnreadNotes: ({ data }) => ({ jobs: data.unreadNotes }),
+  getUnseenDamage: () => ({ jobs: [] }),
   markNotesRead({ data, params }) {
     data.unreadNotes = data.unreadNotes.filter(({ jobId }) => jobId !== params.id);
     return { ok: true };

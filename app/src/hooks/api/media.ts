@@ -7,9 +7,9 @@ import { useEffect, useMemo, useState } from 'react';
 import type { OutboxEntry } from '@/offline/outboxItem';
 import { queuedMedia, withEdits, withQueued, type ShownMedia } from '@/offline/pendingNotes';
 import { fileAddress, keepThumbnail } from '@/offline/thumbnails';
-import { useAccount, useMe, useOnline } from '../useAccount';
+import { useAccount, useCan, useMe, useOnline } from '../useAccount';
 import { useRuntime } from '../useRuntime';
-import { useEditTime, usePages, useWholeList, useWrite } from './core';
+import { useEditTime, usePages, useReply, useWholeList, useWrite } from './core';
 import { useOutbox, useQueued } from './outbox';
 
 export type NumberedJob = Pick<Job, 'id' | 'number'>;
@@ -55,6 +55,9 @@ export function useGallery(jobId: string, { audience, tag }: MediaFilter) {
   );
   return showing(query, files);
 }
+
+export const useUnseenDamage = () =>
+  useReply('getUnseenDamage', {}, { enabled: useCan('jobs.viewAll') }).data?.jobs ?? [];
 
 /** All of a job's items share one query. */
 export function useInventoryPhotos(jobId: string, itemId: string) {

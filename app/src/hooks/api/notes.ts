@@ -6,7 +6,7 @@ import { queuedNote, withEdits, withQueued, type ShownNote } from '@/offline/pen
 import { useAccount, useMe } from '../useAccount';
 import { useIsInSight } from '../useIsInSight';
 import { useEditTime, usePages, useReply, useWholeList, useWrite } from './core';
-import { showing, useMediaOverlay, type NumberedJob } from './media';
+import { showing, useMediaOverlay, useUnseenDamage, type NumberedJob } from './media';
 import { useOutbox, useQueued } from './outbox';
 
 /** A job's notes, newest first, with what waits in the outbox laid over them. */
@@ -73,14 +73,19 @@ export const useNoteSearch = (query: { q?: string; audience?: Audience }) =>
   usePages('searchNotes', { query }, { keepPrevious: true });
 
 /** Every job's row shares one query. */
+export const useAllUnreadNotes = () => useReply('getUnreadNotes', {}).data?.jobs ?? [];
+
 export function useUnreadNotes(jobId: string) {
-  return useReply('getUnreadNotes', {}).data?.jobs.find((unread) => unread.jobId === jobId);
+  return useAllUnreadNotes().find((unread) => unread.jobId === jobId);
 }
 
-/** Marks the job's notes as read while all of them are in view and up to date. */
+/** Marks the job's notes and damage photos as read while all of them are in view and up to date. */
 export function useMarkNotesRead(jobId: string, showsAll: boolean): void {
   const { call, queryClient } = useAccount();
-  const upTo = useUnreadNotes(jobId)?.latestAt;
+  const upTo = [...useAllUnreadNotes(), ...useUnseenDamage()]
+    .flatMap((unread) => (unread.jobId === jobId ? unread.latestAt : []))
+    .sort()
+    .at(-1);
   const isSeen = useIsInSight() && showsAll;
   useEffect(() => {
     if (!upTo || !isSeen) return;

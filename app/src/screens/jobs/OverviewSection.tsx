@@ -17,6 +17,7 @@ import { PinnedNotes } from '../notes/PinnedNotes';
 import { AddressList } from './AddressList';
 import { ComingDays } from './ComingDays';
 import { FactsCard } from './FactsCard';
+import { JobNews } from './JobNews';
 import { NoAddresses } from './NoAddresses';
 import { StatusCard } from './StatusCard';
 import { useJobActions } from './useJobActions';
@@ -37,6 +38,7 @@ export function OverviewSection({ job }: { job: Job }) {
   );
   return (
     <Page>
+      <JobNews job={job} />
       <UnansweredRemovals job={job} />
       <OwnCrewBanner job={job} />
       <StillDue job={job} />

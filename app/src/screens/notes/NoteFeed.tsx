@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { List, type ListRef } from '@/components/List';
 import { MenuSheet } from '@/components/Sheet';
 import { useMarkNotesRead } from '@/hooks/api/notes';
+import { useCan } from '@/hooks/useAccount';
 import type { ShownNote } from '@/offline/pendingNotes';
 import { BurstCard } from './BurstCard';
 import { OnlyOwnShown } from './marks';
@@ -25,6 +26,7 @@ interface Props {
 export function NoteFeed({ job, audience, header, listRef, onWrite }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const readsOffice = useCan('notes.office');
   const query = useFeed(job.id, audience);
   const [open, setOpen] = useState<{ sheet: 'menu' | 'edit' | 'versions'; note: ShownNote }>();
   const actionsFor = useNoteActions((note) => setOpen({ sheet: 'edit', note }));
@@ -61,7 +63,7 @@ export function NoteFeed({ job, audience, header, listRef, onWrite }: Props) {
         empty={{
           icon: 'document-text-outline',
           title: t('notes.empty'),
-          hint: t('notes.emptyHint'),
+          hint: t(readsOffice ? 'notes.officeEmptyHint' : 'notes.emptyHint'),
           action: { label: t('notes.write'), onPress: onWrite },
         }}
         renderItem={cardOf}

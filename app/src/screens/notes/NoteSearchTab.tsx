@@ -7,7 +7,7 @@ import { SearchBox } from '@/components/form/SearchBox';
 import { Row } from '@/components/Layout';
 import { List, ListTitle } from '@/components/List';
 import { Text } from '@/components/Text';
-import { useNoteSearch } from '@/hooks/api/notes';
+import { useAllUnreadNotes, useNoteSearch } from '@/hooks/api/notes';
 import { useCan } from '@/hooks/useAccount';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useFormats } from '@/hooks/useFormats';
@@ -17,6 +17,7 @@ import { useOpenJob } from '@/navigation/useOpenJob';
 import { filterOf } from '../media/filterOf';
 import { Excerpt } from './Excerpt';
 import { AudienceFilter, StandingChips } from './marks';
+import { UnreadNotesChip } from './UnreadNotesChip';
 
 /** The latest notes of every job, and a search through all of them. */
 export function NoteSearchTab() {
@@ -30,6 +31,7 @@ export function NoteSearchTab() {
   const { audience } = filterOf(params);
   const q = useDebounced(typed.trim());
   const query = useNoteSearch({ q, audience });
+  const unread = useAllUnreadNotes();
 
   function search(text: string) {
     setTyped(text);
@@ -73,7 +75,10 @@ export function NoteSearchTab() {
               <Text variant="small">
                 {note.authorName} · {formats.dateTime(note.createdAt)}
               </Text>
-              <Row gap={4}>
+              <Row wrap gap={4}>
+                {unread.some(
+                  ({ jobId, latestAt }) => jobId === note.jobId && latestAt === note.receivedAt,
+                ) && <UnreadNotesChip jobId={note.jobId} />}
                 <StandingChips record={note} />
               </Row>
             </Row>

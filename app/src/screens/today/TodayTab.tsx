@@ -18,6 +18,7 @@ import { AttentionSummary } from '../calendar/AttentionSummary';
 import { SetupChecklist } from '../company/SetupChecklist';
 import { useJobActions } from '../jobs/useJobActions';
 import { UnreadReplies } from '../messages/UnreadReplies';
+import { NotesOnOtherJobs, UnseenDamage } from '../notes/NoteDigests';
 import { MoveCard } from './MoveCard';
 
 /** A date's heading, or one of its moves. */
@@ -65,7 +66,8 @@ function Moves() {
   const today = useToday();
   const { openJob, openJobId } = useOpenJob();
   const entries = useTwoDays(today);
-  const firstId = useStandbyId(entries.data?.find((entry) => 'job' in entry)?.job.id);
+  const listedIds = entries.data?.flatMap((entry) => ('job' in entry ? entry.job.id : []));
+  const firstId = useStandbyId(listedIds?.[0]);
   const add = useJobActions().add();
   const title = useFormats().datePart(today, { weekday: 'long', month: 'short', day: 'numeric' });
   return (
@@ -81,6 +83,8 @@ function Moves() {
               <MoneyTiles />
               <AttentionSummary />
               <UnreadReplies />
+              <UnseenDamage />
+              {listedIds && <NotesOnOtherJobs listedIds={listedIds} />}
             </Stack>
           </>
         }

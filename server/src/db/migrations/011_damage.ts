@@ -1,0 +1,3 @@
+export default `
+create index on media ("companyId", "createdAt") where tag = 'damage' and "createdAt" is not null;
+`;
