@@ -1,4 +1,4 @@
-import { STARTER_TEMPLATES } from '@walkboard/domain/starterTemplates';
+import { starterTemplates } from '@walkboard/domain/starterTemplates';
 import { takeSms } from '@walkboard/server/messages/incomingSms';
 import { sendMessage } from '@walkboard/server/messages/sendMessage';
 import { scopeOf } from '@walkboard/server/scope';
@@ -23,7 +23,7 @@ export async function addMessages({ db, owner, jobs }: Demo): Promise<void> {
     .set({ smsNumber: DEMO_SMS_NUMBER })
     .where('id', '=', owner.company.id)
     .execute();
-  for (const body of STARTER_TEMPLATES.en) await owner.call('createTemplate', { body });
+  for (const body of starterTemplates(owner.company.name, 'en')) await owner.call('createTemplate', { body });
 
   const scope = await scopeOf(db, owner.company.id);
   const acting = { ...scope, actor: { ...owner.user, signInId: '' } };

@@ -1,7 +1,6 @@
 import type { Language } from './language';
 
-/** Offered to a company that has no templates yet. */
-export const STARTER_TEMPLATES: Record<Language, { name: string; body: string }[]> = {
+const STARTER_TEMPLATES: Record<Language, { name: string; body: string }[]> = {
   en: [
     {
       name: 'Booking confirmed',
@@ -27,3 +26,9 @@ export const STARTER_TEMPLATES: Record<Language, { name: string; body: string }[
     { name: 'Gracias', body: 'Gracias por mudarse con nosotros, {customer}. Su total es de {total}.' },
   ],
 };
+
+/** Offered to a company that has no templates yet. Each names the sender, since a text shows only a number. */
+export function starterTemplates(companyName: string, language: Language) {
+  const sender = companyName.replace(/[{}]/g, '');
+  return STARTER_TEMPLATES[language].map(({ name, body }) => ({ name, body: `${sender}: ${body}` }));
+}

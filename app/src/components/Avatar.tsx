@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 function initialsOf(name: string): string {
-  const [first = '', ...rest] = name.trim().split(/\s+/);
+  const [first = '', ...rest] = name.match(/\p{L}\S*/gu) ?? [];
   return [first, rest.at(-1) ?? '']
     .map((word) => [...word][0] ?? '')
     .join('')
@@ -22,16 +22,17 @@ export function Avatar({
   icon?: IconName;
   onHeader?: boolean;
 }) {
+  const initials = initialsOf(name);
   return (
     <View
       aria-hidden
       style={[styles.circle, { backgroundColor: useColors()[onHeader ? 'headerTint' : 'infoTint'] }]}
     >
-      {icon ? (
-        <Icon name={icon} />
+      {icon || !initials ? (
+        <Icon name={icon ?? 'person-outline'} />
       ) : (
         <Text variant="label" color={onHeader ? 'onHeader' : 'info'} allowFontScaling={false}>
-          {initialsOf(name)}
+          {initials}
         </Text>
       )}
     </View>

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { customerFields } from '@walkboard/domain/api/customers';
 import type { Customer } from '@walkboard/domain/api/records/job';
+import { nameToGreet } from '@walkboard/domain/messages';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form/FormFrames';
@@ -25,7 +26,7 @@ function CustomerForm({ customer }: { customer?: Customer }) {
   const update = useUpdateCustomer();
   const createOrEdit = useRepeatableCreate();
   const form = useAppForm(customerFields, {
-    name: customer?.name ?? '',
+    name: (customer && nameToGreet(customer)) ?? '',
     phone: customer?.phone ? formats.phone(customer.phone) : '',
     email: customer?.email ?? '',
   });

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { MESSAGE_MODES, type Job } from '@walkboard/domain/api/records/job';
+import { nameToGreet } from '@walkboard/domain/messages';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +14,7 @@ import { MenuSheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { showFailure, showSuccess } from '@/components/Toast';
 import { useCreateChatLink, useRevokeChatLink, useSetMessageMode, useThread } from '@/hooks/api/messages';
+import { useCan } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
 
 function useLinkActions(
@@ -72,6 +75,8 @@ function useLinkActions(
 export function ThreadHead({ job }: { job: Job }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const navigation = useNavigation();
+  const asksForName = useCan('jobs.edit') && !nameToGreet(job.customer);
   const thread = useThread(job.id).data;
   const setMode = useSetMessageMode();
   const link = useLinkActions(job, thread?.link?.url);
@@ -94,6 +99,16 @@ export function ThreadHead({ job }: { job: Job }) {
         </Stack>
         <IconButton icon="link-outline" label={t('messages.link.title')} onPress={() => setMenuOpen(true)} />
       </Row>
+      {asksForName && (
+        <Banner
+          icon="person-add-outline"
+          text={t('messages.noName')}
+          action={{
+            label: t('messages.addName'),
+            onPress: () => navigation.navigate('CustomerForm', { customerId: job.customerId }),
+          }}
+        />
+      )}
       {!isChatOnly && thread?.smsObstacle && (
         <Banner tone="warning" text={t(`messages.failure.${thread.smsObstacle}`)} />
       )}
