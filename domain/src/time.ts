@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { utc } from '@date-fns/utc';
+import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -117,6 +118,11 @@ export function datesSpan(date: PlainDate, days: number, zone: string): Span {
     start: fromWallClock(date, '00:00', zone),
     end: fromWallClock(addDays(date, days), '00:00', zone),
   };
+}
+
+/** The first date of the month that lies `months` after this date's. */
+export function monthFrom(date: PlainDate, months: number): PlainDate {
+  return plainDateOf(addMonths(startOfMonth(date, { in: utc }), months));
 }
 
 export function monthSpan(date: PlainDate, zone: string): Span {

@@ -180,6 +180,9 @@ test('each tile opens the list behind it, and a dispatcher has no tiles', async 
   const page = await open(owner, 'today');
   await page.getByRole('button', { name: /^Received in \w+: \$120.00/ }).click();
   await expect(page.getByRole('button', { name: /Bea Booked.*\$120.00/ })).toBeVisible();
+  await button(page, 'Month before').click();
+  await expect(figure(page, 'Total: $0.00')).toBeVisible();
+  await expect(text(page, 'No payments in this month')).toBeVisible();
   await button(page, 'Back').click();
 
   await button(page, 'Owed: $380.00').click();

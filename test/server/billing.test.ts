@@ -199,6 +199,15 @@ describe('the summary', () => {
     await expectTiles(600, 0, 0);
   });
 
+  test('shows an earlier month on request', async () => {
+    const { owner } = await server.newCompany();
+    await (await pricedMove(owner, [[1, 300]])).pay(100, { paidAt: '2025-02-01T04:30:00.000Z' });
+    const query = { month: '2025-01-01' };
+    expect(await owner.call('getSummary', { query })).toMatchObject({ receivedCents: 100 });
+    expect((await owner.call('listReceived', { query })).items).toMatchObject([{ amountCents: 100 }]);
+    expect((await owner.call('listReceived', { query: { month: '2025-02-28' } })).items).toEqual([]);
+  });
+
   test('stays right under writes at once, and its lists page', async () => {
     const { owner } = await server.newCompany();
     await times(55, async () => (await pricedMove(owner, [[1, 300]])).pay(100));

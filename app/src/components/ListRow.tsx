@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  /** The title no longer counts. */
+  struck?: boolean;
   subtitle?: string | null;
   icon?: IconName;
   /** In place of the icon, such as an avatar. */
@@ -29,6 +31,7 @@ interface Props {
 
 export function ListRow({
   title,
+  struck,
   subtitle,
   icon,
   leading,
@@ -49,7 +52,7 @@ export function ListRow({
       <View style={styles.main}>
         {leading ?? (icon && <Icon name={icon} size={24} />)}
         <View style={styles.lines}>
-          <Text variant="strong" color="title" lines={2}>
+          <Text variant="strong" color={struck ? 'quiet' : 'title'} lines={2} style={struck && styles.struck}>
             {title}
           </Text>
           {!!subtitle && (
@@ -103,6 +106,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 12,
   },
   main: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  struck: { textDecorationLine: 'line-through' },
   below: { gap: 2 },
   pastIcon: { paddingLeft: 36 },
   lines: { flex: 1, gap: 2 },

@@ -109,6 +109,9 @@ export type Payment = z.output<typeof payment>;
 
 const ofJob = { jobNumber: z.number(), customerName: z.string() };
 
+/** Any date of the month that is wanted. Without it, this month. */
+const monthly = { month: field.date.optional() };
+
 export const billingRoutes = defineRoutes({
   getEstimate: {
     method: 'GET',
@@ -188,17 +191,18 @@ export const billingRoutes = defineRoutes({
   getSummary: {
     method: 'GET',
     path: '/summary',
-    summary: 'Money received this month, money owed, and the number of leads',
+    summary: 'Money received in a month, money owed, and the number of leads',
     access: 'finance',
+    query: z.object(monthly),
     reply: z.object({ receivedCents: z.number(), owedCents: z.number(), newLeads: z.number() }),
     reads: ['payments', 'estimate', 'jobs'],
   },
   listReceived: {
     method: 'GET',
     path: '/summary/received',
-    summary: "This month's payments, newest first",
+    summary: 'The payments of this month, or of the one that holds the date `month`, newest first',
     access: 'finance',
-    query: z.object(pageable),
+    query: z.object({ ...pageable, ...monthly }),
     reply: pageOf(payment.extend(ofJob)),
     reads: ['payments', 'customers'],
   },

@@ -40,7 +40,7 @@ export const billingHandlers: Handlers<typeof billingRoutes> = {
   createPayment: (call) => recordPayment(call, call.params.id, call.body),
   voidPayment: (call) => voidPayment(call, call.params.id, call.body.reason),
 
-  getSummary: readSummary,
-  listReceived: (call) => listReceived(call, call.query.cursor),
+  getSummary: (call) => readSummary(call, call.query.month),
+  listReceived: (call) => listReceived(call, call.query),
   listOwed: (call) => listOwed(call, call.query.cursor),
 };

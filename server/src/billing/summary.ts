@@ -1,4 +1,4 @@
-import { monthSpan, type Span } from '@walkboard/domain/time';
+import { monthSpan, type PlainDate, type Span } from '@walkboard/domain/time';
 import { expressionBuilder, sql } from 'kysely';
 import { compiledOnce } from '../db/compiledOnce';
 import { readPage } from '../db/paging';
@@ -6,8 +6,8 @@ import type { Tables } from '../db/tables';
 import { todayOf, type Scope } from '../scope';
 import { selectPayments } from './payments';
 
-function thisMonth(scope: Scope): Span {
-  return monthSpan(todayOf(scope), scope.company.timezone);
+function monthOf(scope: Scope, date = todayOf(scope)): Span {
+  return monthSpan(date, scope.company.timezone);
 }
 
 function receivedIn({ start, end }: Span) {
@@ -27,8 +27,8 @@ const summaryOf = compiledOnce((db, month: Span) =>
   ]),
 );
 
-export async function readSummary(scope: Scope) {
-  const [sums] = await summaryOf(scope, thisMonth(scope));
+export async function readSummary(scope: Scope, month?: PlainDate) {
+  const [sums] = await summaryOf(scope, monthOf(scope, month));
   return {
     receivedCents: sums?.receivedCents ?? 0,
     owedCents: sums?.owedCents ?? 0,
@@ -36,12 +36,12 @@ export async function readSummary(scope: Scope) {
   };
 }
 
-export function listReceived(scope: Scope, cursor: string | undefined) {
+export function listReceived(scope: Scope, { cursor, month }: { cursor?: string; month?: PlainDate }) {
   const payments = selectPayments(scope.db)
     .innerJoin('jobs', 'jobs.id', 'payments.jobId')
     .innerJoin('customers', 'customers.id', 'jobs.customerId')
     .select(['jobs.number as jobNumber', 'customers.name as customerName'])
-    .where(receivedIn(thisMonth(scope)));
+    .where(receivedIn(monthOf(scope, month)));
   return readPage(payments, { cursor, by: ['payments.paidAt', 'payments.id'], direction: 'desc' });
 }
 

@@ -1,3 +1,4 @@
+import type { PlainDate } from '@walkboard/domain/time';
 import { usePages, useReply, useWholeList, useWrite } from './core';
 
 export const useEstimate = (jobId: string, options?: { enabled?: boolean }) =>
@@ -14,7 +15,9 @@ export const useVoidPayment = () => useWrite('voidPayment');
 /** No event marks the turn of the month, so a screen that stays open asks again now and then. */
 const MONTH_CHECK = { refetchInterval: 5 * 60_000 };
 
-export const useSummary = (options?: { enabled?: boolean }) =>
-  useReply('getSummary', {}, { ...MONTH_CHECK, ...options });
-export const useReceived = () => usePages('listReceived', {}, MONTH_CHECK);
+const inMonth = (month?: PlainDate) => (month ? { query: { month } } : {});
+
+export const useSummary = ({ month, ...options }: { enabled?: boolean; month?: PlainDate } = {}) =>
+  useReply('getSummary', inMonth(month), { ...MONTH_CHECK, ...options });
+export const useReceived = (month?: PlainDate) => usePages('listReceived', inMonth(month), MONTH_CHECK);
 export const useOwed = () => usePages('listOwed', {});

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { monthFrom, type PlainDate } from '@walkboard/domain/time';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '@/components/Button';
+import { IconButton, type Action } from '@/components/Button';
 import { StatusChip } from '@/components/Chip';
 import { Row, Rule, Stack } from '@/components/Layout';
 import { List, ListTitle } from '@/components/List';
@@ -9,7 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useOwed, useReceived, useSummary } from '@/hooks/api/billing';
-import { useFormats } from '@/hooks/useFormats';
+import { useFormats, useToday } from '@/hooks/useFormats';
 import { JobSplit } from '@/navigation/JobSplit';
 import { Place } from '@/navigation/Place';
 import { useOpenJob } from '@/navigation/useOpenJob';
@@ -28,10 +29,18 @@ function useOpenJobs(): Action {
 }
 
 /** A list over its total: on a screen of its own, or on a split tab with the picked job beside it. */
-function MoneyFrame({ list, children }: { list: 'received' | 'owed'; children: ReactNode }) {
+function MoneyFrame({
+  list,
+  month,
+  children,
+}: {
+  list: 'received' | 'owed';
+  month?: PlainDate;
+  children: ReactNode;
+}) {
   const { t } = useTranslation();
   const { openList, closeList } = useMoneyList();
-  const summary = useSummary().data;
+  const summary = useSummary({ month }).data;
   const title = t(`billing.${list}`);
   const total = summary && <Figure strong label={t('billing.total')} cents={summary[`${list}Cents`]} />;
   if (!openList) {
@@ -56,13 +65,34 @@ function MoneyFrame({ list, children }: { list: 'received' | 'owed'; children: R
 
 export function ReceivedList() {
   const { t } = useTranslation();
-  const { money } = useFormats();
+  const { money, datePart } = useFormats();
   const { howAndWhen } = usePaymentText();
   const { openJob, openJobId } = useOpenJob();
+  const [monthsBack, setMonthsBack] = useState(0);
+  const first = monthFrom(useToday(), -monthsBack);
+  // This month goes unnamed, so its total is the tile's own.
+  const month = monthsBack > 0 ? first : undefined;
   return (
-    <MoneyFrame list="received">
+    <MoneyFrame list="received" month={month}>
+      <Row gap={0} pad={4}>
+        <IconButton
+          icon="chevron-back"
+          label={t('billing.monthBefore')}
+          onPress={() => setMonthsBack(monthsBack + 1)}
+        />
+        <Text aria-live="polite" variant="strong" align="center" grow>
+          {datePart(first, { month: 'long', year: 'numeric' })}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('billing.monthAfter')}
+          disabled={!month}
+          onPress={() => setMonthsBack(monthsBack - 1)}
+        />
+      </Row>
+      <Rule />
       <List
-        query={useReceived()}
+        query={useReceived(month)}
         empty={{
           icon: 'wallet-outline',
           title: t('billing.nothingReceived'),

@@ -26,13 +26,14 @@ export function PaymentRow({ payment, onVoid }: { payment: Payment; onVoid: () =
     <ListRow
       icon={METHOD_ICONS[payment.method]}
       title={amount}
+      struck={Boolean(voidReason)}
       subtitle={usePaymentText().howAndWhen(payment)}
       trailing={voidReason && <Chip tone="danger" label={t('billing.voided')} />}
       actions={
         !voidReason && (
           <Button
             danger
-            kind="plain"
+            kind="outlined"
             size="small"
             label={t('billing.void')}
             name={t('billing.voidNamed', { amount })}

@@ -2,7 +2,7 @@ import type { Payment } from '@walkboard/domain/api/billing';
 import type { Job } from '@walkboard/domain/api/records/job';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NeedsConnection } from '@/components/Banner';
+import { Banner, NeedsConnection } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +10,7 @@ import { Loaded } from '@/components/Loaded';
 import { Page } from '@/components/Screen';
 import { useEstimate, usePayments } from '@/hooks/api/billing';
 import { useOnline } from '@/hooks/useAccount';
+import { NextStep } from '../jobs/NextStep';
 import { Balance, RecalculateWarning } from './Figures';
 import { PaymentRow } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
@@ -22,6 +23,7 @@ export function PaymentsSection({ job }: { job: Job }) {
   const query = usePayments(job.id);
   const [adding, setAdding] = useState(false);
   const [voiding, setVoiding] = useState<Payment>();
+  const awaitsBooking = Boolean(estimate?.paidCents) && ['lead', 'estimated'].includes(job.status);
   const add = {
     label: t('billing.addPayment'),
     icon: 'add',
@@ -36,6 +38,12 @@ export function PaymentsSection({ job }: { job: Job }) {
           <Balance estimate={estimate} status={job.status} />
         </Card>
       )}
+      {awaitsBooking && (
+        <>
+          <Banner tone="warning" text={t('billing.paidNotBooked')} />
+          <NextStep job={job} />
+        </>
+      )}
       <NeedsConnection />
       <Loaded query={query}>
         {(payments) =>
@@ -48,7 +56,7 @@ export function PaymentsSection({ job }: { job: Job }) {
             />
           ) : (
             <>
-              <Button {...add} />
+              <Button kind={awaitsBooking ? 'outlined' : undefined} {...add} />
               <Card flush icon="wallet-outline" title={t('billing.payments')}>
                 {payments.map((payment) => (
                   <PaymentRow key={payment.id} payment={payment} onVoid={() => setVoiding(payment)} />
