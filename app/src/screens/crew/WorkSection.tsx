@@ -47,6 +47,12 @@ export function WorkSection({ job }: { job: Job }) {
   const runsJobs = useCan('jobs.run');
   const { query, entries } = useTimeEntries(job.id);
   const isOpen = isWorkable(job.status);
+  const clockedIds = new Set<string | undefined>(entries.map(({ userId }) => userId));
+  const unclocked = new Set(
+    job.assignments.flatMap(({ userIds, userNames }) =>
+      userNames.filter((_, index) => !clockedIds.has(userIds[index])),
+    ),
+  );
   return (
     <Page>
       {!isOpen && <NotWorkable job={job} />}
@@ -59,6 +65,13 @@ export function WorkSection({ job }: { job: Job }) {
       )}
       {seesPrices && <ExtrasCard job={job} />}
       {entries.some(({ late }) => late) && <Banner tone="warning" text={t('crew.lateHint')} />}
+      {entries.length > 0 && unclocked.size > 0 && (
+        <Banner
+          tone="neutral"
+          icon="time-outline"
+          text={t('crew.unclocked', { names: [...unclocked].join(', ') })}
+        />
+      )}
       {[...groupBy(entries, ({ userId }) => userId)].map(([userId, own]) => (
         <EntriesCard key={userId} title={own[0]?.userName ?? ''} icon="person-outline" entries={own} />
       ))}
