@@ -4,6 +4,7 @@ import { addDays, type PlainDate } from '@walkboard/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -67,6 +68,9 @@ function MovesMap({ jobs, date }: { jobs: Job[]; date: PlainDate }) {
               onPress={() => openJob(job.id)}
             />
           ))}
+          {map.points.length === 0 && (
+            <Banner tone="neutral" icon="map-outline" text={t('maps.nonePlaced')} />
+          )}
           {listed.length > 0 && (
             <Card flush title={map.isShown ? t('maps.unplacedJobs') : undefined}>
               {listed.map(({ id, name, line }) => (
