@@ -1,8 +1,10 @@
 import { mock } from 'node:test';
 import { jobWithNotes } from '../support/jobWithNotes';
+import { quarters } from '../support/mediaFiles';
 import { assign, bookMove, day } from '../support/moves';
 import { smallFirm } from '../support/smallFirm';
 import { button, expect, input, tab, test, text } from './fixtures';
+import { choose, fileOf } from './notesPage';
 
 const card = (page, name) => page.getByRole('button', { name });
 
@@ -89,8 +91,13 @@ test('a wide screen shows the first move until another is picked', async ({ comp
 });
 
 test("yesterday's damage photo and note wait on Today until they are opened", async ({ company, open }) => {
-  const { owner, helper, write, upload } = await jobWithNotes(company, { date: day(-1) });
-  await upload(helper, { tag: 'damage' });
+  const { owner, helper, job, write } = await jobWithNotes(company, { date: day(-1) });
+  const phone = await open(helper, `my-jobs/${job.id}`);
+  await choose(
+    phone,
+    ['Report damage', 'Take photo'],
+    fileOf('dent.jpg', await quarters().jpeg().toBuffer()),
+  );
   const page = await open(owner, 'today', { size: 'tablet' });
   await card(page, '1 new damage photo').click();
   await expect(button(page, 'Photo by Hugo Helper, Damage')).toBeVisible();

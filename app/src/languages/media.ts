@@ -3,6 +3,8 @@ import { texts } from './texts';
 export const media = texts({
   en: {
     photos: 'Photos',
+    reportDamage: 'Report damage',
+    damageHint: 'Marked as damage for the office.',
     photo: 'Photo',
     video: 'Video',
     by: '{{type}} by {{name}}',
@@ -59,6 +61,8 @@ export const media = texts({
   },
   es: {
     photos: 'Fotos',
+    reportDamage: 'Reportar un daño',
+    damageHint: 'La oficina lo verá como daño.',
     photo: 'Foto',
     video: 'Video',
     by: '{{type}} de {{name}}',

@@ -8,7 +8,7 @@ import { Page } from '@/components/Screen';
 import { useOwnEntries } from '@/hooks/api/clock';
 import { useCan } from '@/hooks/useAccount';
 import { AddressList } from '../jobs/AddressList';
-import { AddMediaButton } from '../media/AddMediaButton';
+import { AddMediaButton, ReportDamageButton } from '../media/AddMediaButton';
 import { PinnedNotes } from '../notes/PinnedNotes';
 import { ClockPanel } from './ClockPanel';
 import { CrewCards } from './CrewCards';
@@ -46,6 +46,7 @@ export function OnSiteSection({ job }: { job: Job }) {
             <AddressList addresses={job.addresses} />
           </Card>
         )}
+        <ReportDamageButton job={job} />
         {runsJob && <ExtrasCard job={job} />}
         <MoveFacts job={job} />
         <CrewCards job={job} />

@@ -17,3 +17,18 @@ export function AddMediaButton({ job }: { job: Job }) {
     />
   );
 }
+
+/** Takes photos that are tagged already, since the tag is what brings them to the office's Today. */
+export function ReportDamageButton({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const add = useAddMedia(job);
+  return (
+    <Button
+      size="large"
+      kind="outlined"
+      icon="bandage-outline"
+      label={t('media.reportDamage')}
+      onPress={() => add({ tag: 'damage' })}
+    />
+  );
+}

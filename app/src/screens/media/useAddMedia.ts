@@ -8,14 +8,14 @@ export function useAddMedia(job: NumberedJob) {
   const { t } = useTranslation();
   const { pick } = useCapture();
   const queue = useQueueMedia(job);
-  return async ({ inventoryItemId }: Pick<MediaFields, 'inventoryItemId'> = {}) => {
+  return async ({ inventoryItemId, tag }: Pick<MediaFields, 'inventoryItemId' | 'tag'> = {}) => {
     const count = await pick((file, capturedAt) =>
-      queue(file, { audience: 'crew', capturedAt, inventoryItemId }),
+      queue(file, { audience: 'crew', capturedAt, inventoryItemId, tag }),
     );
     if (count > 0)
       showSuccess(
         t('media.added', { count, number: job.number }),
-        inventoryItemId ? undefined : t('media.addedHint'),
+        inventoryItemId ? undefined : t(tag === 'damage' ? 'media.damageHint' : 'media.addedHint'),
       );
   };
 }
