@@ -12,7 +12,8 @@ export class ApiError extends Error {
     readonly status: number,
     readonly body: RefusalBody,
   ) {
-    super(body.message);
+    // The server's own summary begins each problem with its field's name in the API, which means nothing on a screen.
+    super(body.fields ? Object.values(body.fields).join('; ') : body.message);
   }
 }
 
