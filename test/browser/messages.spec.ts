@@ -125,6 +125,9 @@ test('a half-written message leaves the device with the right to message, and at
   await expect.poll(() => stored(demoted)).not.toContain('$1,250');
 
   const page = await startWriting(owner);
+  await page.goto('pending');
+  await button(page, 'Open').click();
+  await expect(input(page, 'Message')).toHaveValue('It comes to $1,250');
   await page.goto('settings');
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('1 item has not been sent');

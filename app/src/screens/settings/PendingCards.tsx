@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Instant } from '@walkboard/domain/time';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
@@ -14,6 +15,7 @@ import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/theme';
 import { useDraft } from '@/hooks/api/drafts';
 import type { NumberedJob } from '@/hooks/api/media';
+import { useMessageDraft } from '@/hooks/api/messages';
 import { useOutbox, useQueuedFileUri, useServerTrouble } from '@/hooks/api/outbox';
 import { useFormats } from '@/hooks/useFormats';
 import type { OutboxItem, OutboxKind } from '@/offline/outboxItem';
@@ -21,8 +23,9 @@ import { StandingChips } from '../notes/marks';
 import { useConfirmDiscard, useDiscard } from './useDiscard';
 import { useSaveCopy } from './useSaveCopy';
 
-const ICONS: Record<OutboxKind | 'draft', IconName> = {
+const ICONS: Record<OutboxKind | 'draft' | 'message', IconName> = {
   draft: 'create-outline',
+  message: 'chatbubble-outline',
   note: 'document-text-outline',
   noteEdit: 'create-outline',
   photo: 'image-outline',
@@ -39,7 +42,7 @@ interface CardProps {
   madeAt: Instant;
   /** The name of a kept photo to show. */
   photo?: string;
-  marks: ReactNode;
+  marks?: ReactNode;
   action?: Action;
   onDiscard: () => unknown;
   children: ReactNode;
@@ -135,6 +138,29 @@ export function DraftCard({ job }: { job: NumberedJob }) {
       <Text variant="small">
         {files.length > 0 ? t('pending.draftWithFiles', { count: files.length }) : t('pending.draft')}
       </Text>
+    </UnsentCard>
+  );
+}
+
+/** A message is sent from its thread, where its writer sees what the customer has said since. */
+export function MessageDraftCard({ job }: { job: NumberedJob }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { text, changedAt, write } = useMessageDraft(job);
+  const confirmDiscard = useConfirmDiscard();
+  return (
+    <UnsentCard
+      kind="message"
+      jobNumber={job.number}
+      madeAt={changedAt}
+      action={{
+        label: t('pending.open'),
+        onPress: () => navigation.navigate('Job', { jobId: job.id, section: 'messages' }),
+      }}
+      onDiscard={async () => (await confirmDiscard(0)) && write('')}
+    >
+      <Text lines={3}>{text}</Text>
+      <Text variant="small">{t('pending.draft')}</Text>
     </UnsentCard>
   );
 }
