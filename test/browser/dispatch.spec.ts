@@ -236,6 +236,17 @@ test('a change that has not reached the screen yet is not overwritten either', a
   expect(await crewsOf(dispatcher, job)).toMatchObject([{ userIds: [dan.id] }]);
 });
 
+test('someone deactivated since they were picked is refused in plain words', async ({ company, open }) => {
+  const { dispatcher, hal, job } = await yardOf(company);
+  const page = await open(dispatcher, 'about:blank', { size: 'desktop' });
+  await page.routeWebSocket(/\/ws/, () => undefined);
+  await page.goto(`dispatch/${job.id}`);
+  await row(page, 'Hal Hill').click();
+  await company.owner.call('updateUser', { params: { id: hal.id }, body: { active: false } });
+  await button(page, 'Save').click();
+  await expect(text(page, /^Hal Hill is inactive/)).toBeVisible();
+});
+
 test('a half-made choice follows a job that is rescheduled meanwhile', async ({ company, open }) => {
   const { dispatcher, large, job } = await yardOf(company);
   const page = await open(dispatcher, `dispatch/${job.id}`);

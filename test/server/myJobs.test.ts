@@ -104,6 +104,7 @@ test('a burst of edits makes one mail, and none for someone who was added and ta
 
   expect(lettersTo(helper)).toHaveLength(1);
   expect(lettersTo(helper)[0].text).toMatch(/on job #1: .*7:30 AM-1:00 PM\n.*on job #2: .*3:00 PM.*\nTap/);
+  expect(lettersTo(helper)[0].text).toContain('If you cannot go, call the office');
   expect(lettersTo(mistaken)).toEqual([]);
   expect(await noticesOf(mistaken)).toEqual([]);
 });
