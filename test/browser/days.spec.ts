@@ -83,6 +83,8 @@ test('longer hours that clash ask first, and declining keeps what was typed', as
   const page = await open(await yard.hire('dispatcher'), daysOf(job));
 
   await button(page, 'Edit Move, Tue, Jun 6, 2090').click();
+  await input(page, 'Start').fill('11:00');
+  await expect(text(page, 'The arrival window stays at 9:00 AM')).toBeVisible();
   await input(page, 'End').fill('15:00');
   await expect(input(page, 'Day price')).toBeHidden();
   await button(page, 'Save').click();

@@ -5,7 +5,7 @@ import { serverForFile } from '../support/serverForFile';
 import { hours, newYard, TUESDAY } from '../support/yard';
 
 const server = await serverForFile();
-const [WEDNESDAY, THURSDAY] = [addDays(TUESDAY, 1), addDays(TUESDAY, 2)];
+const [MONDAY, WEDNESDAY, THURSDAY] = [-1, 1, 2].map((dates) => addDays(TUESDAY, dates));
 const arriving = (date, time) => ({ arrivalStart: at(date, time), arrivalEnd: at(date, time) });
 let yard, ana, ben, job;
 
@@ -84,6 +84,24 @@ describe('the plan follows the job', () => {
     expect((await yard.change('updateJob', job, arriving(WEDNESDAY, '10:30'))).body).toMatchObject({
       days: [hours('10:30', '14:30', WEDNESDAY), hours('08:00', '12:00', THURSDAY)],
       assignments: [hours('10:30', '14:30', WEDNESDAY)],
+    });
+  });
+
+  test.each([
+    ['updateJob', arriving(TUESDAY, '11:00')],
+    ['rescheduleJob', { date: MONDAY, time: '11:00' }],
+  ])('a new arrival hour by %s moves the move, and not the packing before it', async (route, change) => {
+    await yard.assign(job, [ana]);
+    await yard.change('createDay', job, {
+      date: MONDAY,
+      stage: 'packing',
+      startTime: '08:00',
+      endTime: '12:00',
+    });
+    expect((await yard.change(route, job, change)).body).toMatchObject({
+      arrivalStart: at(TUESDAY, '11:00'),
+      days: [hours('08:00', '12:00', MONDAY), hours('11:00', '15:00')],
+      assignments: [hours('11:00', '15:00')],
     });
   });
 

@@ -113,11 +113,18 @@ function datesToShift({ days }: Pick<Plan, 'days'>, date: PlainDate): number {
   return daysBetween(inOrder(days)[0]?.date ?? date, date);
 }
 
-/** The plan and the arrival window of a job that starts at another date or hour. A new hour moves only the first day. */
+/** The day that the arrival window opens: the first on its date, since packing may come on an earlier one. */
+export function arrivalDay({ days }: Pick<Plan, 'days'>, arrival: Instant | null, zone: string) {
+  const ordered = inOrder(days);
+  const date = arrival && toWallClock(arrival, zone).date;
+  return ordered.find((day) => day.date === date) ?? ordered[0];
+}
+
+/** The plan and the arrival window of a job that starts at another date or hour. A new hour moves only its own day. */
 export function reschedule<P extends Plan>(plan: P, window: Arrival, { date, time }: NewStart, zone: string) {
   const dates = datesToShift(plan, date);
   const shifted = { plan: shiftPlan(plan, dates, zone), arrival: shiftArrival(window, dates, zone) };
-  const [first] = inOrder(shifted.plan.days);
+  const first = arrivalDay(shifted.plan, shifted.arrival.arrivalStart, zone);
   if (!first) return shifted;
   const { arrivalStart, arrivalEnd } = shifted.arrival;
   const from = arrivalStart ?? first.start;
@@ -148,7 +155,7 @@ export function arrivalDrift({ arrivalStart }: Arrival, before: Plan, after: Pla
 }
 
 function followArrival<P extends Plan>(plan: P, was: Instant | null, arrival: Instant, zone: string): P {
-  const [first] = inOrder(plan.days);
+  const first = arrivalDay(plan, was, zone);
   const { date } = toWallClock(arrival, zone);
   const fitsPlanMadeByHand = !was && plan.days.some((day) => day.date === date && day.endSetByHand);
   if (!first || was === arrival || fitsPlanMadeByHand) return plan;

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { STAGES, type Job, type JobDay } from '@walkboard/domain/api/records/job';
+import { arrivalDay } from '@walkboard/domain/plan/moves';
 import { crewsOf } from '@walkboard/domain/plan/plan';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { FormScreen } from '@/components/form/FormFrames';
 import { NumberField } from '@/components/form/NumberField';
 import { Stack } from '@/components/Layout';
 import { Toggle } from '@/components/Toggle';
-import { useCan } from '@/hooks/useAccount';
+import { useCan, useMe } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
 import { DayCrews } from '../dispatch/DayCrews';
 import { HoursFields } from '../dispatch/HoursFields';
@@ -24,6 +25,7 @@ export function DayForm({ title, job, day }: { title: string; job: Job; day?: Jo
   const navigation = useNavigation();
   const formats = useFormats();
   const hoursText = useHoursText();
+  const zone = useMe().company.timezone;
   const seesPrices = useCan('finance');
   const [choosesCrew, setChoosesCrew] = useState(false);
   const { id, form, values, hours, loadedUntil, crewsBefore, chooseStage, save } = useDayForm(job, day);
@@ -32,6 +34,8 @@ export function DayForm({ title, job, day }: { title: string; job: Job; day?: Jo
   const copiesCrew = values.sameCrewAsDayBefore && crewsBefore.length > 0;
   const movesCrew =
     day && crewsOf(job, id).length > 0 && (hours?.start !== day.start || hours.end !== day.end);
+  const { arrivalStart, arrivalEnd } = job;
+  const leavesArrival = arrivalDay(job, arrivalStart, zone)?.id === id && values.startTime !== day?.startTime;
   const openDispatch = () =>
     navigation.dispatch(StackActions.replace('Dispatch', { jobId: job.id, dayId: id }));
   const addresses = job.addresses.map((address) => ({ value: address.id, label: address.line }));
@@ -60,6 +64,11 @@ export function DayForm({ title, job, day }: { title: string; job: Job; day?: Jo
         <HoursFields control={control} start="startTime" end="endTime" />
         {hours && hours.start < hours.end && <IconLine icon="time-outline">{hoursText(hours)}</IconLine>}
         {movesCrew && <IconLine icon="people-outline">{t('plan.editor.crewFollows')}</IconLine>}
+        {leavesArrival && !!arrivalStart && (
+          <IconLine icon="alarm-outline">
+            {t('plan.editor.arrivalStays', { hours: formats.hours(arrivalStart, arrivalEnd) })}
+          </IconLine>
+        )}
       </Stack>
       {addresses.length > 0 && (
         <ChoiceField
