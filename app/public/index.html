@@ -31,6 +31,9 @@
         outline: none;
         box-shadow: none;
       }
+      div:has(> [data-cell]) {
+        reading-flow: source-order;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #112a4a;

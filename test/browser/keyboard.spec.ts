@@ -98,3 +98,25 @@ test('the focus goes into screens, panes and sheets, and Escape brings it back',
   await expect(pane).toBeHidden();
   await expect(row).toBeFocused();
 });
+
+test('Tab goes down a long list row by row, and back up, though its rows are recycled', async ({
+  company,
+  open,
+}) => {
+  const names = Array.from({ length: 40 }, (_, index) => `Customer ${index + 10}`);
+  await Promise.all(names.map((name) => company.owner.call('createCustomer', { body: { name } })));
+  const page = await open(company.owner, 'customers', { size: 'small' });
+  const row = (name) => page.getByRole('button', { name }).first();
+
+  await tabTo(row(names[0]));
+  for (const [key, order] of [
+    ['Tab', names],
+    ['Shift+Tab', names.toReversed()],
+  ]) {
+    for (const name of order.slice(1)) {
+      await expect(row(name)).toBeAttached();
+      await page.keyboard.press(key);
+      await expect(row(name)).toBeFocused();
+    }
+  }
+});

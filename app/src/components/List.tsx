@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ListCell } from '@/device/ListCell';
 import { useAction } from '@/hooks/useAction';
 import { useColors } from '@/hooks/useColors';
 import { IconButton, type Action } from './Button';
@@ -65,6 +66,7 @@ export function List<Item extends { id: string }>({
         renderItem={({ item }) =>
           cards ? <View style={styles.card}>{renderItem(item)}</View> : renderItem(item)
         }
+        CellRendererComponent={ListCell}
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={query.data ? <EmptyState {...nothing} /> : <NotLoaded query={query} />}
         ListFooterComponent={
