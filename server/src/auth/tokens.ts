@@ -24,7 +24,7 @@ function claimsOf(app: FastifyInstance, token: string | undefined) {
 }
 
 /** Who holds this token. Someone who was deactivated is told so, since their device has more to forget. */
-export async function holderOf(
+export async function bearerOf(
   app: FastifyInstance,
   unscopedDb: Db,
   token: string | undefined,

@@ -2,7 +2,7 @@ import { SERVER_TIME_HEADER, type Route, type RouteTable } from '@walkboard/doma
 import { can } from '@walkboard/domain/permissions';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { holderOf } from '../auth/tokens';
+import { bearerOf } from '../auth/tokens';
 import { inTransaction } from '../scope';
 import type { Services } from '../services';
 import type { Handlers } from './handlers';
@@ -15,7 +15,7 @@ type AnyHandler = (call: object) => Promise<unknown>;
 async function admit({ access }: Route, services: Services, request: FastifyRequest) {
   if (access === 'public') return undefined;
   const token = request.headers.authorization?.replace(/^Bearer /i, '');
-  const acting = await holderOf(request.server, services.unscopedDb, token, ['api']);
+  const acting = await bearerOf(request.server, services.unscopedDb, token, ['api']);
   if (!can(acting.actor, access)) throw forbidden();
   return acting;
 }

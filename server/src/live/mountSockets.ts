@@ -2,7 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { CHAT_READS_PER_MINUTE } from '@walkboard/domain/api/customerSide';
 import { HEARTBEAT_MS } from '@walkboard/domain/api/socket';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { holderOf } from '../auth/tokens';
+import { bearerOf } from '../auth/tokens';
 import type { Row } from '../db/tables';
 import { chatOf } from '../messages/chatLinks';
 import type { Acting } from '../scope';
@@ -28,7 +28,7 @@ export function mountSockets(app: FastifyInstance, services: Services, hub: Hub)
 
   async function admitPerson(request: FastifyRequest) {
     const { token } = request.query as { token?: string };
-    request.setDecorator('admitted', await holderOf(app, services.unscopedDb, token, ['socket', 'api']));
+    request.setDecorator('admitted', await bearerOf(app, services.unscopedDb, token, ['socket', 'api']));
   }
   app.get('/ws', { websocket: true, preValidation: admitPerson }, (socket, request) => {
     const listener = { socket, acting: request.getDecorator<Acting>('admitted') };
