@@ -60,5 +60,6 @@ export async function withRecords<Item extends { id: string }>(
 ): Promise<Page<Item>> {
   const ids = page.items.map(({ id }) => id);
   const records = ids.length > 0 ? await read(ids) : [];
-  return { ...page, items: records.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
+  const byId = new Map(records.map((record) => [record.id, record]));
+  return { ...page, items: ids.flatMap((id) => byId.get(id) ?? []) };
 }
