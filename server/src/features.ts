@@ -19,6 +19,7 @@ import { mediaChores } from './media/chores';
 import { mediaHandlers } from './media/mediaHandlers';
 import { mailChatLink } from './messages/chatLinks';
 import { customerSideHandlers } from './messages/customerSideHandlers';
+import { mailEmployeeText } from './messages/employeeTexts';
 import { messageHandlers } from './messages/messageHandlers';
 import { sendSms } from './messages/sendSms';
 import { templateHandlers } from './messages/templateHandlers';
@@ -51,6 +52,12 @@ export const handlers: Handlers<Routes> = {
 };
 
 /** Every task that `enqueue` is given. */
-export const tasks: Task<never>[] = [...companyTasks, ...noticeTasks, sendSms, mailChatLink];
+export const tasks: Task<never>[] = [
+  ...companyTasks,
+  ...noticeTasks,
+  sendSms,
+  mailChatLink,
+  mailEmployeeText,
+];
 
 export const chores: Chore[] = [...mediaChores];

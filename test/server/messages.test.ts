@@ -155,6 +155,24 @@ test("a text joins the next job, a stranger's makes a lead, and an employee's ma
   expect((await owner.call('listJobs', { query: { status: 'lead' } })).items).toHaveLength(1);
 });
 
+test("an employee's text is mailed to those who dispatch, without a sign-in code that it quotes", async () => {
+  const { owner, hire, text } = await conversation();
+  const from = '+12125550155';
+  await hire('driver', { name: 'Dee Driver', phone: from });
+  const [dispatcher, foreman] = [await hire('dispatcher'), await hire('foreman')];
+  const passedTo = ({ user }) =>
+    server.mail
+      .to(user.email)
+      .flatMap((mail) => (mail.subject === 'A text from Dee Driver' ? mail.text : []));
+
+  await text('I am sick. > Your code is 123456.', { from });
+  for (const reader of [owner, dispatcher])
+    await expect
+      .poll(() => passedTo(reader))
+      .toEqual(['Dee Driver, (212) 555-0155:\n\nI am sick. > Your code is ******.']);
+  expect(passedTo(foreman)).toEqual([]);
+});
+
 test('with no job ahead, a text joins the last move, in whatever order they were booked', async () => {
   const { owner, text } = await conversation();
   const from = '+12125550166';

@@ -7,6 +7,7 @@ import { newRecord } from '../db/records';
 import { nextJobNumber } from '../jobs/numbers';
 import { announce } from '../live/events';
 import { todayOf, type Scope } from '../scope';
+import { passOnEmployeeText } from './employeeTexts';
 import { addMessage } from './store';
 
 /** A job's move, or its cancellation if that came first. One with neither counts from when it was made. */
@@ -36,11 +37,17 @@ function findJob(scope: Scope, phone: string) {
     .executeTakeFirst();
 }
 
-/** None for one of the company's own people, who may well answer a sign-in code or a notice. */
+function findEmployee({ db }: Scope, phone: string) {
+  return db
+    .selectFrom('users')
+    .select('name')
+    .where('phone', '=', phone)
+    .orderBy('active', 'desc')
+    .executeTakeFirst();
+}
+
 async function makeLead(scope: Scope, phone: string) {
   const { db, company } = scope;
-  if (await db.selectFrom('users').select('id').where('phone', '=', phone).executeTakeFirst())
-    return undefined;
   const name = formatPhone(phone, company.country);
   const customer =
     (await db.selectFrom('customers').select('id').where('phone', '=', phone).executeTakeFirst()) ??
@@ -87,8 +94,10 @@ export async function takeSms(
 
   const consent = consentIn(text);
   if (consent) await recordConsent(scope, phone, consent);
-  const job = (await findJob(scope, phone)) ?? (await makeLead(scope, phone));
-  if (!job) return;
+  const known = await findJob(scope, phone);
+  const employee = known ? undefined : await findEmployee(scope, phone);
+  if (employee) return passOnEmployeeText(scope, record.id, { ...employee, phone, text });
+  const job = known ?? (await makeLead(scope, phone));
   await addMessage(scope, {
     ...record,
     jobId: job.id,

@@ -14,10 +14,10 @@ const HEADLINES: Record<News['kind'], (jobNumber: number) => Words> = {
 const SEVERAL: Words = { en: 'Your jobs have changed', es: 'Hay cambios en tus trabajos' };
 const WAS: Words = { en: 'was', es: 'antes' };
 const ANSWER: Words = { en: 'Tap "Got it" in My Jobs', es: 'Toca "Entendido" en Mis trabajos' };
-/** A reply joins no thread, so "I am sick" sent that way would reach nobody. */
+/** A reply reaches the office only by mail, which is too slow for "I am sick". */
 const CALL: Words = {
-  en: 'Do not reply. If you cannot go, call the office',
-  es: 'No respondas. Si no puedes ir, llama a la oficina',
+  en: 'If you cannot go, call the office',
+  es: 'Si no puedes ir, llama a la oficina',
 };
 
 const inEach = (write: (language: Language) => string): Words => ({ en: write('en'), es: write('es') });
