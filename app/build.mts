@@ -35,7 +35,8 @@ await writeFile(
 await generateSW({
   globDirectory: 'dist',
   globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
-  globIgnores: [],
+  globIgnores: ['keep-earlier.js'],
+  importScripts: ['keep-earlier.js'],
   swDest: 'dist/sw.js',
   navigateFallback: 'index.html',
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,

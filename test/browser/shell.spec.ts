@@ -138,3 +138,18 @@ test("the calendar's code is fetched unasked, so it opens once the signal has go
   await tab(page, 'Calendar').click();
   await expect(text(page, /^Wed$/)).toBeVisible();
 });
+
+test('a page of the release before can still load its later code after an upgrade', async ({ open }) => {
+  const earlier = '/app/_expo/static/js/web/parts-earlier.js';
+  const page = await open(null);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.evaluate(async (file) => {
+    const held = (await caches.keys()).find((name) => name.includes('precache'));
+    await (await caches.open(held)).put(`${file}?revision`, new Response('earlier code'));
+    await new Promise((resolve, reject) => {
+      navigator.serviceWorker.oncontrollerchange = resolve;
+      navigator.serviceWorker.register('/app/sw.js?next-release').catch(reject);
+    });
+  }, earlier);
+  expect(await page.evaluate(async (file) => (await fetch(file)).text(), earlier)).toBe('earlier code');
+});
