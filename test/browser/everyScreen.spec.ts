@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { loadDemoOnce } from '../../dev/demo/load';
 import { loginOf } from '../../dev/demo/people';
 import { startTestServer } from '../support/testServer';
-import { everyLink, overflowsOn, recordsToShow, visit } from './everyScreen';
-import { expect, test, text } from './fixtures';
+import { everyLink, faultsOn, recordsToShow, visit } from './everyScreen';
+import { expect, test } from './fixtures';
 
 /** Every screen is seen where it is tightest, in Spanish on a small phone, and on one of the wider devices. */
 const DEVICES = [
@@ -12,22 +11,6 @@ const DEVICES = [
   { size: 'upright', colorScheme: 'dark', locale: 'en-US', turn: 0 },
   { size: 'desktop', colorScheme: 'light', locale: 'en-US', turn: 1 },
 ];
-
-/** The button of the pages that stand in for a screen that is missing or has failed. */
-const DEAD_END = /^(Go to start|Ir al inicio)$/;
-
-async function faultsOn(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], iframes: false })
-    .analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  return [
-    ...(await text(page, DEAD_END).allInnerTexts()),
-    ...serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-    ...(await overflowsOn(page)).map((words) => `overflows: ${words}`),
-  ];
-}
 
 const LONG_ENDING = ' Wolfeschlegelsteinhausenbergerdorff de la Cruz';
 

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
 import { day } from '../support/moves';
-import { expect } from './fixtures';
+import { expect, text } from './fixtures';
 
 /** One column of the app's tables. They import React Native, which Node cannot load, so it reads their source. */
 function columnOf(name, tables) {
@@ -52,7 +53,7 @@ export async function visit(page, link) {
 }
 
 /** Texts and controls that reach past the side of something that holds them, other than one that scrolls sideways. */
-export function overflowsOn(page) {
+function overflowsOn(page) {
   return page.evaluate(() => {
     function sticksOut(element) {
       const { left, right } = element.getBoundingClientRect();
@@ -75,4 +76,20 @@ export function overflowsOn(page) {
       .filter(sticksOut)
       .map((element) => element.ariaLabel ?? element.textContent);
   });
+}
+
+/** The button of the pages that stand in for a screen that is missing or has failed. */
+const DEAD_END = /^(Go to start|Ir al inicio)$/;
+
+export async function faultsOn(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], iframes: false })
+    .analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  return [
+    ...(await text(page, DEAD_END).allInnerTexts()),
+    ...serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+    ...(await overflowsOn(page)).map((words) => `overflows: ${words}`),
+  ];
 }

@@ -1,5 +1,6 @@
 import { assign, at, bookMove, day } from '../support/moves';
 import { crewedMove, entriesOf, sign, tap } from '../support/work';
+import { faultsOn } from './everyScreen';
 import { button, expect, input, test, text } from './fixtures';
 
 test('the first tap after a forgotten Stop asks when the work ended, with no signal too', async ({
@@ -25,6 +26,21 @@ test('the first tap after a forgotten Stop asks when the work ended, with no sig
   await expect.poll(() => entriesOf(owner, next)).toMatchObject([{ kind: 'loading', end: null }]);
 });
 
+test('the stage that was left running begins again once its end is given', async ({ company, open }) => {
+  const date = day(-2);
+  const { helper, job } = await crewedMove(company, { date });
+  await tap(helper, job, 'loading', at(date, '09:00'));
+  const page = await open(helper, `my-jobs/${job.id}`);
+  await expect(text(page, 'Your clock was left running')).toBeVisible();
+  await expect(button(page, 'Start clock')).toBeEnabled();
+  await button(page, 'Loading').click();
+  await input(page, 'Work ended at').fill('17:30');
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => entriesOf(helper, job))
+    .toMatchObject([{ end: at(date, '17:30') }, { kind: 'loading', end: null }]);
+});
+
 test('close-out asks the same of each clock that was left running', async ({ company, open }) => {
   const date = day(-2);
   const { foreman, helper, job } = await crewedMove(company, { date });
@@ -34,6 +50,7 @@ test('close-out asks the same of each clock that was left running', async ({ com
   const page = await open(foreman, `jobs/${job.id}/close-out`);
   await button(page, 'Stop the clock of The helper').click();
   await input(page, 'Work ended at').fill('00:15');
+  expect(await faultsOn(page)).toEqual([]);
   await button(page, 'Save').click();
   await button(page, 'Stop the clock of The foreman').click();
   await button(page, 'The work went on until now').click();

@@ -29,6 +29,10 @@ export function ClockPanel({ job }: { job: Job }) {
     ['break', 'stop'],
   ];
 
+  // A clock that was left running is about to be stopped, so Start and its own stage begin a new entry too.
+  const acts = (action: ClockAction) =>
+    changesClock(action, running?.kind) || (clock.isLeftRunning && changesClock(action, undefined));
+
   async function press(action: ClockAction) {
     // My Jobs lists the coming days too, and nothing takes a job out of progress again.
     if (comingDate && !hasBegun) {
@@ -54,10 +58,10 @@ export function ClockPanel({ job }: { job: Job }) {
               size="large"
               kind={action === highlighted ? 'filled' : 'outlined'}
               danger={action === 'stop'}
-              disabled={action !== highlighted && !changesClock(action, running?.kind)}
+              disabled={action !== highlighted && !acts(action)}
               icon={CLOCK_ICONS[action]}
               label={t(`crew.action.${action}`)}
-              onPress={() => changesClock(action, running?.kind) && press(action)}
+              onPress={() => acts(action) && press(action)}
             />
           ))}
         </Row>
