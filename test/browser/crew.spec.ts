@@ -261,6 +261,18 @@ test('with no signal, a signed contract says where its signature is, and is not 
   await expect(page.getByAltText('Signature of Carla Customer')).toHaveJSProperty('naturalWidth', 480);
 });
 
+test('a contract is not printed when a weak signal drops only the signature', async ({ company, open }) => {
+  const { foreman, job } = await crewedMove(company);
+  await sign(foreman, job);
+  const page = await open(foreman, `my-jobs/${job.id}`, { serviceWorkers: 'block' });
+  await page.route('**/contracts/**', (route) => route.abort());
+  await button(page, 'Contract').click();
+  await expect(text(page, 'The office has the signature.')).toBeVisible();
+  await button(page, 'Print').click();
+  await expect(text(page, 'Cannot reach the server')).toBeVisible();
+  await expect(page.locator('iframe')).toHaveCount(0);
+});
+
 test('close-out stops running clocks, and asks before the last day whether the move is done', async ({
   company,
   open,

@@ -15,7 +15,7 @@ import { useMe, useOnline } from '@/hooks/useAccount';
 import { themedStyles } from '@/hooks/useColors';
 import { useFormats } from '@/hooks/useFormats';
 import type { OutboxItem } from '@/offline/outboxItem';
-import { contractPage } from './contractPage';
+import { contractPage, inlinePicture } from './contractPage';
 import { LateChip } from './SummaryLine';
 
 type Signing = Pick<SignedContract, 'signerName' | 'signedAt'>;
@@ -40,9 +40,10 @@ interface PaperProps extends Signing {
 function SignaturePicture({ uri, signerName }: { uri: string | undefined; signerName: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isMissing, setMissing] = useState(false);
-  const online = useOnline();
-  if (isMissing && !online)
+  // A picture that failed is tried again with a fresh link, and when the signal comes or goes.
+  const attempt = `${useOnline()} ${uri}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+  if (attempt === failedAttempt)
     return <Banner icon="cloud-offline-outline" text={t('crew.contract.pictureOffline')} />;
   return (
     <Image
@@ -50,7 +51,7 @@ function SignaturePicture({ uri, signerName }: { uri: string | undefined; signer
       contentFit="contain"
       cachePolicy="memory"
       accessibilityLabel={t('crew.contract.signatureOf', { name: signerName })}
-      onError={() => setMissing(true)}
+      onError={() => setFailedAttempt(attempt)}
       style={styles.signature}
     />
   );
@@ -97,20 +98,19 @@ export function StoredContract({
   const addressOf = useFileAddress();
   const signatureUrl = contract.signatureUrl ? addressOf(contract.signatureUrl) : '';
   const title = `${company.name} · ${t('common.job', { number: jobNumber })}`;
-  const page = { title, bodyText: contract.bodyText, signatureUrl, signedBy: useSignedBy()(contract) };
+  const signedBy = useSignedBy()(contract);
+
+  async function print() {
+    const picture = online && (await inlinePicture(signatureUrl));
+    if (!picture) throw new Error(t(online ? 'common.unreachable' : 'common.needsConnection'));
+    await printPage(contractPage({ title, bodyText: contract.bodyText, signatureUrl: picture, signedBy }));
+  }
+
   return (
     <>
       {again && <Banner text={t('crew.contract.signedAgain')} />}
       <Paper {...contract} pictureUri={signatureUrl} mark={contract.late && <LateChip />}>
-        <Button
-          kind="outlined"
-          icon="print-outline"
-          label={t('crew.contract.print')}
-          // The paper fetches the signature, and would come out without it.
-          onPress={() =>
-            online ? printPage(contractPage(page)) : Promise.reject(new Error(t('common.needsConnection')))
-          }
-        />
+        <Button kind="outlined" icon="print-outline" label={t('crew.contract.print')} onPress={print} />
       </Paper>
     </>
   );
