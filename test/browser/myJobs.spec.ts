@@ -52,6 +52,21 @@ test('a crew hears live of being added, moved and taken off, and the office sees
   await expect(text(phone, 'Carla Customer')).toHaveCount(0);
 });
 
+test('"Got all" answers many changes at once, but only after all have been shown', async ({
+  company,
+  open,
+}) => {
+  const { owner, helper } = await smallFirm(company);
+  for (const offset of [1, 2, 3]) await assign(owner, await bookMove(owner, { date: day(offset) }), [helper]);
+  const page = await open(helper);
+  await expect(button(page, 'Got it: #2')).toBeVisible();
+  await expect(text(page, 'Got all')).toBeHidden();
+  await button(page, '1 more change').click();
+  await button(page, 'Got all 3 changes').click();
+  await expect(text(page, /^Got (it|all)/)).toHaveCount(0);
+  expect((await helper.call('getMyJobs')).notices).toEqual([]);
+});
+
 test("what was synced last night is today's move this morning, with no signal", async ({ company, open }) => {
   const { owner, helper } = await smallFirm(company);
   await assign(owner, await bookMove(owner, { date: day(1) }), [helper]);

@@ -2,12 +2,18 @@ import { readFile } from 'node:fs/promises';
 import { jobWithNotes } from '../support/jobWithNotes';
 import { quarters } from '../support/mediaFiles';
 import { button, expect, input, test, text } from './fixtures';
-import { addCrewNote, choose, fileOf, note } from './notesPage';
+import { addCrewNote, choose, fileOf, loseSignal, note, tiles } from './notesPage';
 
 async function attachPhoto(page) {
   const photo = fileOf('scratch.jpg', await quarters().jpeg().toBuffer(), 'image/jpeg');
   await choose(page, ['Attach photos or videos', 'Take photo'], photo);
   await expect(button(page, 'Attachment 1: Photo')).toBeVisible();
+}
+
+async function expectSavedCopy(page) {
+  const [copy] = await Promise.all([page.waitForEvent('download'), button(page, 'Save a copy').click()]);
+  expect(copy.suggestedFilename()).toMatch(/^job-1-\w{8}\.jpe?g$/);
+  expect(await readFile(await copy.path())).toEqual(await quarters().jpeg().toBuffer());
 }
 
 test('a draft with a photo can still be sent after its author is taken off the job', async ({
@@ -48,6 +54,16 @@ test('two tabs share one draft, so it cannot be sent twice', async ({ company, o
   await expect.poll(() => notesFor(owner)).toMatchObject([{ attachments: [{ type: 'photo' }] }]);
 });
 
+test('an unsent photo can be saved from the viewer, with no signal', async ({ company, open }) => {
+  const { helper, job } = await jobWithNotes(company);
+  const page = await open(helper, `my-jobs/${job.id}?section=notes`);
+  await attachPhoto(page);
+  await loseSignal(page);
+  await addCrewNote(page, 'Scratch');
+  await tiles(page).click();
+  await expectSavedCopy(page);
+});
+
 test('a note written after being taken off says so, and holds up its photo, which can be saved', async ({
   company,
   open,
@@ -67,8 +83,5 @@ test('a note written after being taken off says so, and holds up its photo, whic
   await expect(text(page, 'You were taken off this job')).toBeVisible();
   await expect(text(page, 'This goes once the item above it is sent.')).toBeVisible();
   await expect(text(page, 'go out by themselves')).toBeHidden();
-
-  const [copy] = await Promise.all([page.waitForEvent('download'), button(page, 'Save a copy').click()]);
-  expect(copy.suggestedFilename()).toMatch(/^job-1-\w{8}\.jpe?g$/);
-  expect(await readFile(await copy.path())).toEqual(await quarters().jpeg().toBuffer());
+  await expectSavedCopy(page);
 });
