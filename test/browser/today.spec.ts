@@ -78,6 +78,26 @@ test('unread replies take one line, leave the first move in view, and lead to ea
   await expect(card(page, /2 new replies/)).toBeVisible();
 });
 
+test('replies, damage and notes together leave the first move in view on a small phone', async ({
+  server,
+  company,
+  open,
+}) => {
+  const { owner, helper, params, write, upload } = await jobWithNotes(company, { date: day(-1) });
+  await owner.call('createTruck', { body: { name: 'Big Blue' } });
+  await bookMove(owner);
+  await write(helper, 'The brakes squeal');
+  await upload(helper, { tag: 'damage' });
+  const token = (await owner.call('createChatLink', { params, body: {} })).url.split('/').at(-1);
+  await server.guest.call('sendChatMessage', { params: { token }, body: { body: 'Thank you' } });
+
+  const page = await open(owner, 'today', { size: 'small' });
+  await expect(card(page, /1 new (reply|damage photo|note)|attention/)).toHaveCount(4);
+  await expect(card(page, /Job #2/)).toBeInViewport({ ratio: 1 });
+  await card(page, '1 new reply').click();
+  await expect(text(page, 'Thank you')).toBeVisible();
+});
+
 test('a wide screen shows the first move until another is picked', async ({ company: { owner }, open }) => {
   await bookMove(owner);
   const page = await open(owner, 'today', { size: 'tablet' });

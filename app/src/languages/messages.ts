@@ -31,6 +31,7 @@ export const messages = texts({
     unread_one: '{{count}} new reply',
     unread_other: '{{count}} new replies',
     unreadTitle: 'Customer replies',
+    unreadTile: 'New replies',
     link: {
       title: "Customer's chat link",
       unopened: 'The customer has never opened the chat page.',
@@ -88,6 +89,7 @@ export const messages = texts({
     unread_one: '{{count}} respuesta nueva',
     unread_other: '{{count}} respuestas nuevas',
     unreadTitle: 'Respuestas de clientes',
+    unreadTile: 'Respuestas',
     link: {
       title: 'Enlace de chat del cliente',
       unopened: 'El cliente nunca ha abierto el chat.',

@@ -14,16 +14,19 @@ interface Props {
   /** Of the sheet in which one of several jobs is chosen. */
   title: string;
   countText: (count: number) => string;
+  /** Makes it a tile with this label. */
+  tileLabel?: string;
   jobs: { id: string; number: number; customerName: string; count: number }[];
   section: JobSection;
 }
 
 /** Counts what waits on some jobs, and opens the only one or a choice of them. */
-export function JobsDigest({ tone, icon, title, countText, jobs, section }: Props) {
+export function JobsDigest({ tone, icon, title, countText, tileLabel, jobs, section }: Props) {
   const { t } = useTranslation();
   const { openJob } = useOpenJob();
   const [isChoosing, setChoosing] = useState(false);
   const [first, second] = jobs;
+  const total = jobs.reduce((sum, { count }) => sum + count, 0);
 
   function open(jobId: string) {
     setChoosing(false);
@@ -36,7 +39,8 @@ export function JobsDigest({ tone, icon, title, countText, jobs, section }: Prop
         <ListDigest
           tone={tone}
           icon={icon}
-          title={countText(jobs.reduce((sum, { count }) => sum + count, 0))}
+          title={countText(total)}
+          tile={tileLabel ? { label: tileLabel, count: total } : undefined}
           details={jobs.map(({ customerName }) => customerName)}
           onPress={() => (second ? setChoosing(true) : open(first.id))}
         />

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
-import { Stack } from '@/components/Layout';
+import { Row, Stack } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RADIUS, TAP, type Tone } from '@/constants/theme';
@@ -11,13 +11,31 @@ interface Props {
   icon: IconName;
   title: string;
   details: string[];
+  /** Its narrow form, for sharing a row. */
+  tile?: { label: string; count: number };
   onPress: () => void;
 }
 
 /** Sums up a list above the day's moves. It keeps to two lines, however long that list is. */
-export function ListDigest({ tone, icon, title, details, onPress }: Props) {
+export function ListDigest({ tone, icon, title, details, tile, onPress }: Props) {
+  const ground = [styles.frame, { backgroundColor: useColors()[`${tone}Tint`] }];
+  if (tile) {
+    return (
+      <Touchable aria-label={`${tile.label}: ${title}`} onPress={onPress} style={[ground, styles.tile]}>
+        <Text variant="caption" color="text">
+          {tile.label}
+        </Text>
+        <Row>
+          <Icon name={icon} color={tone} />
+          <Text variant="strong" color={tone}>
+            {tile.count}
+          </Text>
+        </Row>
+      </Touchable>
+    );
+  }
   return (
-    <Touchable onPress={onPress} style={[styles.line, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+    <Touchable onPress={onPress} style={[ground, styles.line]}>
       <Icon name={icon} size={24} color={tone} />
       <Stack gap={0} grow>
         <Text variant="strong" color={tone}>
@@ -35,13 +53,7 @@ export function ListDigest({ tone, icon, title, details, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: TAP,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderRadius: RADIUS.medium,
-  },
+  frame: { minHeight: TAP, paddingVertical: 8, borderRadius: RADIUS.medium },
+  line: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12 },
+  tile: { flexGrow: 1, gap: 2, paddingHorizontal: 10 },
 });

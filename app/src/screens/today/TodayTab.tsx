@@ -17,9 +17,8 @@ import { useMoneyList } from '../billing/useMoneyList';
 import { AttentionSummary } from '../calendar/AttentionSummary';
 import { SetupChecklist } from '../company/SetupChecklist';
 import { useJobActions } from '../jobs/useJobActions';
-import { UnreadReplies } from '../messages/UnreadReplies';
-import { NotesOnOtherJobs, UnseenDamage } from '../notes/NoteDigests';
 import { MoveCard } from './MoveCard';
+import { NewsDigests } from './NewsDigests';
 
 /** A date's heading, or one of its moves. */
 type Entry = { id: string; date: PlainDate } & ({ count: number } | { job: Job });
@@ -82,9 +81,7 @@ function Moves() {
               <SetupChecklist />
               <MoneyTiles />
               <AttentionSummary />
-              <UnreadReplies />
-              <UnseenDamage />
-              {listedIds && <NotesOnOtherJobs listedIds={listedIds} />}
+              <NewsDigests listedIds={listedIds} />
             </Stack>
           </>
         }
