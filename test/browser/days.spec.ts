@@ -1,7 +1,10 @@
+import { mock } from 'node:test';
 import { addDays } from '@walkboard/domain/time';
+import { at } from '../support/moves';
 import { newYard, TUESDAY } from '../support/yard';
 import { button, expect, input, test, text } from './fixtures';
 
+const MONDAY = addDays(TUESDAY, -1);
 const WEDNESDAY = addDays(TUESDAY, 1);
 const ADDRESSES = [
   { kind: 'origin', line: '12 Elm St' },
@@ -16,6 +19,8 @@ async function crewedMove(server) {
   await yard.assign(job, [yard.ana, yard.ben], { truckId: yard.truck.id });
   return { yard, job };
 }
+
+test.afterEach(() => mock.restoreAll());
 
 test('a move becomes two days with a night on the truck, and one again', async ({ server, open }) => {
   const { yard, job } = await crewedMove(server);
@@ -147,6 +152,37 @@ test('a move is put off by an hour, and its forgotten night on the truck takes o
   await expect(text(page, 'Truck 1: loaded until Wed, Jun 7, 2090, 8:00 AM')).toBeVisible();
   await expect(text(page, '12 Elm St')).toBeVisible();
   expect((await yard.reread(job)).days).toMatchObject([{ startTime: '10:00' }, { startTime: '08:00' }]);
+});
+
+test('after an overrun, the day that it hits is put off, and no other', async ({ server, open }) => {
+  const now = at(TUESDAY, '13:45');
+  mock.method(Date, 'now', () => Date.parse(now));
+  const yard = await newYard(server);
+  const foreman = await yard.hire('foreman');
+  const running = await yard.book();
+  await yard.assign(running, [foreman]);
+  await foreman.call('tapClock', { params: running, body: { action: 'start' } });
+
+  const packed = await yard.book({ time: '14:00' });
+  await yard.assign(packed, [foreman], { force: true });
+  await yard.change('createDay', packed, { date: MONDAY, stage: 'packing' });
+  const page = await open(yard.owner, 'about:blank');
+  await page.clock.setFixedTime(now);
+  await page.goto(`dispatch/${packed.id}?dayId=${packed.days[0].id}`);
+  await button(page, 'Start this job later').click();
+  await expect(text(page, 'Now planned for Mon, Jun 5, 8:00 AM')).toBeVisible();
+  await input(page, 'Arrives on Tue, Jun 6 from').fill('19:00');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Job #2 moved to Tue, Jun 6, 7:00 PM')).toBeVisible();
+  expect((await yard.reread(packed)).days).toMatchObject([{ startTime: '08:00' }, { startTime: '19:00' }]);
+
+  const loaded = await yard.book({ date: MONDAY });
+  await yard.assign(loaded, [foreman]);
+  const unloading = { date: TUESDAY, stage: 'unloading', startTime: '14:00', sameCrewAsDayBefore: true };
+  await yard.change('createDay', loaded, { ...unloading, force: true });
+  await page.goto(`dispatch/${loaded.id}?dayId=${(await yard.reread(loaded)).days[1].id}`);
+  await button(page, 'Start this day later').click();
+  await expect(input(page, 'Date')).toHaveValue(TUESDAY);
 });
 
 test("a device in Los Angeles plans July in the company's zone, and saving again shifts nothing", async ({

@@ -39,6 +39,7 @@ export const dispatch = texts({
     suggest: 'Suggest crew',
     suggested: 'Every place is filled. Check it, then save.',
     startLater: 'Start this job later',
+    startDayLater: 'Start this day later',
     swapHint: 'Suggest crew swaps whoever is busy for someone free.',
     takenOff: 'Not free, so taken off: {{names}}.',
     advisory: {
@@ -182,6 +183,7 @@ export const dispatch = texts({
     suggest: 'Sugerir',
     suggested: 'Todos los puestos están cubiertos. Revísalo y guarda.',
     startLater: 'Empezar este trabajo más tarde',
+    startDayLater: 'Empezar este día más tarde',
     swapHint: 'Sugerir cambia a quien esté ocupado por alguien libre.',
     takenOff: 'Fuera del equipo por no estar libre: {{names}}.',
     advisory: {

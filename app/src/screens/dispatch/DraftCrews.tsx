@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { settledCrews, troublesOf, type Board, type Crew } from '@walkboard/domain/dispatch/board';
 import { isBlank, takeOff } from '@walkboard/domain/dispatch/draft';
 import type { Suggestion } from '@walkboard/domain/dispatch/suggestCrew';
@@ -12,6 +11,7 @@ import { MenuSheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { CrewCard, type Member } from './CrewCard';
 import { HoursSheet } from './HoursSheet';
+import { StartLaterButton } from './StartLaterButton';
 import type { CrewDraft } from './useCrewDraft';
 import { useCrewTitles } from './useCrewTitles';
 
@@ -36,7 +36,6 @@ function SuggestionNotice({ takenOff, unfilled }: Suggestion) {
 /** The day as it would be saved, with each crew's hours, lead and driver to change. */
 export function DraftCrews({ board, draft, onOpenPicker }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [hoursOfId, setHoursOfId] = useState<string>();
   const crews = useCrewTitles()(settledCrews(board, draft.crews));
   const hoursOf = crews.find(({ id }) => id === hoursOfId);
@@ -84,15 +83,7 @@ export function DraftCrews({ board, draft, onOpenPicker }: Props) {
   return (
     <Page>
       {offersSwap && <Banner icon="flash-outline" text={t('dispatch.swapHint')} />}
-      {clashes.some(({ kind }) => kind === 'overrun') && (
-        <Button
-          kind="outlined"
-          size="small"
-          icon="time-outline"
-          label={t('dispatch.startLater')}
-          onPress={() => navigation.navigate('Reschedule', { jobId: board.job.id })}
-        />
-      )}
+      {clashes.some(({ kind }) => kind === 'overrun') && <StartLaterButton board={board} />}
       {!offersSwap && draft.suggestion && <SuggestionNotice {...draft.suggestion} />}
       {crews.map((crew) => (
         <CrewCard

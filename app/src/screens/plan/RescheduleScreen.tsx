@@ -1,6 +1,6 @@
 import { rescheduleFields } from '@walkboard/domain/api/plan';
 import type { Job, JobDay } from '@walkboard/domain/api/records/job';
-import { addDays, addMinutes, toWallClock } from '@walkboard/domain/time';
+import { addDays, addMinutes, daysBetween, toWallClock } from '@walkboard/domain/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -44,6 +44,9 @@ function RescheduleForm({ job, firstDay }: { job: Job; firstDay: JobDay }) {
   const start = formFields.safeParse(values).data;
   const isMoved = values.date !== planned.date || values.time !== planned.time;
   const crew = crewNames(job.assignments);
+  // Packing may come on an earlier date than the arrival window, whose hour this form sets.
+  const datesToArrival = daysBetween(planned.date, formats.dateOf(startsAt));
+  const arrivalDate = formats.date(addDays(start?.date ?? planned.date, datesToArrival));
 
   const choose = (name: 'date' | 'time') => (chosen: string) =>
     form.setValue(name, chosen, { shouldDirty: true, shouldValidate: true });
@@ -75,7 +78,7 @@ function RescheduleForm({ job, firstDay }: { job: Job; firstDay: JobDay }) {
       onSave={save}
     >
       <IconLine icon="calendar-outline">
-        {t('plan.reschedule.now', { when: `${formats.date(planned.date)}, ${formats.time(startsAt)}` })}
+        {t('plan.reschedule.now', { when: formats.dateTime(datesToArrival ? firstDay.start : startsAt) })}
       </IconLine>
       <Stack gap={8}>
         <DateTimeField
@@ -95,7 +98,14 @@ function RescheduleForm({ job, firstDay }: { job: Job; firstDay: JobDay }) {
         />
       </Stack>
       <Stack gap={8}>
-        <DateTimeField control={control} name="time" mode="time" label={t('jobs.arrival.from')} />
+        <DateTimeField
+          control={control}
+          name="time"
+          mode="time"
+          label={
+            datesToArrival ? t('plan.reschedule.arrivesOn', { date: arrivalDate }) : t('jobs.arrival.from')
+          }
+        />
         {delays.length > 0 && (
           <Segmented
             label={t('plan.reschedule.delays')}
