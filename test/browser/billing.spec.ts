@@ -181,6 +181,8 @@ test('each tile opens the list behind it, and a dispatcher has no tiles', async 
   await page.getByRole('button', { name: /^Received in \w+: \$120.00/ }).click();
   await expect(page.getByRole('button', { name: /Bea Booked.*\$120.00/ })).toBeVisible();
   await button(page, 'Month before').click();
+  await expect(page).toHaveURL(/month=/);
+  await page.reload();
   await expect(figure(page, 'Total: $0.00')).toBeVisible();
   await expect(text(page, 'No payments in this month')).toBeVisible();
   await button(page, 'Back').click();
@@ -189,7 +191,10 @@ test('each tile opens the list behind it, and a dispatcher has no tiles', async 
   await page.getByRole('button', { name: /Bea Booked.*\$380.00/ }).click();
   await expect(figure(page, 'Due: $380.00')).toBeVisible();
 
-  await page.goto('today');
+  // A wide screen's link to the same list.
+  await page.goto('today?list=owed');
+  await expect(figure(page, 'Total: $380.00')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'New leads: 1').click();
   await expect(page).toHaveURL(/jobs\?status=lead/);
   await expect(text(page, 'Leo Lead')).toBeVisible();

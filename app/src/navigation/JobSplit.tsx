@@ -1,24 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '@/hooks/useLayout';
 import { CrewJob } from '@/screens/crew/CrewJob';
-import { JobDetail, type JobSection } from '@/screens/jobs/JobDetail';
+import { JobDetail } from '@/screens/jobs/JobDetail';
 import { SplitView } from './SplitView';
-import { useLinkParams } from './useLinkParams';
 import { useOpenJob } from './useOpenJob';
-
-/** A link that was copied from a wide screen names a pane. Where there is none, its job opens on a screen. */
-function useJobWithoutPane(view: 'office' | 'crew') {
-  const [{ jobId, section }] = useLinkParams<'jobId' | 'section'>();
-  const { openJobId, openJob, closeJob } = useOpenJob(view);
-  const unseenId = useIsFocused() && !openJobId && jobId;
-  const show = useEffectEvent((id: string) => {
-    closeJob();
-    openJob(id, section as JobSection | undefined);
-  });
-  useEffect(() => void (unseenId && show(unseenId)), [unseenId]);
-}
 
 /** The first job offered, if there is a right pane. It stays until it `isGone`, so the pane holds still. */
 export function useStandbyId(offeredId: string | undefined, isGone?: (id: string) => boolean) {
@@ -42,7 +28,6 @@ export function JobSplit({
 }) {
   const { t } = useTranslation();
   const { openJobId: id, closeJob } = useOpenJob(view);
-  useJobWithoutPane(view);
   // The list is drawn first: nobody has asked for this job.
   const shownId = useDeferredValue(standbyId, '');
   const Pane = view === 'crew' ? CrewJob : JobDetail;

@@ -12,6 +12,7 @@ import { useClosePane } from './panes';
 import { TabBar } from './TabBar';
 import { TABS, type TabName } from './tabs';
 import { useEscape } from './useEscape';
+import { usePaneAsScreen } from './usePaneAsScreen';
 
 export type TabParams = Record<TabName, Record<string, string | undefined> | undefined>;
 
@@ -22,6 +23,7 @@ const EDGES: Edge[] = ['left', 'right', 'bottom'];
 /** The tab bar keeps clear of its own edge of the screen, and the header of the top. */
 function TabPage({ name, barAt }: { name: TabName; barAt: Edge | undefined }) {
   useEscape(useClosePane());
+  usePaneAsScreen(name === 'MyJobs' ? 'crew' : 'office');
   return (
     <HiddenWhenAway>
       <SafeAreaView edges={EDGES.filter((edge) => edge !== barAt)} style={styles.fill}>

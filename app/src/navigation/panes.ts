@@ -5,9 +5,13 @@ import { useLinkParams } from './useLinkParams';
 /** The params that open a pane of a split tab. A later one lies over an earlier one. */
 const PANE_PARAMS = ['list', 'customerId', 'personId', 'truckId', 'jobId'];
 
-/** A job's section goes with its pane. */
-const closing = (names: string[]) =>
-  Object.fromEntries([...names, 'section'].map((name) => [name, undefined]));
+/** The params that go with a pane when it closes. */
+const PARAMS_WITHIN: Record<string, string | undefined> = { list: 'month', jobId: 'section' };
+
+const closing = (panes: string[]) =>
+  Object.fromEntries(
+    [...panes, ...panes.flatMap((pane) => PARAMS_WITHIN[pane] ?? [])].map((name) => [name, undefined]),
+  );
 
 export const NO_PANES = closing(PANE_PARAMS);
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { field } from '@walkboard/domain/api/fields';
 import { monthFrom, type PlainDate } from '@walkboard/domain/time';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, type Action } from '@/components/Button';
 import { StatusChip } from '@/components/Chip';
@@ -13,6 +14,7 @@ import { useOwed, useReceived, useSummary } from '@/hooks/api/billing';
 import { useFormats, useToday } from '@/hooks/useFormats';
 import { JobSplit } from '@/navigation/JobSplit';
 import { Place } from '@/navigation/Place';
+import { useLinkParams } from '@/navigation/useLinkParams';
 import { useOpenJob } from '@/navigation/useOpenJob';
 import { Figure } from './Figures';
 import { METHOD_ICONS } from './PaymentRow';
@@ -66,20 +68,19 @@ function MoneyFrame({
 export function ReceivedList() {
   const { t } = useTranslation();
   const { money, datePart } = useFormats();
-  const { howAndWhen } = usePaymentText();
+  const { howAndDay } = usePaymentText();
   const { openJob, openJobId } = useOpenJob();
-  const [monthsBack, setMonthsBack] = useState(0);
-  const first = monthFrom(useToday(), -monthsBack);
+  const [params, setParams] = useLinkParams<'month'>();
+  const thisMonth = monthFrom(useToday(), 0);
   // This month goes unnamed, so its total is the tile's own.
-  const month = monthsBack > 0 ? first : undefined;
+  const ifPast = (date?: PlainDate) => (date && date < thisMonth ? monthFrom(date, 0) : undefined);
+  const month = ifPast(field.date.safeParse(params.month).data);
+  const first = month ?? thisMonth;
+  const turn = (months: number) => setParams({ month: ifPast(monthFrom(first, months)) });
   return (
     <MoneyFrame list="received" month={month}>
       <Row gap={0} pad={4}>
-        <IconButton
-          icon="chevron-back"
-          label={t('billing.monthBefore')}
-          onPress={() => setMonthsBack(monthsBack + 1)}
-        />
+        <IconButton icon="chevron-back" label={t('billing.monthBefore')} onPress={() => turn(-1)} />
         <Text aria-live="polite" variant="strong" align="center" grow>
           {datePart(first, { month: 'long', year: 'numeric' })}
         </Text>
@@ -87,7 +88,7 @@ export function ReceivedList() {
           icon="chevron-forward"
           label={t('billing.monthAfter')}
           disabled={!month}
-          onPress={() => setMonthsBack(monthsBack - 1)}
+          onPress={() => turn(1)}
         />
       </Row>
       <Rule />
@@ -108,7 +109,7 @@ export function ReceivedList() {
               <>
                 <Text variant="strong">{money(payment.amountCents)}</Text>
                 <Text variant="caption" align="right">
-                  {howAndWhen(payment)}
+                  {howAndDay(payment)}
                 </Text>
               </>
             }

@@ -6,12 +6,15 @@ type Described = Pick<Payment, 'amountCents' | 'method' | 'paidAt'>;
 
 export function usePaymentText() {
   const { t } = useTranslation();
-  const { date, dateOf, money } = useFormats();
-  const howAndWhen = ({ method, paidAt }: Described) =>
-    `${t(`billing.method.${method}`)} · ${date(dateOf(paidAt))}`;
+  const { date, dateOf, datePart, money } = useFormats();
+  const how = ({ method }: Described) => t(`billing.method.${method}`);
+  const howAndWhen = (payment: Described) => `${how(payment)} · ${date(dateOf(payment.paidAt))}`;
   return {
     /** "Card · Fri, Jan 8" */
     howAndWhen,
+    /** "Card · Jan 8", under a heading that gives the year. */
+    howAndDay: (payment: Described) =>
+      `${how(payment)} · ${datePart(dateOf(payment.paidAt), { month: 'short', day: 'numeric' })}`,
     /** "$200.00 · Card · Fri, Jan 8" */
     inFull: (payment: Described) => `${money(payment.amountCents)} · ${howAndWhen(payment)}`,
   };
