@@ -132,6 +132,17 @@ test('from Today, a sick driver is marked absent and replaced in at most seven t
   ]);
 });
 
+test('someone who was reached by phone is marked as told', async ({ company, open }) => {
+  const { dispatcher, fay, dan } = await yardOf(company);
+  const job = await bookMove(dispatcher, { date: day(1) });
+  await assign(dispatcher, job, [fay, dan]);
+  const page = await open(dispatcher, `jobs/${job.id}`);
+  await member(page, 'Dan Diaz.*No answer yet').click();
+  await button(page, 'Mark as told').click();
+  await expect(member(page, 'Dan Diaz')).not.toContainText('No answer yet');
+  await expect(member(page, 'Fay Ford')).toContainText('No answer yet');
+});
+
 test('Today marks a move whose driver is sick or double-booked, until that is settled', async ({
   company,
   open,

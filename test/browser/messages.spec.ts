@@ -175,11 +175,22 @@ test('a reply is not put under the name of the customer who got the job afterwar
   await expect(page.getByRole('article')).toContainText("This job's earlier customer");
 });
 
-test('a customer known only by their number is not greeted by it', async ({ open, company: { owner } }) => {
+test('a customer known only by their number is not greeted by it, and is named from the thread', async ({
+  open,
+  company: { owner },
+}) => {
   const job = await bookMove(owner, { customer: { name: '(212) 555-0188' } });
   const page = await open(owner, `jobs/${job.id}?section=messages`);
   await input(page, 'Message').fill('Hi {customer}');
   await expect(text(page, 'This job has no value for {customer}')).toBeVisible();
+
+  await button(page, 'Add name').click();
+  await expect(input(page, 'Customer name')).toBeEmpty();
+  await input(page, 'Customer name').fill('Nina New');
+  await button(page, 'Save').click();
+  await expect(input(page, 'Message')).toHaveValue('Hi {customer}');
+  await expect(text(page, 'Nina New')).toBeVisible();
+  await expect(button(page, 'Add name')).toBeHidden();
 });
 
 test('templates start from a few on offer, and an unknown variable is refused', async ({ open, company }) => {
