@@ -51,6 +51,27 @@ test('a failed text shows its reason, and Retry sends it', async ({ open, server
   await expect(page.getByRole('article')).toContainText(/SMS · .* · Sent/);
 });
 
+test('the chat link is copied, or shown if the browser refuses', async ({ open, company: { owner } }) => {
+  const job = await bookMove(owner);
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await open(owner, `jobs/${job.id}?section=messages`, { permissions });
+  async function copyLink() {
+    await button(page, "Customer's chat link").click();
+    await button(page, 'Copy link').click();
+  }
+  await copyLink();
+  await expect(text(page, 'Link copied')).toBeVisible();
+  const url = await page.evaluate(() => navigator.clipboard.readText());
+  expect(url).toContain('/chat/');
+
+  await page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+    document.execCommand = () => false;
+  });
+  await copyLink();
+  await expect(page.getByRole('dialog')).toContainText(url);
+});
+
 test('office and customer end with the same thread, through a restart of the server', async ({
   open,
   server,

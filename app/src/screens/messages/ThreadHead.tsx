@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MESSAGE_MODES, type Job } from '@walkboard/domain/api/records/job';
 import { nameToGreet } from '@walkboard/domain/messages';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { Row, Stack } from '@/components/Layout';
 import { MenuSheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { showFailure, showSuccess } from '@/components/Toast';
+import { copyText } from '@/device/clipboard';
 import { useCreateChatLink, useRevokeChatLink, useSetMessageMode, useThread } from '@/hooks/api/messages';
 import { useCan } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
@@ -32,7 +32,7 @@ function useLinkActions(
       async onPress() {
         const url = knownUrl ?? (await create.mutateAsync({ params, body: {} })).url;
         // Safari refuses the clipboard once a request has come between the tap and the copying.
-        if (await setStringAsync(url)) return showSuccess(t('messages.link.copied'));
+        if (await copyText(url)) return showSuccess(t('messages.link.copied'));
         await confirm({
           title: t('messages.link.title'),
           details: <Text selectable>{url}</Text>,
