@@ -146,7 +146,8 @@ test('a half-written message leaves the device with the right to message, and at
   await expect.poll(() => stored(demoted)).not.toContain('$1,250');
 
   const page = await startWriting(owner);
-  await page.goto('pending');
+  await page.goto('settings');
+  await page.getByRole('button', { name: /^Pending 1 / }).click();
   await button(page, 'Open').click();
   await expect(input(page, 'Message')).toHaveValue('It comes to $1,250');
   await page.goto('settings');

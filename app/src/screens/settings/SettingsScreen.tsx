@@ -32,10 +32,9 @@ export function SettingsScreen() {
   const { theme, language } = usePreferences();
   const auth = useAuth();
   const count = useUnsentCount();
-  const officeDrafts = [
-    ...useDrafts().filter(({ audience }) => audience === 'office'),
-    ...useMessageDrafts(),
-  ];
+  const [notes, messages] = [useDrafts(), useMessageDrafts()];
+  const officeDrafts = [...notes.filter(({ audience }) => audience === 'office'), ...messages];
+  const pending = count + notes.length + messages.length;
 
   async function signOut() {
     const question = {
@@ -65,9 +64,9 @@ export function SettingsScreen() {
             <Text variant="small">{user.email}</Text>
           </ListRow>
           <ListRow
-            leading={<Avatar icon={count ? 'cloud-upload-outline' : 'cloud-done-outline'} />}
+            leading={<Avatar icon={pending ? 'cloud-upload-outline' : 'cloud-done-outline'} />}
             title={t('pending.title')}
-            subtitle={count ? t('pending.count', { count }) : t('pending.empty')}
+            subtitle={pending ? t('pending.count', { count: pending }) : t('pending.empty')}
             onPress={() => navigation.navigate('Pending')}
           />
         </Card>
