@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Avatar } from '@/components/Avatar';
@@ -24,25 +23,17 @@ function usePickedRecord() {
   return openTruckId && <TruckScreen key={openTruckId} truckId={openTruckId} />;
 }
 
-/** A link names the section as `part`, since `section` is the open job's. Bookmarks from 1.0.0 name it as `section`. */
-function useShownSection() {
-  const [{ part, section, jobId }, setParams] = useLinkParams<'part' | 'section' | 'jobId'>();
-  const bookmarked = jobId ? undefined : section;
-  useEffect(() => {
-    if (bookmarked) setParams({ part: bookmarked, section: undefined });
-  }, [bookmarked, setParams]);
-  return [sectionNamed(bookmarked ?? part), (name: SectionName) => setParams({ part: name })] as const;
-}
-
 export function CompanyTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { company } = useMe();
   const { isSplit } = useLayout();
-  const [shown, show] = useShownSection();
+  // In a tab's link, `section` is that of the open job.
+  const [{ part }, setParams] = useLinkParams<'part'>();
+  const shown = sectionNamed(part);
   const record = usePickedRecord();
   const open = (section: SectionName) =>
-    isSplit ? show(section) : navigation.navigate('CompanySection', { section });
+    isSplit ? setParams({ part: section }) : navigation.navigate('CompanySection', { section });
 
   // The sections make way for a record, and its list moves left with its search and its place.
   const section = (
