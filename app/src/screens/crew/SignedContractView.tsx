@@ -9,13 +9,14 @@ import { PendingBadge } from '@/components/PendingBadge';
 import { Text } from '@/components/Text';
 import { RADIUS } from '@/constants/theme';
 import { printPage } from '@/device/printPage';
+import { inlinePicture } from '@/hooks/api/inlinePicture';
 import { useFileAddress } from '@/hooks/api/media';
 import { useQueuedFileUri } from '@/hooks/api/outbox';
 import { useMe, useOnline } from '@/hooks/useAccount';
 import { themedStyles } from '@/hooks/useColors';
 import { useFormats } from '@/hooks/useFormats';
 import type { OutboxItem } from '@/offline/outboxItem';
-import { contractPage, inlinePicture } from './contractPage';
+import { contractPage } from './contractPage';
 import { LateChip } from './SummaryLine';
 
 type Signing = Pick<SignedContract, 'signerName' | 'signedAt'>;
