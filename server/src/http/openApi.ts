@@ -65,7 +65,7 @@ export function openApiDocument(table: RouteTable) {
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Walkboard', version: '1.0.0' },
+    info: { title: 'Walkboard', version: '1.1.0' },
     paths,
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
