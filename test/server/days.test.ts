@@ -90,7 +90,7 @@ describe('the plan follows the job', () => {
   test.each([
     ['updateJob', arriving(TUESDAY, '11:00')],
     ['rescheduleJob', { date: MONDAY, time: '11:00' }],
-  ])('a new arrival hour by %s moves the move, and not the packing before it', async (route, change) => {
+  ])('a new arrival hour by %s moves the first day, even on an earlier date', async (route, change) => {
     await yard.assign(job, [ana]);
     await yard.change('createDay', job, {
       date: MONDAY,
@@ -100,8 +100,8 @@ describe('the plan follows the job', () => {
     });
     expect((await yard.change(route, job, change)).body).toMatchObject({
       arrivalStart: at(TUESDAY, '11:00'),
-      days: [hours('08:00', '12:00', MONDAY), hours('11:00', '15:00')],
-      assignments: [hours('11:00', '15:00')],
+      days: [hours('10:00', '14:00', MONDAY), hours('09:00', '13:00')],
+      assignments: [hours('09:00', '13:00')],
     });
   });
 

@@ -65,6 +65,8 @@ export const plan = texts({
       firstDate: 'New first day',
       now: 'Now planned for {{when}}',
       arrivesOn: 'Arrives on {{date}} from',
+      movesFirstDay:
+        'A new hour moves the first day, {{first}}. To move the crew of {{arrival}}, change its hours under Days.',
       quick: 'Usual moves',
       delays: 'Usual delays',
       dayEarlier: 'Day earlier',
@@ -147,6 +149,8 @@ export const plan = texts({
       firstDate: 'Nuevo primer día',
       now: 'Fecha actual: {{when}}',
       arrivesOn: 'Llegada el {{date}} desde',
+      movesFirstDay:
+        'La hora nueva mueve el primer día ({{first}}). Para mover al equipo del {{arrival}}, cambia su horario en Días.',
       quick: 'Cambios habituales',
       delays: 'Retrasos habituales',
       dayEarlier: 'Día anterior',

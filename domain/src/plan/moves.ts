@@ -113,18 +113,17 @@ function datesToShift({ days }: Pick<Plan, 'days'>, date: PlainDate): number {
   return daysBetween(inOrder(days)[0]?.date ?? date, date);
 }
 
-/** The day that the arrival window opens: the first on its date, since packing may come on an earlier one. */
-export function arrivalDay({ days }: Pick<Plan, 'days'>, arrival: Instant | null, zone: string) {
-  const ordered = inOrder(days);
-  const date = arrival && toWallClock(arrival, zone).date;
-  return ordered.find((day) => day.date === date) ?? ordered[0];
+/** The first day, unless the arrival window is on another date, as it is after a day of packing. */
+export function arrivalDay({ days, arrivalStart }: Pick<Plan, 'days'> & Arrival, zone: string) {
+  const [first] = inOrder(days);
+  return !arrivalStart || toWallClock(arrivalStart, zone).date === first?.date ? first : undefined;
 }
 
-/** The plan and the arrival window of a job that starts at another date or hour. A new hour moves only its own day. */
+/** The plan and the arrival window of a job that starts at another date or hour. A new hour moves only the first day. */
 export function reschedule<P extends Plan>(plan: P, window: Arrival, { date, time }: NewStart, zone: string) {
   const dates = datesToShift(plan, date);
   const shifted = { plan: shiftPlan(plan, dates, zone), arrival: shiftArrival(window, dates, zone) };
-  const first = arrivalDay(shifted.plan, shifted.arrival.arrivalStart, zone);
+  const [first] = inOrder(shifted.plan.days);
   if (!first) return shifted;
   const { arrivalStart, arrivalEnd } = shifted.arrival;
   const from = arrivalStart ?? first.start;
@@ -155,7 +154,7 @@ export function arrivalDrift({ arrivalStart }: Arrival, before: Plan, after: Pla
 }
 
 function followArrival<P extends Plan>(plan: P, was: Instant | null, arrival: Instant, zone: string): P {
-  const first = arrivalDay(plan, was, zone);
+  const [first] = inOrder(plan.days);
   const { date } = toWallClock(arrival, zone);
   const fitsPlanMadeByHand = !was && plan.days.some((day) => day.date === date && day.endSetByHand);
   if (!first || was === arrival || fitsPlanMadeByHand) return plan;

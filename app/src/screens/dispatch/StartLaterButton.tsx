@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { useCan } from '@/hooks/useAccount';
 
-/** Leads to where this day's start is set: Reschedule for the day of the arrival window, else the day's editor. */
+/** Leads to where this day's start is set: Reschedule if it follows the arrival window, else the day's editor. */
 export function StartLaterButton({ board: { job, day, zone } }: { board: Board }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const opensJob = arrivalDay(job, job.arrivalStart, zone)?.id === day.id;
+  const opensJob = arrivalDay(job, zone)?.id === day.id;
   if (!useCan('jobs.edit') && !opensJob) return null;
   return (
     <Button

@@ -35,7 +35,7 @@ export function DayForm({ title, job, day }: { title: string; job: Job; day?: Jo
   const movesCrew =
     day && crewsOf(job, id).length > 0 && (hours?.start !== day.start || hours.end !== day.end);
   const { arrivalStart, arrivalEnd } = job;
-  const leavesArrival = arrivalDay(job, arrivalStart, zone)?.id === id && values.startTime !== day?.startTime;
+  const leavesArrival = arrivalDay(job, zone)?.id === id && values.startTime !== day?.startTime;
   const openDispatch = () =>
     navigation.dispatch(StackActions.replace('Dispatch', { jobId: job.id, dayId: id }));
   const addresses = job.addresses.map((address) => ({ value: address.id, label: address.line }));

@@ -15,6 +15,7 @@ import { useRescheduleJob } from '@/hooks/api/plan';
 import { useMe } from '@/hooks/useAccount';
 import { useFormats, useToday } from '@/hooks/useFormats';
 import { crewNames } from './crewNames';
+import { NewHourBanner } from './NewHourBanner';
 import { ReschedulePreview } from './ReschedulePreview';
 import { useConflicts } from './useConflicts';
 import { WithJob } from './WithJob';
@@ -115,6 +116,7 @@ function RescheduleForm({ job, firstDay }: { job: Job; firstDay: JobDay }) {
           />
         )}
       </Stack>
+      <NewHourBanner job={job} time={values.time} />
       {!!crew && (
         <SwitchField
           control={control}

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ChoiceField } from '@/components/form/fields';
 import { Text } from '@/components/Text';
+import { NewHourBanner } from '../../plan/NewHourBanner';
 import { ArrivalFields } from './ArrivalFields';
 import type { JobValues } from './jobValues';
 
@@ -30,6 +31,7 @@ export function ArrivalCard({ job }: { job?: Job }) {
   return (
     <Card icon="calendar-outline" title={t('jobs.arrival.title')} action={clear}>
       <ArrivalFields />
+      {job && <NewHourBanner job={job} time={parts[PARTS.indexOf('from')]} />}
       {job ? (
         job.assignments.length > 0 && <Text variant="small">{t('jobs.arrival.follows')}</Text>
       ) : (
