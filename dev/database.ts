@@ -29,3 +29,12 @@ export async function createIfMissing(url: string): Promise<void> {
   if (!rowCount)
     await administer(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
 }
+
+/** Not `with (force)`, which refuses an ordinary user while autovacuum is at work. A plain drop stops autovacuum. */
+export async function dropDatabase(name: string): Promise<void> {
+  await administer(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await administer(`drop database if exists ${pg.escapeIdentifier(name)}`);
+}
