@@ -104,6 +104,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in the theme.' },
+        ...['JSXText[value=/\\S/]', 'JSXExpressionContainer > Literal'].map((text) => ({
+          selector: `JSXElement[openingElement.name.name=/^(View|Stack|Row)$/] > ${text}`,
+          message: 'A phone draws text only inside a Text.',
+        })),
       ],
     },
   },

@@ -53,7 +53,6 @@ export function JobRow({ job, date: asked, selected, onPress }: Props) {
                 </IconLine>
                 {!!trucks && (
                   <Stack grow>
-                    {' '}
                     <IconLine icon="bus-outline" color="quiet" lines={1}>
                       {trucks}
                     </IconLine>
