@@ -82,3 +82,6 @@ export interface Outside {
   queuedFiles: QueuedFiles;
   windows: Windows;
 }
+
+/** Where unsent work is kept. */
+export type DeviceStores = Pick<Outside, 'storage' | 'queuedFiles' | 'windows'>;

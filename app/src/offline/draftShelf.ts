@@ -1,11 +1,9 @@
 import type { User } from '@walkboard/domain/api/records/company';
 import type { Instant } from '@walkboard/domain/time';
 import { createStore } from 'zustand/vanilla';
-import type { Outside } from '@/outside';
+import type { DeviceStores } from '@/outside';
 import { storeAheadOfCache } from './storedCache';
 import { readAllUnder } from './storedJson';
-
-export type DraftDevice = Pick<Outside, 'storage' | 'queuedFiles' | 'windows'>;
 
 export interface AnyDraft {
   job: { id: string; number: number };
@@ -18,12 +16,12 @@ interface DraftKind<Draft> {
   isBlank: (draft: Draft) => boolean;
   /** Whether these rights are enough to keep what `wipe` deletes. */
   mayKeep: (rights: User) => boolean;
-  wipe: (device: DraftDevice, user: User) => Promise<void>;
+  wipe: (device: DeviceStores, user: User) => Promise<void>;
 }
 
 /** One person's drafts of one kind, by job. Every window shows the same ones, so none sends what another has sent. */
 export async function openDraftShelf<Draft extends AnyDraft>(
-  device: DraftDevice,
+  device: DeviceStores,
   user: User,
   { prefixOf, isBlank, mayKeep, wipe }: DraftKind<Draft>,
 ) {

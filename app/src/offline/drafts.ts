@@ -2,7 +2,8 @@ import type { User } from '@walkboard/domain/api/records/company';
 import type { MediaTag, MediaType } from '@walkboard/domain/media';
 import { audiencesOf, type Audience } from '@walkboard/domain/notes';
 import type { Instant } from '@walkboard/domain/time';
-import { openDraftShelf, type AnyDraft, type DraftDevice } from './draftShelf';
+import type { DeviceStores } from '@/outside';
+import { openDraftShelf, type AnyDraft } from './draftShelf';
 import { wipeMessageDrafts } from './messageDrafts';
 import { keysUnder, readJson } from './storedJson';
 
@@ -27,7 +28,7 @@ export const DRAFT_ROOT = 'draft/';
 
 const prefixOf = ({ id }: User) => `${DRAFT_ROOT}${id}/`;
 
-async function wipeOfficeNotes({ storage, queuedFiles }: DraftDevice, user: User): Promise<void> {
+async function wipeOfficeNotes({ storage, queuedFiles }: DeviceStores, user: User): Promise<void> {
   for (const key of await keysUnder(storage, prefixOf(user))) {
     const draft = await readJson<Draft>(storage, key);
     if (draft?.audience !== 'office') continue;
@@ -37,11 +38,11 @@ async function wipeOfficeNotes({ storage, queuedFiles }: DraftDevice, user: User
 }
 
 /** This person's office notes and messages. Every other draft waits for its author, unseen, as their outbox does. */
-export async function wipeOfficeDrafts(device: DraftDevice, user: User): Promise<void> {
+export async function wipeOfficeDrafts(device: DeviceStores, user: User): Promise<void> {
   await Promise.all([wipeOfficeNotes(device, user), wipeMessageDrafts(device, user)]);
 }
 
-export const openDrafts = (device: DraftDevice, user: User) =>
+export const openDrafts = (device: DeviceStores, user: User) =>
   openDraftShelf(device, user, {
     prefixOf,
     isBlank,

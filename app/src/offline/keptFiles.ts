@@ -1,13 +1,11 @@
-import type { Outside } from '@/outside';
+import type { DeviceStores } from '@/outside';
 import { DRAFT_ROOT, type Draft } from './drafts';
 import { OUTBOX_ROOT, type OutboxItem } from './outboxItem';
 import { readAllUnder } from './storedJson';
 
-type Device = Pick<Outside, 'storage' | 'queuedFiles' | 'windows'>;
-
 /** Keeps the file at `uri`, and has `store` write down the outbox item or draft that names it. */
 export function keepFile(
-  { queuedFiles, windows }: Device,
+  { queuedFiles, windows }: DeviceStores,
   { id, uri }: { id: string; uri: string },
   store: (file: string) => Promise<void>,
 ): Promise<void> {
@@ -20,7 +18,7 @@ export function keepFile(
 }
 
 /** Deletes the files that nobody's outbox or drafts name, which a crash leaves. Call it before anything is added. */
-export function clearStrayFiles({ storage, queuedFiles, windows }: Device): Promise<void> {
+export function clearStrayFiles({ storage, queuedFiles, windows }: DeviceStores): Promise<void> {
   return windows.alone('files', async () => {
     const strays = new Set(await queuedFiles.names());
     if (strays.size === 0) return;
