@@ -1,7 +1,6 @@
 import type { BusySpan } from '@walkboard/domain/api/plan';
-import { toWallClock, type Span } from '@walkboard/domain/time';
+import type { Span } from '@walkboard/domain/time';
 import { useTranslation } from 'react-i18next';
-import { useMe } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
 import { useReasonText } from '../dispatch/useReasonText';
 import { useSpanParts } from './useSpanText';
@@ -12,7 +11,6 @@ export function useBusyText() {
   const formats = useFormats();
   const reasonText = useReasonText();
   const partsOf = useSpanParts();
-  const zone = useMe().company.timezone;
 
   return (
     span: Pick<BusySpan, 'kind' | 'jobNumber' | 'reason' | 'start' | 'end'>,
@@ -20,8 +18,7 @@ export function useBusyText() {
   ): string => {
     const number = span.jobNumber;
     const { date, time } = partsOf(span);
-    const when =
-      date && date !== formats.date(toWallClock(beside.start, zone).date) ? `${date}, ${time}` : time;
+    const when = date && date !== formats.date(formats.dateOf(beside.start)) ? `${date}, ${time}` : time;
     switch (span.kind) {
       case 'assignment':
         return t('plan.busy.assignment', { number, time: when });
