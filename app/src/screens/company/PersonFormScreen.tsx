@@ -12,10 +12,10 @@ import { Banner } from '@/components/Banner';
 import { ChoiceField, SwitchField, TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormFrames';
 import { useAppForm } from '@/components/form/useAppForm';
+import { WithRecord } from '@/components/WithRecord';
 import { usePerson } from '@/hooks/api/people';
 import { useMe } from '@/hooks/useAccount';
 import { useFormats } from '@/hooks/useFormats';
-import { ScreenOnceLoaded } from './ScreenOnceLoaded';
 import { useSavePerson } from './useSavePerson';
 import { useSightText } from './useWording';
 
@@ -107,9 +107,9 @@ function PersonForm({ person }: { person: User | null }) {
 function EditPerson({ userId }: { userId: string }) {
   const { t } = useTranslation();
   return (
-    <ScreenOnceLoaded title={t('company.people.edit')} query={usePerson(userId)}>
+    <WithRecord title={t('company.people.edit')} query={usePerson(userId)}>
       {(person) => <PersonForm key={person.id} person={person} />}
-    </ScreenOnceLoaded>
+    </WithRecord>
   );
 }
 

@@ -7,10 +7,10 @@ import { FormScreen } from '@/components/form/FormFrames';
 import { NumberField } from '@/components/form/NumberField';
 import { useAppForm } from '@/components/form/useAppForm';
 import { showSuccess } from '@/components/Toast';
+import { WithRecord } from '@/components/WithRecord';
 import { useEditTime } from '@/hooks/api/core';
 import { useCreateTruck, useTruck, useUpdateTruck } from '@/hooks/api/trucks';
 import { useNewId } from '@/hooks/useNewId';
-import { ScreenOnceLoaded } from './ScreenOnceLoaded';
 
 function TruckForm({ truck }: { truck?: Truck }) {
   const { t } = useTranslation();
@@ -55,9 +55,9 @@ function TruckForm({ truck }: { truck?: Truck }) {
 function EditTruck({ truckId }: { truckId: string }) {
   const { t } = useTranslation();
   return (
-    <ScreenOnceLoaded title={t('company.trucks.edit')} query={useTruck(truckId)}>
+    <WithRecord title={t('company.trucks.edit')} query={useTruck(truckId)}>
       {(truck) => <TruckForm key={truck.id} truck={truck} />}
-    </ScreenOnceLoaded>
+    </WithRecord>
   );
 }
 

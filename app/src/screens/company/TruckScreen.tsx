@@ -5,10 +5,10 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Page } from '@/components/Screen';
 import { ScreenOrPane } from '@/components/ScreenOrPane';
+import { WithRecord } from '@/components/WithRecord';
 import { useEditTime } from '@/hooks/api/core';
 import { useTruck, useTruckUpcoming, useUpdateTruck } from '@/hooks/api/trucks';
 import { Deactivation } from './Deactivation';
-import { ScreenOnceLoaded } from './ScreenOnceLoaded';
 import { TruckRow } from './TruckRow';
 
 function TruckPage({ truck }: { truck: Truck }) {
@@ -52,8 +52,8 @@ function TruckPage({ truck }: { truck: Truck }) {
 export function TruckScreen({ truckId }: { truckId: string }) {
   const { t } = useTranslation();
   return (
-    <ScreenOnceLoaded title={t('company.section.trucks')} query={useTruck(truckId)}>
+    <WithRecord title={t('company.section.trucks')} query={useTruck(truckId)}>
       {(truck) => <TruckPage truck={truck} />}
-    </ScreenOnceLoaded>
+    </WithRecord>
   );
 }
